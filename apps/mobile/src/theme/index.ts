@@ -1,0 +1,3 @@
+export { fonts, layout, radius, space, themes, typography } from "./tokens";
+export type { ColorName, Colors, TextVariant, Theme } from "./tokens";
+export { makeStyles, useSplit, useTheme, useWide } from "./use-theme";
