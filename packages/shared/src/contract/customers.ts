@@ -9,6 +9,7 @@ export type Customer = z.infer<typeof customerSchema>;
 const customerDetailSchema = customerSchema.extend({
   unreceivedCents: z.number(),
   creditCents: z.number(),
+  overpaidCents: z.number(),
   /** The oldest orders with something unreceived, as many as one payment can cover. */
   openOrders: z.array(z.object({ id: z.string(), orderNo: z.string(), day: z.string(), unreceivedCents: z.number() })),
 });

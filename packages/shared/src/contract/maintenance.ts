@@ -1,7 +1,8 @@
 import * as z from "zod";
 import { MAX_AMOUNT_CENTS } from "../domain/money";
-import { field, recordShape } from "./fields";
+import { field, idInput, recordShape } from "./fields";
 import { resourceRoutes } from "./resource";
+import { defineRoutes } from "./route";
 
 export const maintenanceKinds = ["maintenance", "repair"] as const;
 
@@ -20,7 +21,7 @@ export const maintenanceRecordSchema = z.object({
 });
 export type MaintenanceRecord = z.infer<typeof maintenanceRecordSchema>;
 
-export const maintenanceRoutes = resourceRoutes({
+const records = resourceRoutes({
   path: "/maintenance-records",
   noun: "maintenance record",
   read: "vehicles.manage",
@@ -41,4 +42,9 @@ export const maintenanceRoutes = resourceRoutes({
   },
   editable: {},
   filters: { vehicleId: field.id.optional() },
+});
+
+export const maintenanceRoutes = defineRoutes({
+  ...records,
+  remove: { ...records.remove, input: idInput.extend({ expense: z.enum(["keep", "delete"]).default("keep") }) },
 });

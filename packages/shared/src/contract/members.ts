@@ -30,6 +30,7 @@ const members = resourceRoutes({
   changes: ["fleet", "books"],
   record: memberSchema,
   fields: { displayName: field.name, role: z.enum(roles), phone: field.text(40).nullish() },
+  /** An inactive member keeps their login and loses the fleet until they are made active again. */
   editable: { active: z.boolean() },
   filters: {},
 });

@@ -58,6 +58,8 @@ const owedSchema = z.object({
   unreceivedCents: z.number(),
   /** Paid, and not yet put on an order. */
   creditCents: z.number(),
+  /** Paid on orders beyond what they earn. */
+  overpaidCents: z.number(),
 });
 export type Owed = z.infer<typeof owedSchema>;
 

@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { field, recordShape } from "./fields";
 import { resourceRoutes } from "./resource";
-import { defineRefusals } from "./route";
+import { defineRefusals, defineRoutes } from "./route";
 
 export const vehicleSchema = z.object({
   ...recordShape,
@@ -23,7 +23,7 @@ export const vehicleRefusals = defineRefusals({
   plate_taken: [409, "Another vehicle has this plate."],
 });
 
-export const vehicleRoutes = resourceRoutes({
+const vehicles = resourceRoutes({
   path: "/vehicles",
   noun: "vehicle",
   read: "records.read",
@@ -42,4 +42,9 @@ export const vehicleRoutes = resourceRoutes({
   },
   editable: { archived: z.boolean() },
   filters: { archived: field.flag.optional() },
+});
+
+export const vehicleRoutes = defineRoutes({
+  ...vehicles,
+  remove: { ...vehicles.remove, summary: "Delete a vehicle or, if it has any history, archive it" },
 });

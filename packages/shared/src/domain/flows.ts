@@ -1,5 +1,6 @@
 import type { EntryType } from "../contract/categories";
 import type { Flow, Overview } from "../contract/reports";
+import { groupBy } from "./groups";
 import { sumOf } from "./money";
 import { wholePercentages } from "./percentages";
 
@@ -23,10 +24,8 @@ export function flowOf(parts: readonly FlowPart[]): Flow {
 
 /** A row for each period in which some sum is not zero, oldest first. */
 export function flowsByPeriod(parts: readonly (FlowPart & { period: string })[]): (Flow & { period: string })[] {
-  const periods = new Map<string, FlowPart[]>();
-  for (const part of parts) {
-    if (part.cents !== 0) periods.set(part.period, [...(periods.get(part.period) ?? []), part]);
-  }
+  const booked = parts.filter((part) => part.cents !== 0);
+  const periods = groupBy(booked, (part) => part.period);
   return [...periods].sort(([a], [b]) => (a < b ? -1 : 1)).map(([period, own]) => ({ period, ...flowOf(own) }));
 }
 
