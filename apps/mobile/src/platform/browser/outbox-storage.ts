@@ -13,6 +13,8 @@ export const outboxStorage: OutboxStorage = {
   read: async (key) => (await get<string>(key, store)) ?? null,
   async write(key, text) {
     await set(key, text, store);
+    // What has to wait must not be evicted when the disk runs low. Firefox asks the user, so it is not done sooner.
+    if (isSecureContext && !navigator.onLine) void navigator.storage.persist();
     tabs.postMessage(null);
   },
   async remove(key) {

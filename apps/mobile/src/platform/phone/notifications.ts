@@ -23,9 +23,10 @@ async function ensureChannel(): Promise<void> {
   await Expo.setNotificationChannelAsync(channelId, { name: "Waytally", importance: Expo.AndroidImportance.HIGH });
 }
 
-function permissionOf({ granted, canAskAgain }: Expo.NotificationPermissionsStatus): NotificationPermission {
-  if (granted) return "granted";
-  return canAskAgain ? "undetermined" : "denied";
+/** Android says "denied" before it has ever asked, and can say `granted` while notifications are switched off. */
+function permissionOf({ status, granted, canAskAgain }: Expo.NotificationPermissionsStatus): NotificationPermission {
+  if (status === "granted") return "granted";
+  return canAskAgain && !granted ? "undetermined" : "denied";
 }
 
 async function post({ id, title, body, link }: Notice, trigger: Expo.NotificationTriggerInput): Promise<void> {

@@ -73,8 +73,7 @@ export async function request<R extends Route>(
       url,
       signal,
       method: route.method,
-      // On Android a multipart body with no type of its own fails before it is sent. A browser adds its boundary.
-      headers: { ...bearerHeader(token), ...(route.upload && { "Content-Type": "multipart/form-data" }) },
+      headers: bearerHeader(token),
       data: route.upload ? multipart(body ?? {}, route.upload.field, files) : body,
       timeout: timeoutMs ?? (route.upload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS),
       onUploadProgress: onProgress && ((event) => onProgress(event.progress ?? 0)),

@@ -1,0 +1,30 @@
+import type { Order, OrderStatus } from "@waytally/shared";
+import { useShallow } from "zustand/react/shallow";
+import { getPlatform } from "@/platform/current";
+import { ApiError } from "@/services/api";
+import type { OutboxItem, StatusItem } from "@/services/outbox";
+import { outbox, useOutbox, verdictOn } from "@/store/outbox-store";
+
+const queuedFor = (items: readonly OutboxItem[], orderId: string): StatusItem[] =>
+  items.filter((item): item is StatusItem => item.kind === "status" && item.orderId === orderId && !item.refusal);
+
+/** An order's status once the changes that wait on this device have been made. */
+export function useOrderStatus(order: Pick<Order, "id" | "status">): { status: OrderStatus; unsent: boolean } {
+  const queued = useOutbox(useShallow((state) => queuedFor(state.items, order.id)));
+  const status = queued.reduce((now, { from, to }) => (from === now ? to : now), order.status);
+  return { status, unsent: queued.length > 0 };
+}
+
+async function changeStatus(order: Pick<Order, "id" | "orderNo">, from: OrderStatus, to: OrderStatus): Promise<void> {
+  if (queuedFor(useOutbox.getState().items, order.id).at(-1)?.to === to) return;
+  const id = getPlatform().newId();
+  await outbox().changeStatus({ id, orderId: order.id, orderNo: order.orderNo, from, to });
+  const verdict = await verdictOn(id);
+  if (!(verdict instanceof ApiError)) return;
+  // The user is still looking, and is told by the screen instead.
+  await outbox().discard(id);
+  throw verdict;
+}
+
+/** Queues a move of one stage. It throws if the device cannot store it, or if the server refuses it straight away. */
+export const useChangeOrderStatus = (): typeof changeStatus => changeStatus;
