@@ -51,7 +51,7 @@ export const entryFilters = {
   driverMemberId: field.id.optional(),
   /** Payments that cover this order among others match too. */
   orderId: field.id.optional(),
-  /** Part of a note, plate, order number or category, or an exact amount. */
+  /** Part of a note or plate, the start of a category's name, or a whole order number or amount. */
   q: field.search,
 };
 export type EntryFilter = z.output<z.ZodObject<typeof entryFilters>>;

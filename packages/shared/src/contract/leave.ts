@@ -54,7 +54,7 @@ export const leaveRoutes = defineRoutes({
     path: "/leave/:id/decision",
     summary: "Approve or reject a request",
     access: "leave.decide",
-    input: idInput.extend({ status: z.enum(["approved", "rejected"]) }),
+    input: z.object({ ...shape.update, status: z.enum(["approved", "rejected"]) }),
   },
   attendance: {
     method: "GET",

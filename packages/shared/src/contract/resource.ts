@@ -23,18 +23,19 @@ type Resource<Item, Fields, Editable, Filters> = {
   filters: Filters;
 };
 
-type MemberRoute<Input extends Shape, Output> = Omit<Route, "access" | "input" | "output"> & {
+type MemberRoute<Method, Input extends Shape, Output> = Pick<Route, "path" | "summary" | "topics"> & {
+  method: Method;
   access: Permission;
   input: z.ZodObject<Input>;
   output: Output;
 };
 
 type ResourceRoutes<Item extends z.ZodType, Fields extends Shape, Editable extends Shape, Filters extends Shape> = {
-  list: MemberRoute<Filters & typeof shape.page, ReturnType<typeof pageOf<Item>>>;
-  get: MemberRoute<typeof shape.byId, Item>;
-  create: MemberRoute<Fields & typeof shape.create, Item>;
-  update: MemberRoute<Optional<Fields & Editable> & typeof shape.update, Item>;
-  remove: MemberRoute<typeof shape.byId, typeof noData>;
+  list: MemberRoute<"GET", Filters & typeof shape.page, ReturnType<typeof pageOf<Item>>>;
+  get: MemberRoute<"GET", typeof shape.byId, Item>;
+  create: MemberRoute<"POST", Fields & typeof shape.create, Item>;
+  update: MemberRoute<"PATCH", Optional<Fields & Editable> & typeof shape.update, Item>;
+  remove: MemberRoute<"DELETE", typeof shape.byId, typeof noData>;
 };
 
 /** The five routes of a REST resource. */

@@ -43,6 +43,8 @@ export const settlementSchema = payTermsSchema.extend({
   cash: driverCashSchema,
   trips: z.array(tripSchema),
   payCents: z.number(),
+  /** The pay, if the driver kept it out of the cash they held. What they still hold is held − kept − returned. */
+  keptCents: z.number(),
   returnCents: z.number(),
   payEntryId: z.string().nullable(),
   returnTransferId: z.string().nullable(),

@@ -5,7 +5,7 @@ import { sumOf } from "./money";
 import { wholePercentages } from "./percentages";
 
 /** Entries of one type, summed with their refunds taken off. */
-export type FlowPart = { type: EntryType; outsideTrading: boolean; cents: number };
+export type FlowPart = { type: EntryType; outsideTrading?: boolean; cents: number };
 
 export function flowOf(parts: readonly FlowPart[]): Flow {
   const sum = (type: EntryType, among: readonly FlowPart[]): number =>

@@ -1,0 +1,1 @@
+export type ImportQueries = Record<string, never>;
