@@ -1,0 +1,49 @@
+import { RateLimiterRes } from "rate-limiter-flexible";
+import { digest } from "../../utils/digest";
+import { TooManyTries } from "../../utils/refusal";
+import type { PublicContext } from "../core/context";
+
+const WINDOW_SECONDS = 15 * 60;
+
+/** How often each thing may happen in the window. */
+const allowances = {
+  failuresOfAccount: 10,
+  failuresOfAddress: 500,
+  triesOfCode: 5,
+  codesToAccount: 5,
+  codesFromAddress: 300,
+  signUpsFromAddress: 2000,
+};
+type Allowance = keyof typeof allowances;
+
+const limiterOf = (ctx: PublicContext, allowance: Allowance): ReturnType<PublicContext["store"]["limiter"]> =>
+  ctx.store.limiter({ keyPrefix: allowance, points: allowances[allowance], duration: WINDOW_SECONDS });
+
+export async function spend(ctx: PublicContext, allowance: Allowance, key: string): Promise<void> {
+  try {
+    await limiterOf(ctx, allowance).consume(digest(key));
+  } catch (error) {
+    throw error instanceof RateLimiterRes ? new TooManyTries(Math.ceil(error.msBeforeNext / 1000)) : error;
+  }
+}
+
+/**
+ * Runs the check of a secret. The try is counted first, so that guesses sent together cannot slip past the limit,
+ * and is given back if the check succeeds.
+ */
+export async function attempt<Result>(
+  ctx: PublicContext,
+  account: string,
+  check: () => Promise<Result>,
+): Promise<Result> {
+  await spend(ctx, "failuresOfAddress", ctx.client.address);
+  await spend(ctx, "failuresOfAccount", account);
+  const result = await check();
+  await limiterOf(ctx, "failuresOfAddress").reward(digest(ctx.client.address));
+  await limiterOf(ctx, "failuresOfAccount").reward(digest(account));
+  return result;
+}
+
+export async function forgiveFailures(ctx: PublicContext, account: string): Promise<void> {
+  await limiterOf(ctx, "failuresOfAccount").delete(digest(account));
+}

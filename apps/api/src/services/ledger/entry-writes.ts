@@ -1,0 +1,102 @@
+// Every change to a single entry goes through this file, whichever route asks for it.
+import type { Entry, ParsedOf, Routes } from "@waytally/shared";
+import type { StoredEntry } from "../../repositories/rows";
+import { demandOpen } from "../core/closed-months";
+import type { FleetContext, WriteContext } from "../core/context";
+import { recordChange } from "../core/history";
+import { photoPaths } from "../core/photo-keys";
+import { changedIn, newId, newRecord, revised, save } from "../core/records";
+import { replaceReading } from "../vehicles/readings";
+import { checkedEntry, demandOwnEntry, type EntryDraft } from "./entry-checks";
+import { demandUnsettled } from "./lines";
+
+const moneyFields = ["type", "amountCents", "refund"] as const;
+const readingFields = ["vehicleId", "day", "odometerKm"] as const;
+/** What a closed month fixes. A receipt may still be added, and a payment may still be put on other orders. */
+const closedFields = [
+  ...moneyFields,
+  ...readingFields,
+  ...(["categoryId", "accountId", "orderId", "driverMemberId", "occurredAt", "note", "volumeMl", "fullTank"] as const),
+];
+
+export const presentEntry = (entry: StoredEntry): Entry => ({ ...entry, photoPaths: photoPaths("entries", entry) });
+
+export function newEntryDraft(ctx: FleetContext, input: ParsedOf<Routes["entries"]["create"]>): EntryDraft {
+  const {
+    type,
+    amountCents,
+    categoryId,
+    accountId,
+    occurredAt,
+    refund = false,
+    fullTank = false,
+    allocations = [],
+  } = input;
+  const { orderId = null, vehicleId = null, driverMemberId = null, customerId = null } = input;
+  const { note = null, volumeMl = null, odometerKm = null } = input;
+  return {
+    ...newRecord(ctx, input.id),
+    ...{ type, amountCents, refund, categoryId, accountId, occurredAt, note },
+    ...{ orderId, vehicleId, driverMemberId, customerId, allocations, volumeMl, odometerKm, fullTank },
+    photoIds: [],
+    createdBy: ctx.member.id,
+  };
+}
+
+async function followInMaintenance({ repos }: WriteContext, entry: StoredEntry): Promise<void> {
+  const [record] = await repos.maintenance.find({ entryId: entry.id });
+  if (!record) return;
+  const stillItsCost = entry.type === "expense" && !entry.refund;
+  await save(repos.maintenance, revised(record, stillItsCost ? { costCents: entry.amountCents } : { entryId: null }));
+}
+
+export async function saveEntry(
+  ctx: WriteContext,
+  before: StoredEntry | null,
+  draft: EntryDraft,
+  action?: "restored",
+): Promise<StoredEntry> {
+  const { entries, allocations } = ctx.repos;
+  const after = await checkedEntry(ctx, draft, before);
+  const { id, vehicleId, day, odometerKm } = after;
+  if (changedIn(closedFields, before, after)) await demandOpen(ctx, [before?.day, day], "occurredAt");
+  if (before && changedIn(moneyFields, before, after)) {
+    await demandUnsettled(ctx, id);
+    await followInMaintenance(ctx, after);
+  }
+  await Promise.all([
+    before ? entries.update({ id }, after) : entries.insert(after),
+    recordChange(ctx, "entry", { before, after }, action),
+  ]);
+  if (before?.allocations.length) await allocations.remove({ entryId: id });
+  await allocations.insert(after.allocations.map((share) => ({ ...share, id: newId(), entryId: id })));
+  if ((odometerKm ?? before?.odometerKm ?? null) !== null && changedIn(readingFields, before, after)) {
+    await replaceReading(
+      ctx,
+      { id, source: "fuel" },
+      vehicleId && odometerKm !== null ? { vehicleId, day, odometerKm } : null,
+    );
+  }
+  return after;
+}
+
+export function changeEntry(ctx: WriteContext, entry: StoredEntry, changes: Partial<EntryDraft>): Promise<StoredEntry> {
+  return saveEntry(ctx, entry, revised<EntryDraft>(entry, changes));
+}
+
+/** Moves an entry out of the books to where it can be restored from. Its photos stay. */
+export async function deleteEntry(ctx: WriteContext, entry: StoredEntry): Promise<void> {
+  const { repos } = ctx;
+  const { id, categoryId, accountId, customerId } = entry;
+  demandOwnEntry(ctx, entry);
+  await demandOpen(ctx, [entry.day]);
+  await demandUnsettled(ctx, id);
+  const [record] = await repos.maintenance.find({ entryId: id });
+  if (record) await save(repos.maintenance, revised(record, { entryId: null }));
+  if (entry.odometerKm !== null) await replaceReading(ctx, { id, source: "fuel" }, null);
+  if (entry.allocations.length > 0) await repos.allocations.remove({ entryId: id });
+  await repos.entries.remove({ id });
+  const deleted = { deletedAt: ctx.now, deletedBy: ctx.member.id, maintenanceRecordId: record?.id ?? null };
+  await repos.deletedEntries.insert({ id, entry, categoryId, accountId, customerId, ...deleted });
+  await recordChange(ctx, "entry", { before: entry, after: null });
+}

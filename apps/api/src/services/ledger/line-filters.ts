@@ -1,0 +1,79 @@
+import {
+  categoryName,
+  languages,
+  nameKey,
+  readTypedAmount,
+  type EntryFilter,
+  type LedgerFilter,
+  type TransferFilter,
+} from "@waytally/shared";
+import type { EntryRow, TransferRow } from "../../repositories/rows";
+import type { FleetRepos } from "../../repositories/store";
+import type { Where } from "../../repositories/table";
+import { vehiclesMatching } from "../vehicles/plates";
+
+type Searched = Pick<EntryRow, "note" | "amountCents" | "orderId">;
+
+/** The ways in which any line can match a search: by its note, its exact amount or its order's whole number. */
+async function lineMatches(repos: FleetRepos, q: string): Promise<Where<Searched>[]> {
+  const readings = [readTypedAmount(q, "."), readTypedAmount(q, ",")];
+  const amounts = readings.flatMap((reading) => ("cents" in reading ? [Math.abs(reading.cents)] : []));
+  const orderIds = await repos.orders.ids({ orderNoKey: nameKey(q) });
+  return [{ note: { contains: q } }, { amountCents: { in: amounts } }, { orderId: { in: orderIds } }];
+}
+
+async function entrySearch(repos: FleetRepos, q: string): Promise<Where<EntryRow>> {
+  const [common, vehicleIds, categories] = await Promise.all([
+    lineMatches(repos, q),
+    vehiclesMatching(repos, q),
+    repos.categories.find({}),
+  ]);
+  const named = categories.filter((category) =>
+    languages.some((language) => nameKey(categoryName(category, language)).startsWith(nameKey(q))),
+  );
+  return { any: [...common, { vehicleId: { in: vehicleIds } }, { categoryId: { in: named.map(({ id }) => id) } }] };
+}
+
+/** An order's own entries, and the payments that cover it among others. */
+export async function entriesOfOrder(repos: FleetRepos, orderId: string): Promise<Where<EntryRow>> {
+  const shares = await repos.allocations.find({ orderId });
+  return { any: [{ orderId }, { id: { in: shares.map((share) => share.entryId) } }] };
+}
+
+export async function entriesWhere(repos: FleetRepos, filter: EntryFilter): Promise<Where<EntryRow>> {
+  const { from, to, type, categoryId, accountId, vehicleId, driverMemberId, costColumn, outsideTrading, hasVehicle } =
+    filter;
+  const all: Where<EntryRow>[] = [];
+  if (costColumn) {
+    all.push({
+      categoryId: { in: await repos.categories.ids({ type: "expense", outsideTrading: false, costColumn }) },
+    });
+  }
+  if (outsideTrading !== undefined) all.push({ categoryId: { in: await repos.categories.ids({ outsideTrading }) } });
+  if (hasVehicle !== undefined) all.push({ vehicleId: hasVehicle ? { not: null } : null });
+  if (filter.orderId) all.push(await entriesOfOrder(repos, filter.orderId));
+  if (filter.q) all.push(await entrySearch(repos, filter.q));
+  return { day: { from, to }, type, categoryId, accountId, vehicleId, driverMemberId, all };
+}
+
+export async function transfersWhere(repos: FleetRepos, filter: TransferFilter): Promise<Where<TransferRow>> {
+  const { from, to, accountId, orderId, q } = filter;
+  const all: Where<TransferRow>[] = [];
+  if (accountId) all.push({ any: [{ fromAccountId: accountId }, { toAccountId: accountId }] });
+  if (q) all.push({ any: await lineMatches(repos, q) });
+  return { day: { from, to }, orderId, all };
+}
+
+export type LedgerWhere = { entries: Where<EntryRow> | null; transfers: Where<TransferRow> | null };
+
+/** Null stands for a kind of line that the filter rules out: a transfer has no category, vehicle or driver. */
+export async function ledgerWhere(repos: FleetRepos, { type, ...filter }: LedgerFilter): Promise<LedgerWhere> {
+  const { from, to, accountId, orderId, q, ...ofEntries } = filter;
+  const withTransfers =
+    (type ?? "transfer") === "transfer" && Object.values(ofEntries).every((value) => value === undefined);
+  const [entries, transfers] = await Promise.all([
+    type === "transfer" ? null : entriesWhere(repos, { ...filter, type }),
+    withTransfers ? transfersWhere(repos, filter) : null,
+  ]);
+  return { entries, transfers };
+}

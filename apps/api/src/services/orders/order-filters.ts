@@ -1,0 +1,30 @@
+import { nameKey, orderStatuses, type OrderFilter } from "@waytally/shared";
+import type { SummedOrder } from "../../repositories/rows";
+import type { Where } from "../../repositories/table";
+import { demand, type FleetContext } from "../core/context";
+import { vehiclesMatching } from "../vehicles/plates";
+
+export const newestOrdersFirst = { by: ["day", "createdAt", "id"], descending: true } as const;
+export const oldestOrdersFirst = { by: newestOrdersFirst.by };
+
+const unfinished = orderStatuses.filter((status) => status !== "completed");
+
+export async function ordersWhere(ctx: FleetContext, filter: OrderFilter): Promise<Where<SummedOrder>> {
+  const { from, to, status, cancelled, customerId, vehicleId, driverMemberId, running, unpaid, q } = filter;
+  const all: Where<SummedOrder>[] = [];
+  if (running) all.push({ status: { in: unfinished }, cancelled: false });
+  if (unpaid) {
+    // Which orders match would tell a driver what customers have paid.
+    demand(ctx, "books.read", "unpaid");
+    all.push({ owedCents: { from: 1 } });
+  }
+  if (q) {
+    const text = { contains: nameKey(q) };
+    const [vehicleIds, customerIds] = await Promise.all([
+      vehiclesMatching(ctx.repos, q),
+      ctx.repos.customers.ids({ nameKey: text }),
+    ]);
+    all.push({ any: [{ searchText: text }, { vehicleId: { in: vehicleIds } }, { customerId: { in: customerIds } }] });
+  }
+  return { day: { from, to }, status, cancelled, customerId, vehicleId, driverMemberId, all };
+}

@@ -1,0 +1,25 @@
+import type { DayRange, FlowPart } from "@waytally/shared";
+import type { EntryFact } from "../../repositories/rows";
+import type { FleetRepos } from "../../repositories/store";
+
+/** The entries of a range, summed by type, by whether they are trading, and by one more field. */
+export async function flowParts<By extends "day" | "month" | "categoryId">(
+  { sums, categories }: FleetRepos,
+  where: { day: DayRange; vehicleId?: string },
+  by: By,
+): Promise<(FlowPart & Pick<EntryFact, By>)[]> {
+  const sum = (categoryId?: { in: string[] }): Promise<Pick<EntryFact, By | "type" | "cents">[]> =>
+    sums.entries({ where: { ...where, categoryId }, by: [by, "type"], of: ["cents"] });
+  const [everything, outside] = await Promise.all([
+    sum(),
+    categories.ids({ outsideTrading: true }).then((ids) => (ids.length > 0 ? sum({ in: ids }) : [])),
+  ]);
+  const outsideCents = new Map(outside.map((part) => [part[by] + part.type, part.cents]));
+  return [
+    ...everything.map((part) => {
+      const cents = part.cents - (outsideCents.get(part[by] + part.type) ?? 0);
+      return { ...part, cents, outsideTrading: false };
+    }),
+    ...outside.map((part) => ({ ...part, outsideTrading: true })),
+  ];
+}

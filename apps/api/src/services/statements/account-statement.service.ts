@@ -1,0 +1,41 @@
+import { cashEffectCents, shiftDay, type LedgerLine, type Routes } from "@waytally/shared";
+import type { Service } from "../core/context";
+import { existing } from "../core/records";
+import { ledgerPage } from "../ledger/ledger.service";
+import { ledgerWhere } from "../ledger/line-filters";
+import { accountFlows, type LineWhere } from "./account-flows";
+
+function changeBy(line: LedgerLine, accountId: string): number {
+  if (line.type !== "transfer") return cashEffectCents(line);
+  return line.toAccountId === accountId ? line.amountCents : -line.amountCents;
+}
+
+function laterThatDay({ day, occurredAt, id }: LedgerLine): LineWhere {
+  const sameMoment: LineWhere = { occurredAt, id: { from: id }, all: [{ id: { not: id } }] };
+  return { day, occurredAt: { from: occurredAt }, any: [{ occurredAt: { not: occurredAt } }, sameMoment] };
+}
+
+/** Balances are worked back from today's, in one snapshot, so the newest page costs the same however old the account. */
+export const accountStatement: Service<Routes["statements"]["account"]> = (
+  { store, scope },
+  { id, from, to, ...page },
+) =>
+  store.snapshot(scope, async (repos) => {
+    const net = async (lines: LineWhere): Promise<number> => (await accountFlows(repos, [id], lines)).netCents;
+    const [account, { items, nextCursor }, sinceStart, inRange] = await Promise.all([
+      existing(repos.accounts, id),
+      ledgerWhere(repos, { accountId: id, from, to }).then((where) => ledgerPage(repos, where, page)),
+      net({ day: { from } }),
+      net({ day: { from, to } }),
+    ]);
+    const [top] = items;
+    const later = top ? await Promise.all([net({ day: { from: shiftDay(top.day, 1) } }), net(laterThatDay(top))]) : [];
+    let balanceCents = later.reduce((balance, change) => balance - change, account.balanceCents);
+    const lines = items.map((line) => {
+      const stated = { line, changeCents: changeBy(line, id), balanceCents };
+      balanceCents -= stated.changeCents;
+      return stated;
+    });
+    const openingCents = account.balanceCents - sinceStart;
+    return { items: lines, nextCursor, openingCents, closingCents: openingCents + inRange };
+  });
