@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { languages, type Language } from "@waytally/shared";
 import { getLocales } from "expo-localization";
+import { Platform } from "react-native";
 import { create } from "zustand";
 import { i18n } from "./i18n";
 
@@ -33,6 +34,7 @@ async function apply(choice: Language | null): Promise<void> {
   const language = choice ?? deviceLanguage();
   if (language !== "en") i18n.addResourceBundle(language, "translation", (await translations[language]()).strings);
   await i18n.changeLanguage(language);
+  if (Platform.OS === "web") document.documentElement.lang = language;
   useLanguageStore.setState({ language, choice });
 }
 

@@ -1,0 +1,67 @@
+import { useEffect, useId, type ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { create } from "zustand";
+import { useTranslation } from "@/i18n";
+import { space } from "@/theme";
+import { Button } from "./button";
+import { Overlay } from "./overlay";
+import { Pair, Stack } from "./stack";
+import { Text, TextSlot } from "./text";
+
+export type Question = {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+};
+
+type State = { asked: (Question & { resolve: (agreed: boolean) => void }) | null; hosts: string[] };
+const useQuestion = create<State>(() => ({ asked: null, hosts: [] }));
+
+function answer(agreed: boolean): void {
+  useQuestion.getState().asked?.resolve(agreed);
+  useQuestion.setState({ asked: null });
+}
+
+/** Asks a yes-or-no question, and resolves with the answer. */
+export function confirm(question: Question): Promise<boolean> {
+  answer(false);
+  return new Promise((resolve) => useQuestion.setState({ asked: { ...question, resolve } }));
+}
+
+/** iOS shows a modal over another only from inside it, so each sheet has a host, and the newest one asks. */
+export function ConfirmHost(): ReactNode {
+  const { t } = useTranslation();
+  const id = useId();
+  const asked = useQuestion((state) => (state.hosts.at(-1) === id ? state.asked : null));
+
+  useEffect(() => {
+    useQuestion.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+    return () => useQuestion.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
+  }, [id]);
+
+  if (!asked) return null;
+  return (
+    <Overlay visible centred label={asked.title} onClose={() => answer(false)}>
+      <ScrollView contentContainerStyle={styles.body}>
+        <Stack gap="sm">
+          <Text role="heading" aria-level={2} variant="heading">
+            {asked.title}
+          </Text>
+          <TextSlot color="muted">{asked.message}</TextSlot>
+        </Stack>
+        <Pair>
+          <Button variant="neutral" label={asked.cancelLabel ?? t("common.cancel")} onPress={() => answer(false)} />
+          <Button
+            variant={asked.danger ? "danger" : "primary"}
+            label={asked.confirmLabel}
+            onPress={() => answer(true)}
+          />
+        </Pair>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({ body: { gap: space.edge, padding: space.xl } });

@@ -1,0 +1,40 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useTheme, type ColorName } from "@/theme";
+
+type IoniconName = keyof typeof Ionicons.glyphMap;
+export type IconName = IoniconName | "truck" | "truck-outline";
+
+type Props = { name: IconName; size?: number; color?: ColorName };
+
+/** Always a decoration: the control around it carries the label. */
+export function Icon({ name, size = 20, color = "text" }: Props): ReactNode {
+  const glyph = { size, color: useTheme().colors[color] };
+  return (
+    <View aria-hidden style={[styles.box, { width: size, height: size }]}>
+      {name === "truck" || name === "truck-outline" ? (
+        <MaterialCommunityIcons name={name} {...glyph} />
+      ) : (
+        <Ionicons name={name} {...glyph} />
+      )}
+    </View>
+  );
+}
+
+const paperGlyphs: Record<string, IoniconName> = {
+  "chevron-left": "chevron-back",
+  "chevron-right": "chevron-forward",
+  "chevron-up": "chevron-up",
+  "menu-up": "chevron-up",
+  "clock-outline": "time-outline",
+  "keyboard-outline": "keypad-outline",
+};
+
+/** Draws the few icons that Paper's calendar and clock ask for by their Material names. */
+export function paperIcon({ name, size, color }: { name: string; size: number; color?: string }): ReactNode {
+  return <Ionicons aria-hidden name={paperGlyphs[name] ?? "chevron-down"} size={size} color={color} />;
+}
+
+const styles = StyleSheet.create({ box: { alignItems: "center", justifyContent: "center" } });

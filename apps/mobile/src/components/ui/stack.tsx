@@ -1,0 +1,59 @@
+import { Children, type ReactNode } from "react";
+import { View, type ViewProps, type ViewStyle } from "react-native";
+import { makeStyles, space, useSplit } from "@/theme";
+
+type Props = ViewProps & {
+  gap?: keyof typeof space | "none";
+  align?: ViewStyle["alignItems"];
+  justify?: ViewStyle["justifyContent"];
+  /** Takes the room that its siblings leave. */
+  grow?: boolean;
+};
+
+export function Stack({ gap = "md", align, justify, grow, style, ...rest }: Props): ReactNode {
+  const styles = useStyles();
+  const spacing = { gap: gap === "none" ? 0 : space[gap], alignItems: align, justifyContent: justify };
+  return <View style={[spacing, grow && styles.grow, style]} {...rest} />;
+}
+
+export function Row({ gap = "sm", align = "center", wrap, style, ...rest }: Props & { wrap?: boolean }): ReactNode {
+  const styles = useStyles();
+  return <Stack gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} {...rest} />;
+}
+
+/** Equal shares of one line, such as two fields or two buttons. They stack when each would get less than `min`. */
+export function Pair({ min = 130, children }: { min?: number; children: ReactNode }): ReactNode {
+  return (
+    <Row wrap gap="md" align="flex-start">
+      {Children.map(
+        children,
+        (child) => child && <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: min }}>{child}</View>,
+      )}
+    </Row>
+  );
+}
+
+/** Each child is a column at the desk, as wide as its weight. On a phone they follow one another. */
+export function Columns({ weights = [], children }: { weights?: number[]; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const split = useSplit();
+  return (
+    <Stack gap={split ? "lg" : "md"} style={split && styles.row}>
+      {Children.map(
+        children,
+        (child, index) => child && <Stack style={split && [styles.grow, { flex: weights[index] ?? 1 }]}>{child}</Stack>,
+      )}
+    </Stack>
+  );
+}
+
+export function Divider(): ReactNode {
+  return <View style={useStyles().divider} />;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: { flexDirection: "row" },
+  wrap: { flexWrap: "wrap" },
+  grow: { flex: 1, minWidth: 0 },
+  divider: { height: 1, backgroundColor: colors.border },
+}));
