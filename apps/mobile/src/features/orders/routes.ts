@@ -1,0 +1,34 @@
+import { field, orderFilters } from "@waytally/shared";
+import { defineScreen } from "@/navigation/define-screen";
+
+export const ordersScreens = {
+  Orders: defineScreen({
+    path: "orders",
+    params: { ...orderFilters, selected: field.id.optional() },
+    access: "records.read",
+    preload: true,
+    load: async () => (await import("./screens/orders-screen")).OrdersScreen,
+  }),
+  OrderDetail: defineScreen({
+    path: "orders/:id",
+    params: { id: field.id },
+    access: "records.read",
+    tab: "Orders",
+    preload: true,
+    load: async () => (await import("./screens/order-detail-screen")).OrderDetailScreen,
+  }),
+  OrderEdit: defineScreen({
+    path: "order-form",
+    params: { id: field.id.optional(), copyOf: field.id.optional() },
+    access: "orders.write",
+    tab: "Orders",
+    load: async () => (await import("./screens/order-edit-screen")).OrderEditScreen,
+  }),
+  AdjustmentEdit: defineScreen({
+    path: "adjustment-form",
+    params: { orderId: field.id, id: field.id.optional() },
+    access: "books.write",
+    tab: "Orders",
+    load: async () => (await import("./screens/adjustment-edit-screen")).AdjustmentEditScreen,
+  }),
+};

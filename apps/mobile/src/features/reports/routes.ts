@@ -1,0 +1,20 @@
+import { shape } from "@waytally/shared";
+import * as z from "zod";
+import { defineScreen } from "@/navigation/define-screen";
+
+export const reportsScreens = {
+  Reports: defineScreen({
+    path: "reports",
+    params: { by: z.enum(["day", "month"]).optional(), ...shape.optionalRange },
+    access: "books.read",
+    tab: "Overview",
+    load: async () => (await import("./screens/reports-screen")).ReportsScreen,
+  }),
+  VehicleCosts: defineScreen({
+    path: "vehicle-costs",
+    params: shape.optionalRange,
+    access: "books.read",
+    tab: "Vehicles",
+    load: async () => (await import("./screens/vehicle-costs-screen")).VehicleCostsScreen,
+  }),
+};

@@ -1,0 +1,2 @@
+// A browser handles gestures itself.
+export { View as GestureRoot } from "react-native";

@@ -1,0 +1,2 @@
+// A browser's own Intl is complete.
+export {};
