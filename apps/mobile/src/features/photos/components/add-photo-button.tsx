@@ -1,0 +1,54 @@
+import { MAX_PHOTOS } from "@waytally/shared";
+import { useState, type ReactNode } from "react";
+import { Linking, Platform } from "react-native";
+import { Banner, Button, Sheet, toast } from "@/components/ui";
+import { useDisclosure } from "@/hooks";
+import { codeText, useTranslation } from "@/i18n";
+import type { PhotoSource } from "@/platform";
+import { useWide } from "@/theme";
+import { usePhotoPicker, type PickProblem } from "../hooks/use-photo-picker";
+
+type Props = {
+  /** How many the record has. */
+  count: number;
+  /** Called for each photo once it is safe on the device. */
+  onKept: (photoId: string) => unknown;
+  onBusy?: (busy: boolean) => void;
+};
+
+export function AddPhotoButton({ count, onKept, onBusy }: Props): ReactNode {
+  const { t } = useTranslation();
+  const sheet = useDisclosure();
+  const atDesk = useWide() && Platform.OS === "web";
+  const { busy, pick } = usePhotoPicker(onKept, onBusy);
+  const [problem, setProblem] = useState<PickProblem | null>(null);
+  const room = MAX_PHOTOS - count;
+  const tally = `${Math.min(count, MAX_PHOTOS)}/${MAX_PHOTOS}`;
+
+  // The sheet stays up under the picker, since iOS cannot show one while the other is leaving.
+  const pickFrom = async (source: PhotoSource): Promise<void> => {
+    const met = await pick(source, room);
+    setProblem(met);
+    if (!met) sheet.close();
+    else sheet.open();
+  };
+  const start = (): void => {
+    setProblem(null);
+    if (room <= 0) toast.error(codeText(t, "too_many_photos"));
+    else if (atDesk) void pickFrom("library");
+    else sheet.open();
+  };
+  const settings = { label: t("photos.openSettings"), onPress: () => void Linking.openSettings() };
+  const disabled = busy || room <= 0;
+
+  return (
+    <>
+      <Button variant="neutral" icon="camera-outline" label={tally} aria-label={`${t("photos.add")}, ${tally}`} loading={busy} onPress={start} />
+      <Sheet visible={sheet.visible} title={t("photos.add")} onClose={sheet.close}>
+        {problem && <Banner text={t(`photos.${problem}`)} action={problem === "notKept" ? undefined : settings} />}
+        {!atDesk && <Button icon="camera-outline" label={t("photos.camera")} disabled={disabled} onPress={() => pickFrom("camera")} />}
+        <Button variant="secondary" icon="images-outline" label={t("photos.library")} disabled={disabled} onPress={() => pickFrom("library")} />
+      </Sheet>
+    </>
+  );
+}
