@@ -1,7 +1,14 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { API_PREFIX, type Me, type Role } from "@waytally/shared";
 import { Mutex } from "async-mutex";
 import { AxiosError } from "axios";
 import type { OutboxStorage, Platform } from "@/platform";
+
+// The socket is not part of a platform, and must not reach for a real network from here.
+jest.mock("socket.io-client", () => {
+  const socket = { on: () => socket, connect: () => socket, disconnect: () => socket };
+  return { io: () => socket };
+});
 
 export const SERVER = "https://books.test";
 
@@ -57,6 +64,8 @@ export function testPlatform(me: Me | null = null, answers: Record<string, unkno
   const watchers = new Set<(connected: boolean) => void>();
   let token = me && `token-${newId()}`;
   let connected = true;
+  // Whoever an earlier test left signed in is not this token's user.
+  void AsyncStorage.removeItem("waytally.me");
 
   const platform = {
     server: { changeable: true, load: async () => undefined, get: () => SERVER, set: jest.fn(async () => undefined) },
