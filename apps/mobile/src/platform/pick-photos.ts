@@ -12,6 +12,6 @@ export async function pickPhotos(source: PhotoSource, limit: number): Promise<st
     allowsMultipleSelection: source === "library" && limit > 1,
     selectionLimit: limit,
   });
-  // Browsers and older Android pickers ignore the limit.
+  // A browser ignores the limit.
   return (assets ?? []).slice(0, limit).map((asset) => asset.uri);
 }

@@ -1,4 +1,4 @@
-import { nameKey, plateKey, readTypedAmount } from "@waytally/shared";
+import { categoryName, languages, nameKey, plateKey, readTypedAmount } from "@waytally/shared";
 import type { Category, Entry, LedgerFilter, LedgerLine } from "@waytally/shared";
 
 /** What the ledger's filters need to know of an entry beyond its own fields. */
@@ -6,8 +6,11 @@ type Named = { category?: Category; plate?: string };
 
 function matchesSearch(entry: Entry, search: string, { category, plate }: Named): boolean {
   const amounts = [readTypedAmount(search, "."), readTypedAmount(search, ",")];
+  const wanted = nameKey(search);
   return (
-    [entry.note, entry.orderNo, category?.name].some((text) => text && nameKey(text).includes(nameKey(search))) ||
+    nameKey(entry.note ?? "").includes(wanted) ||
+    nameKey(entry.orderNo ?? "") === wanted ||
+    languages.some((language) => category && nameKey(categoryName(category, language)).startsWith(wanted)) ||
     (plate !== undefined && plateKey(plate).includes(plateKey(search))) ||
     amounts.some((amount) => "cents" in amount && amount.cents === entry.amountCents)
   );

@@ -1,7 +1,7 @@
 import { create } from "zustand";
 import { getPlatform } from "@/platform/current";
 import { ApiError, callWithToken, connection, type ErrorCode } from "@/services/api";
-import { showDelivery } from "@/services/cache/deliveries";
+import { showDelivery } from "@/services/cache";
 import { startOutbox, sweepPhotos } from "@/services/outbox";
 import type { Clock, Outbox, OutboxItem, Owner, Refusal } from "@/services/outbox";
 

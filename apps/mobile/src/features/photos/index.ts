@@ -1,5 +1,5 @@
 export { AddPhotoButton } from "./components/add-photo-button";
-export { OrderPhotos } from "./components/order-photos";
+export { EntryPhotos, OrderPhotos } from "./components/photo-cards";
 export { PhotoStrip } from "./components/photo-strip";
 export { PhotoThumb } from "./components/photo-thumb";
 export { useRecordPhotos } from "./hooks/use-record-photos";

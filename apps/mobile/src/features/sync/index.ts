@@ -1,7 +1,7 @@
 export { SyncBanner } from "./components/sync-banner";
 export { UnsentBadge } from "./components/unsent-badge";
 export { useLinesWithUnsent } from "./hooks/use-lines-with-unsent";
-export { useChangeOrderStatus, useOrderStatus } from "./hooks/use-order-status";
+export { statusWithUnsent, useChangeOrderStatus, useOrderStatus } from "./hooks/use-order-status";
 export { useUnsentCount, useUnsentEntry } from "./hooks/use-unsent";
 export type { ShownLine, UnsentState } from "./lines-with-unsent";
 export { intoOpenMonth } from "./open-month";

@@ -1,4 +1,4 @@
-import type { InfiniteData } from "@tanstack/react-query";
+import type { InfiniteData, Query } from "@tanstack/react-query";
 import { routes, type Category, type Entry, type LedgerLine, type Order, type Page } from "@waytally/shared";
 import type { Route, Vehicle } from "@waytally/shared";
 import { entryMatches, newestFirst } from "../ledger-lines";
@@ -8,17 +8,21 @@ import { refreshTopics } from "./refresh";
 
 type Edit<Item> = (pages: Page<Item>[], input: object) => Page<Item>[];
 
+const isLoaded = (query: Query): boolean => query.state.data !== undefined;
+
+function pagesOf<Item>(query: Query): Page<Item>[] {
+  const { data } = query.state;
+  return isPaged(query) ? (data as InfiniteData<Page<Item>>).pages : [data as Page<Item>];
+}
+
 async function editLists<Item>(route: Route, edit: Edit<Item>): Promise<void> {
-  const loaded = { queryKey: [route.path], predicate: (query: { state: { data: unknown } }) => !!query.state.data };
+  const loaded = { queryKey: [route.path], predicate: isLoaded };
   // A reply on its way may be older than the delivery, and would undo this.
   await queryClient.cancelQueries(loaded);
   for (const query of queryClient.getQueryCache().findAll(loaded)) {
     const { data, dataUpdatedAt: updatedAt } = query.state;
-    const paged = data as InfiniteData<Page<Item>>;
-    const edited = isPaged(query)
-      ? { ...paged, pages: edit(paged.pages, inputOf(query)) }
-      : edit([data as Page<Item>], inputOf(query))[0];
-    queryClient.setQueryData(query.queryKey, edited, { updatedAt });
+    const pages = edit(pagesOf(query), inputOf(query));
+    queryClient.setQueryData(query.queryKey, isPaged(query) ? { ...(data as object), pages } : pages[0], { updatedAt });
   }
 }
 
@@ -62,11 +66,23 @@ export async function showDelivery(delivery: Delivery): Promise<void> {
     await editLists<Order>(routes.orders.list, (pages) =>
       pages.map((page) => ({ ...page, items: page.items.map((item) => (item.id === order.id ? order : item)) })),
     );
+    void refreshTopics(["books"]);
   } else if ("entry" in delivery) {
     await setRecord(routes.entries.get, delivery.entry);
     await editLists(routes.ledger.list, withEntry(delivery.entry));
+    void refreshTopics(delivery.entry.odometerKm === null ? ["books"] : ["books", "vehicles"]);
   } else {
     await editLists<LedgerLine>(routes.ledger.list, (pages) => withoutLine(pages, delivery.deletedEntryId));
+    void refreshTopics(["books", "vehicles"], delivery.deletedEntryId);
   }
-  void refreshTopics("entry" in delivery && delivery.entry.odometerKm !== null ? ["books", "vehicles"] : ["books"]);
+}
+
+/** The newest copy of an entry in any cached ledger, so that a row opens at once and without a network. */
+export function listedEntry(id: string): Entry | undefined {
+  return queryClient
+    .getQueryCache()
+    .findAll({ queryKey: [routes.ledger.list.path], predicate: isLoaded })
+    .flatMap((query) => pagesOf<LedgerLine>(query).flatMap((page) => page.items))
+    .filter((line): line is Entry => line.id === id && line.type !== "transfer")
+    .sort((a, b) => b.version - a.version)[0];
 }

@@ -27,8 +27,8 @@ export type Commands = {
   retry(id: string): Promise<void>;
   /** Forgets an item with its photos. Whatever the server has of it stays there. */
   discard(id: string): Promise<void>;
-  /** Hands a refused entry back to the form that is still open on it, which keeps its photos. */
-  withdraw(id: string): Promise<void>;
+  /** Hands a refused entry back to the form that is still open on it, which keeps its photos. False if it stays here. */
+  withdraw(id: string): Promise<boolean>;
 };
 
 type Parts = { shelf: Shelf; photos: Pick<PhotoFiles, "remove">; now(): number; onStored(): void };
@@ -141,9 +141,13 @@ export function createCommands({ shelf, photos, now, onStored }: Parts): Command
       }),
 
     withdraw: (id) =>
-      store(async (change) => {
-        const item = await storedEntry(change, id);
-        if (item?.refusal && !item.inDoubt) await change.remove(id);
-      }),
+      shelf
+        .change(async (change) => {
+          const item = await storedEntry(change, id);
+          if (!item?.refusal || item.inDoubt) return false;
+          await change.remove(id);
+          return true;
+        })
+        .catch(() => false),
   };
 }

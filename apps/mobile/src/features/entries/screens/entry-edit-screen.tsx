@@ -1,6 +1,21 @@
 import type { ReactNode } from "react";
-import { Screen } from "@/components/ui";
+import { QueryScreen } from "@/components/ui";
+import { useLookups } from "@/hooks/api";
+import { useTranslation } from "@/i18n";
+import { useParams } from "@/navigation";
+import { useOutbox } from "@/store/outbox-store";
+import { ExistingEntry } from "../components/existing-entry";
+import { NewEntry } from "../components/new-entry";
 
 export function EntryEditScreen(): ReactNode {
-  return <Screen title="EntryEdit" />;
+  const { t } = useTranslation();
+  const [params] = useParams("EntryEdit");
+  const { ready, error, refetch } = useLookups();
+  const outboxLoaded = useOutbox((state) => state.loaded);
+  const query = { data: (ready && outboxLoaded) || undefined, error, refetch, fetchStatus: "idle" } as const;
+  return (
+    <QueryScreen leading="close" title={t("common.quickEntry")} query={query}>
+      {() => (params.id ? <ExistingEntry key={params.id} id={params.id} /> : <NewEntry params={params} />)}
+    </QueryScreen>
+  );
 }

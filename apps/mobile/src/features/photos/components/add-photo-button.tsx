@@ -6,28 +6,34 @@ import { useDisclosure } from "@/hooks";
 import { codeText, useTranslation } from "@/i18n";
 import type { PhotoSource } from "@/platform";
 import { useWide } from "@/theme";
-import { usePhotoPicker, type PickProblem } from "../hooks/use-photo-picker";
+import { pickAndKeep, type PickProblem } from "../pick-and-keep";
 
 type Props = {
   /** How many the record has. */
   count: number;
   /** Called for each photo once it is safe on the device. */
   onKept: (photoId: string) => unknown;
-  onBusy?: (busy: boolean) => void;
+  /** For a form, whose Save must wait until the photos have been kept. */
+  onPicking?: (done: Promise<unknown>) => void;
 };
 
-export function AddPhotoButton({ count, onKept, onBusy }: Props): ReactNode {
+export function AddPhotoButton({ count, onKept, onPicking }: Props): ReactNode {
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const atDesk = useWide() && Platform.OS === "web";
-  const { busy, pick } = usePhotoPicker(onKept, onBusy);
+  const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<PickProblem | null>(null);
   const room = MAX_PHOTOS - count;
   const tally = `${Math.min(count, MAX_PHOTOS)}/${MAX_PHOTOS}`;
 
   // The sheet stays up under the picker, since iOS cannot show one while the other is leaving.
   const pickFrom = async (source: PhotoSource): Promise<void> => {
-    const met = await pick(source, room);
+    // Busy only from the picker's answer on, since some browsers never report that it was cancelled.
+    const met = await pickAndKeep(source, room, onKept, (kept) => {
+      setBusy(true);
+      onPicking?.(kept);
+    });
+    setBusy(false);
     setProblem(met);
     if (!met) sheet.close();
     else sheet.open();

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { cashEffectCents } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { Amount, Badge, categoryGlyphs, ListRow, PlateChip, StatusBadge } from "@/components/ui";
@@ -6,6 +5,7 @@ import { PhotoStrip, unsentPhoto } from "@/features/photos";
 import { useCategoryName, useFormat } from "@/hooks";
 import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
+import { useNavigation } from "@/navigation";
 import { dotted } from "@/lib/dotted";
 import type { EntryItem, OutboxItem } from "@/services/outbox";
 

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { dayIn } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -6,8 +5,10 @@ import { Button, Card, confirm, ErrorLine, PillButton, Row, Stack, toast } from 
 import { useErrorText, useFormat } from "@/hooks";
 import { useLookups } from "@/hooks/api";
 import { codeText, useTranslation } from "@/i18n";
+import { useNavigation } from "@/navigation";
 import type { OutboxItem, Refusal } from "@/services/outbox";
 import { outbox } from "@/store/outbox-store";
+import { space } from "@/theme";
 import { intoOpenMonth } from "../open-month";
 import { ItemSummary } from "./item-summary";
 

@@ -1,8 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { Banner } from "@/components/ui";
 import { useOnline } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
+import { useNavigation } from "@/navigation";
 import { useNewRelease } from "@/platform/new-release";
 import { useOutbox } from "@/store/outbox-store";
 import { useWide } from "@/theme";

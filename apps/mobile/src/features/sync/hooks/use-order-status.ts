@@ -9,10 +9,13 @@ const queuedFor = (items: readonly OutboxItem[], orderId: string): StatusItem[] 
   items.filter((item): item is StatusItem => item.kind === "status" && item.orderId === orderId && !item.refusal);
 
 /** An order's status once the changes that wait on this device have been made. */
+export function statusWithUnsent(order: Pick<Order, "id" | "status">, items: readonly OutboxItem[]): OrderStatus {
+  return queuedFor(items, order.id).reduce((now, { from, to }) => (from === now ? to : now), order.status);
+}
+
 export function useOrderStatus(order: Pick<Order, "id" | "status">): { status: OrderStatus; unsent: boolean } {
   const queued = useOutbox(useShallow((state) => queuedFor(state.items, order.id)));
-  const status = queued.reduce((now, { from, to }) => (from === now ? to : now), order.status);
-  return { status, unsent: queued.length > 0 };
+  return { status: statusWithUnsent(order, queued), unsent: queued.length > 0 };
 }
 
 async function changeStatus(order: Pick<Order, "id" | "orderNo">, from: OrderStatus, to: OrderStatus): Promise<void> {

@@ -1,0 +1,121 @@
+import { entryTypes } from "@waytally/shared";
+import { useRef, useState, type ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { Platform, useWindowDimensions, type TextInput } from "react-native";
+import { useLeaveGuard } from "@/components/form";
+import { ChoiceChips, Columns, Screen } from "@/components/ui";
+import type { Photo } from "@/features/photos";
+import { useLookups } from "@/hooks/api";
+import { useTranslation } from "@/i18n";
+import { useCan } from "@/store/session-store";
+import { useWide } from "@/theme";
+import { isFuel } from "../choices";
+import { isFilledIn, setValues, type EntryForm, type EntryValues } from "../entry-values";
+import { useAmount } from "../hooks/use-amount";
+import { useCategoryChoice } from "../hooks/use-category-choice";
+import { altKeys, useEntryKeys, type Part } from "../hooks/use-entry-keys";
+import { useFuelText } from "../hooks/use-fuel-text";
+import { useKeyboardShown } from "../hooks/use-keyboard-shown";
+import { AmountCard, AmountMark } from "./amount-card";
+import { CategoryChips } from "./category-chips";
+import { EntryFooter } from "./entry-footer";
+import { EntryLinks } from "./entry-links";
+import { KeyGuide } from "./key-guide";
+import { Keypad } from "./keypad";
+import { NoteAndPhotos } from "./note-and-photos";
+import { PartSheet } from "./part-sheet";
+
+type Props = {
+  form: EntryForm;
+  /** Given for a new entry. */
+  onSaveAndAddAnother?: () => Promise<void>;
+  /** Given for one that exists. */
+  onDelete?: () => void;
+  photos?: readonly Photo[];
+  /** A customer's payment stays income, and its orders are chosen in the payment form. */
+  isPayment?: boolean;
+  notice?: ReactNode;
+  children?: ReactNode;
+};
+
+const SHORT_SCREEN = 720;
+
+/** Quick entry's one screen, for a new entry and for an edit. */
+export function EntryLayout({ form, onSaveAndAddAnother, onDelete, photos = [], isPayment, notice, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const wide = useWide();
+  const compact = useWindowDimensions().height < SHORT_SCREEN;
+  const keyboardShown = useKeyboardShown();
+  const office = useCan()("books.write");
+  const { categoryById } = useLookups();
+  const isNew = !onDelete;
+  const values = useWatch({ control: form.control }) as EntryValues;
+  const amount = useAmount(form);
+  const amountInput = useRef<TextInput>(null);
+  const categories = useCategoryChoice(form, values.type, isNew);
+  const fuelText = useFuelText(values);
+  const [opened, setOpened] = useState<Part | null>(null);
+  const photosKept = useRef<Promise<unknown>>(undefined);
+  useLeaveGuard(isNew ? { ...form, dirty: form.dirty && isFilledIn(values) } : form);
+
+  const mayChooseType = office && !isPayment;
+  const absent: Partial<Record<Part, boolean>> = {
+    driver: !office,
+    order: isPayment,
+    refund: isPayment,
+    fuel: !fuelText && !isFuel(categoryById.get(values.categoryId ?? "")),
+  };
+  const parts = (Object.keys(altKeys) as Part[]).filter((part) => !absent[part]);
+
+  function goTo(part: Part): void {
+    if (absent[part]) return;
+    if (part === "note") form.setFocus("note");
+    else if (part === "refund") setValues(form, { refund: !values.refund });
+    else setOpened(part);
+  }
+  const focusAmount = (): void => amountInput.current?.focus();
+  async function save(addAnother: boolean): Promise<void> {
+    // A photo that is still being made into a JPEG belongs to this entry.
+    await photosKept.current;
+    if (addAnother) focusAmount();
+    await (addAnother && onSaveAndAddAnother ? onSaveAndAddAnother() : form.save());
+  }
+  useEntryKeys({ categories, mayChooseType, goTo, save, focusAmount, isAmount: (target) => target === amountInput.current });
+
+  const types = entryTypes.map((value) => ({ value, label: t(`common.${value}`) }));
+  return (
+    <Screen
+      leading="close"
+      title={t(isNew ? "common.quickEntry" : "entries.editTitle")}
+      actions={mayChooseType && <ChoiceChips wrap label={t("common.type")} options={types} value={values.type} onChange={categories.chooseType} />}
+      footer={
+        <EntryFooter form={form} values={values} onSave={save} onDelete={onDelete}>
+          {!wide && !keyboardShown && <Keypad compact={compact} onKey={amount.press} />}
+        </EntryFooter>
+      }
+    >
+      {notice}
+      <Columns weights={[3, 2]}>
+        <>
+          <AmountCard amount={amount} inputRef={amountInput}>
+            {!absent.refund && (
+              <AmountMark role="checkbox" aria-checked={values.refund} on={values.refund} icon={values.refund ? "checkmark" : "arrow-undo-outline"} label={t("entries.part.refund")} onPress={() => goTo("refund")} />
+            )}
+            {!absent.fuel && <AmountMark on={Boolean(fuelText)} icon="speedometer-outline" label={fuelText || t("entries.part.fuel")} onPress={() => goTo("fuel")} />}
+          </AmountCard>
+          <CategoryChips choice={categories} compact={compact} />
+          <EntryLinks form={form} values={values} parts={parts} onOpen={goTo} />
+          <NoteAndPhotos form={form} values={values} saved={photos} onPicking={(done) => (photosKept.current = done)} />
+          {children}
+        </>
+        {wide && (
+          <>
+            <Keypad onKey={amount.press} />
+            {Platform.OS === "web" && <KeyGuide categories={categories} parts={parts} mayChooseType={mayChooseType} isNew={isNew} />}
+          </>
+        )}
+      </Columns>
+      {opened && <PartSheet part={opened} values={values} onChange={(changes) => setValues(form, changes)} onClose={() => setOpened(null)} />}
+    </Screen>
+  );
+}

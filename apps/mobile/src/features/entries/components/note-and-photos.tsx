@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { TextField } from "@/components/form";
+import { Row, Stack } from "@/components/ui";
+import { AddPhotoButton, PhotoStrip, unsentPhoto, type Photo } from "@/features/photos";
+import { useTranslation } from "@/i18n";
+import { layout } from "@/theme";
+import { setValues, type EntryForm, type EntryValues } from "../entry-values";
+
+type Props = {
+  form: EntryForm;
+  values: EntryValues;
+  /** Those that the entry already has. */
+  saved: readonly Photo[];
+  onPicking: (done: Promise<unknown>) => void;
+};
+
+export function NoteAndPhotos({ form, values: { addedPhotoIds, removedPhotos }, saved, onPicking }: Props): ReactNode {
+  const { t } = useTranslation();
+  const changed = [...addedPhotoIds, ...removedPhotos.map(({ id }) => id)];
+  const photos = [...saved.filter(({ id }) => !changed.includes(id)), ...addedPhotoIds.map(unsentPhoto)];
+
+  const add = (id: string): void => setValues(form, { addedPhotoIds: [...form.getValues("addedPhotoIds"), id] });
+  const remove = (photo: Photo): void =>
+    setValues(form, { addedPhotoIds: addedPhotoIds.filter((id) => id !== photo.id), removedPhotos: [...removedPhotos, photo] });
+
+  return (
+    <Row align="flex-start">
+      <Stack grow>
+        <TextField hideLabel form={form} name="note" label={t("common.note")} placeholder={t("common.note")} returnKeyType="done" />
+      </Stack>
+      <PhotoStrip stacked photos={photos} side={layout.touch} onRemove={remove} />
+      <AddPhotoButton count={photos.length} onKept={add} onPicking={onPicking} />
+    </Row>
+  );
+}

@@ -1,0 +1,15 @@
+import { mlInVolumeUnit, type Entry } from "@waytally/shared";
+import { useFormat } from "@/hooks";
+import { useTranslation } from "@/i18n";
+import { dotted } from "@/lib/dotted";
+
+/** "210.5 L · 182,040 km · Full", or empty for an entry with none of them. */
+export function useFuelText({ volumeMl, odometerKm, fullTank }: Pick<Entry, "volumeMl" | "odometerKm" | "fullTank">): string {
+  const { t } = useTranslation();
+  const { number, distance, distanceUnit } = useFormat();
+  return dotted(
+    volumeMl !== null && `${number(volumeMl / mlInVolumeUnit[distanceUnit])} ${t(`entries.fuel.unit.${distanceUnit}`)}`,
+    odometerKm !== null && distance(odometerKm),
+    fullTank && t("entries.fuel.full"),
+  );
+}
