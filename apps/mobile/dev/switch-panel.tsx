@@ -18,7 +18,13 @@ export function SwitchPanel(): ReactNode {
       </Tap>
       <Sheet flush visible={sheet.visible} title="Network faults" onClose={sheet.close}>
         {faults.map(({ name, label, hint }) => (
-          <RadioRow key={name} label={label} hint={hint} value={name === fault} onSelect={() => useFault.setState({ fault: name })} />
+          <RadioRow
+            key={name}
+            label={label}
+            hint={hint}
+            value={name === fault}
+            onSelect={() => useFault.setState({ fault: name })}
+          />
         ))}
       </Sheet>
     </>
@@ -26,5 +32,15 @@ export function SwitchPanel(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tab: { position: "absolute", right: 0, top: "45%", width: 16, height: 44, alignItems: "center", justifyContent: "center", borderTopLeftRadius: radius.xs, borderBottomLeftRadius: radius.xs },
+  tab: {
+    position: "absolute",
+    right: 0,
+    top: "45%",
+    width: 16,
+    height: 44,
+    alignItems: "center",
+    justifyContent: "center",
+    borderTopLeftRadius: radius.xs,
+    borderBottomLeftRadius: radius.xs,
+  },
 });

@@ -30,7 +30,15 @@ export function TestLogins(): ReactNode {
       {signIn.error && <Banner tone="negative" text={errorText(signIn.error)} />}
       <Card flush title="Try the sample fleet">
         {logins.data.map((login) => (
-          <ListRow key={login.identifier} chevron icon="person-outline" title={`Sign in as ${login.role}`} subtitle={login.displayName} disabled={signIn.isPending} onPress={() => signIn.mutate(login)} />
+          <ListRow
+            key={login.identifier}
+            chevron
+            icon="person-outline"
+            title={`Sign in as ${login.role}`}
+            subtitle={login.displayName}
+            disabled={signIn.isPending}
+            onPress={() => signIn.mutate(login)}
+          />
         ))}
       </Card>
     </>

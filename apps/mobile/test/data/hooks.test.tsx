@@ -81,7 +81,10 @@ test("the last result stays while a filter changes, but one record never stands 
   });
   const { result, rerender } = await renderWithData(
     platform,
-    (key: string) => [useApiQuery(routes.orders.get, { id: key }).data, useApiList(routes.entries.list, { q: key }).data],
+    (key: string) => [
+      useApiQuery(routes.orders.get, { id: key }).data,
+      useApiList(routes.entries.list, { q: key }).data,
+    ],
     { initialProps: "a" },
   );
   await waitFor(() => expect(result.current).toEqual([{ orderNo: "A" }, ["A"]]));

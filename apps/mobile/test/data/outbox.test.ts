@@ -46,13 +46,16 @@ test("what a later release stored is left as it is", async () => {
   expect([world.sent, await storage.readAll("")]).toEqual([[], [JSON.stringify(later)]]);
 });
 
-test.each([0, 401, 408, 429, 500, 503])("status %d keeps the item waiting, for twice as long each time up to a minute", async (status) => {
-  const { outbox, world } = await open({}, new ApiError(status, status ? "internal" : "timeout"));
-  await outbox.addEntry(entry("a"));
-  while (world.waits.length < 8) await outbox.send();
-  expect(world.waits.slice(0, 8)).toEqual([1, 2, 4, 8, 16, 32, 60, 60].map((seconds) => seconds * 1000));
-  expect(world.items).toMatchObject([{ id: "a", refusal: null }]);
-});
+test.each([0, 401, 408, 429, 500, 503])(
+  "status %d keeps the item waiting, for twice as long each time up to a minute",
+  async (status) => {
+    const { outbox, world } = await open({}, new ApiError(status, status ? "internal" : "timeout"));
+    await outbox.addEntry(entry("a"));
+    while (world.waits.length < 8) await outbox.send();
+    expect(world.waits.slice(0, 8)).toEqual([1, 2, 4, 8, 16, 32, 60, 60].map((seconds) => seconds * 1000));
+    expect(world.items).toMatchObject([{ id: "a", refusal: null }]);
+  },
+);
 
 test("items keep their order when the clock is set back", async () => {
   const { outbox, world } = await open({}, new ApiError(0, "offline"));

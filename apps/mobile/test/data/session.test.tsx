@@ -27,7 +27,9 @@ test("a 401 ends the session that it was meant for, and no other", async () => {
 test("signing out leaves nothing of the fleet in memory, on disk or in the notifications", async () => {
   const { platform, requests } = testPlatform(meAs("admin"), { "GET /accounts": { items: [bank], nextCursor: null } });
   const { result } = await renderWithData(platform, useLookups);
-  await waitFor(async () => expect(await AsyncStorage.getItem("waytally.cache")).toContain(bank.name), { timeout: 10_000 });
+  await waitFor(async () => expect(await AsyncStorage.getItem("waytally.cache")).toContain(bank.name), {
+    timeout: 10_000,
+  });
 
   await act(signOut);
 

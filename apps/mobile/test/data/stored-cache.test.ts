@@ -21,7 +21,9 @@ test("the cache stays within its bound in bytes, keeping what Quick entry needs 
     client.setQueryData(key(age), months("账".repeat(40_000)), { updatedAt: Date.now() + 1_000_000 - age * 10_000 });
   }
   expect(Buffer.byteLength(stored())).toBeLessThan(MOST_CACHE_BYTES);
-  expect(restored().map((query) => query.queryKey)).toEqual(["essential", 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12].map((name) => key(name)));
+  expect(restored().map((query) => query.queryKey)).toEqual(
+    ["essential", 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12].map((name) => key(name)),
+  );
 });
 
 test("a list keeps its first page", () => {

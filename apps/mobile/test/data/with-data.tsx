@@ -10,7 +10,10 @@ import { newId } from "../support/test-platform";
 export async function renderWithData<Result, Props>(
   platform: Platform,
   useHook: (props: Props) => Result,
-  { initialProps, wrap = (children) => children }: { initialProps?: Props; wrap?: (children: ReactNode) => ReactNode } = {},
+  {
+    initialProps,
+    wrap = (children) => children,
+  }: { initialProps?: Props; wrap?: (children: ReactNode) => ReactNode } = {},
 ) {
   const onLookups = jest.fn();
   const Probe = () => onLookups(useLookups().ready);

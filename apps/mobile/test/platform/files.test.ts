@@ -48,7 +48,9 @@ test("a download is written piece by piece", async () => {
 
 test("a picked document always has a type, without which Android sends no part", async () => {
   const picked = { uri: "file:///cache/bill", name: "账单.csv" };
-  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [{ ...picked, size: 9, lastModified: 0 }] });
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValue({ canceled: false, assets: [{ ...picked, size: 9, lastModified: 0 }] });
   const part = { ...picked, type: "application/octet-stream" };
   expect(await files.pickDocument()).toEqual({ name: "账单.csv", size: 9, part });
 

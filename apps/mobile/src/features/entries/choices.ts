@@ -1,7 +1,17 @@
 import { orderStatuses, type Category, type CategoryKey, type EntryType, type Order } from "@waytally/shared";
 
 /** What is bought on the road comes first. The fleet's own categories follow the built-in ones, and "Other" is last. */
-const chipOrder: (CategoryKey | null)[] = ["freight", "fuel", "tolls", "meals", "maintenance", "loan", "insurance", null, "other"];
+const chipOrder: (CategoryKey | null)[] = [
+  "freight",
+  "fuel",
+  "tolls",
+  "meals",
+  "maintenance",
+  "loan",
+  "insurance",
+  null,
+  "other",
+];
 
 export function categoriesToOffer(categories: readonly Category[], type: EntryType, office: boolean): Category[] {
   return categories

@@ -34,7 +34,8 @@ export function isFilledIn({ amountCents, note, addedPhotoIds, volumeMl, odomete
   return Boolean(amountCents || note?.trim() || addedPhotoIds.length || volumeMl || odometerKm);
 }
 
-export const draftOfSource = (source: Source): EntryDraft => (source.unsent ? source.unsent.draft : draftOf(source.entry));
+export const draftOfSource = (source: Source): EntryDraft =>
+  source.unsent ? source.unsent.draft : draftOf(source.entry);
 
 export function valuesOf(source: Source): EntryValues {
   return { ...blankReceipt, ...draftOfSource(source), orderNo: (source.unsent ?? source.entry).orderNo };

@@ -29,7 +29,9 @@ export async function pickAndKeep(
   onKept: OnKept,
   onPicked: (kept: Promise<unknown>) => void,
 ): Promise<PickProblem | null> {
-  const picked = await getPlatform().photos.pick(source, limit).catch(() => null);
+  const picked = await getPlatform()
+    .photos.pick(source, limit)
+    .catch(() => null);
   if (!picked) return "notKept";
   if (picked === "denied") return `${source}Denied`;
   const kept = keepAll(picked, onKept);

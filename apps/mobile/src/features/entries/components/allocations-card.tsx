@@ -15,7 +15,12 @@ export function AllocationsCard({ entry }: Props): ReactNode {
   const { id, customerId, allocations } = entry;
   if (!customerId || !office) return null;
   const creditCents = signedCents(entry) - sumOf(allocations, (share) => share.amountCents);
-  const change = <PillButton label={t("entries.split.change")} onPress={() => navigation.navigate("PaymentEdit", { customerId, id })} />;
+  const change = (
+    <PillButton
+      label={t("entries.split.change")}
+      onPress={() => navigation.navigate("PaymentEdit", { customerId, id })}
+    />
+  );
   return (
     <Card flush title={t("entries.split.title")} aside={!entry.refund && change}>
       {allocations.map(({ orderId, orderNo, amountCents }) => (

@@ -24,7 +24,15 @@ export function EntryFooter({ form: { failure, saving }, values, onSave, onDelet
       {failure && <Banner tone="negative" text={codeText(t, failure.code)} action={retry} />}
       {children}
       <Row>
-        {onDelete && <IconButton icon="trash-outline" color="negative" label={t("common.delete")} onPress={onDelete} style={styles.delete} />}
+        {onDelete && (
+          <IconButton
+            icon="trash-outline"
+            color="negative"
+            label={t("common.delete")}
+            onPress={onDelete}
+            style={styles.delete}
+          />
+        )}
         <Stack grow>
           <Button label={t(`entries.save.${values.refund ? "refund" : values.type}`)} loading={saving} onPress={save} />
         </Stack>

@@ -41,7 +41,15 @@ type Props = {
 const SHORT_SCREEN = 720;
 
 /** Quick entry's one screen, for a new entry and for an edit. */
-export function EntryLayout({ form, onSaveAndAddAnother, onDelete, photos = [], isPayment, notice, children }: Props): ReactNode {
+export function EntryLayout({
+  form,
+  onSaveAndAddAnother,
+  onDelete,
+  photos = [],
+  isPayment,
+  notice,
+  children,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const wide = useWide();
   const compact = useWindowDimensions().height < SHORT_SCREEN;
@@ -80,14 +88,31 @@ export function EntryLayout({ form, onSaveAndAddAnother, onDelete, photos = [], 
     if (addAnother) focusAmount();
     await (addAnother && onSaveAndAddAnother ? onSaveAndAddAnother() : form.save());
   }
-  useEntryKeys({ categories, mayChooseType, goTo, save, focusAmount, isAmount: (target) => target === amountInput.current });
+  useEntryKeys({
+    categories,
+    mayChooseType,
+    goTo,
+    save,
+    focusAmount,
+    isAmount: (target) => target === amountInput.current,
+  });
 
   const types = entryTypes.map((value) => ({ value, label: t(`common.${value}`) }));
   return (
     <Screen
       leading="close"
       title={t(isNew ? "common.quickEntry" : "entries.editTitle")}
-      actions={mayChooseType && <ChoiceChips wrap label={t("common.type")} options={types} value={values.type} onChange={categories.chooseType} />}
+      actions={
+        mayChooseType && (
+          <ChoiceChips
+            wrap
+            label={t("common.type")}
+            options={types}
+            value={values.type}
+            onChange={categories.chooseType}
+          />
+        )
+      }
       footer={
         <EntryFooter form={form} values={values} onSave={save} onDelete={onDelete}>
           {!wide && !keyboardShown && <Keypad compact={compact} onKey={amount.press} />}
@@ -99,9 +124,23 @@ export function EntryLayout({ form, onSaveAndAddAnother, onDelete, photos = [], 
         <>
           <AmountCard amount={amount} inputRef={amountInput}>
             {!absent.refund && (
-              <AmountMark role="checkbox" aria-checked={values.refund} on={values.refund} icon={values.refund ? "checkmark" : "arrow-undo-outline"} label={t("entries.part.refund")} onPress={() => goTo("refund")} />
+              <AmountMark
+                role="checkbox"
+                aria-checked={values.refund}
+                on={values.refund}
+                icon={values.refund ? "checkmark" : "arrow-undo-outline"}
+                label={t("entries.part.refund")}
+                onPress={() => goTo("refund")}
+              />
             )}
-            {!absent.fuel && <AmountMark on={Boolean(fuelText)} icon="speedometer-outline" label={fuelText || t("entries.part.fuel")} onPress={() => goTo("fuel")} />}
+            {!absent.fuel && (
+              <AmountMark
+                on={Boolean(fuelText)}
+                icon="speedometer-outline"
+                label={fuelText || t("entries.part.fuel")}
+                onPress={() => goTo("fuel")}
+              />
+            )}
           </AmountCard>
           <CategoryChips choice={categories} compact={compact} />
           <EntryLinks form={form} values={values} parts={parts} onOpen={goTo} />
@@ -111,11 +150,20 @@ export function EntryLayout({ form, onSaveAndAddAnother, onDelete, photos = [], 
         {wide && (
           <>
             <Keypad onKey={amount.press} />
-            {Platform.OS === "web" && <KeyGuide categories={categories} parts={parts} mayChooseType={mayChooseType} isNew={isNew} />}
+            {Platform.OS === "web" && (
+              <KeyGuide categories={categories} parts={parts} mayChooseType={mayChooseType} isNew={isNew} />
+            )}
           </>
         )}
       </Columns>
-      {opened && <PartSheet part={opened} values={values} onChange={(changes) => setValues(form, changes)} onClose={() => setOpened(null)} />}
+      {opened && (
+        <PartSheet
+          part={opened}
+          values={values}
+          onChange={(changes) => setValues(form, changes)}
+          onClose={() => setOpened(null)}
+        />
+      )}
     </Screen>
   );
 }

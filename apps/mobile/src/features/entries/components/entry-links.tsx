@@ -9,7 +9,14 @@ import { layout, makeStyles, radius, space } from "@/theme";
 import type { EntryForm, EntryValues } from "../entry-values";
 import type { Part } from "../hooks/use-entry-keys";
 
-type CellProps = { form: EntryForm; name: keyof EntryValues; icon: IconName; label: string; text?: string | null; onPress: () => void };
+type CellProps = {
+  form: EntryForm;
+  name: keyof EntryValues;
+  icon: IconName;
+  label: string;
+  text?: string | null;
+  onPress: () => void;
+};
 
 function Cell({ form, name, icon, label, text, onPress }: CellProps): ReactNode {
   const { t } = useTranslation();
@@ -46,7 +53,9 @@ export function EntryLinks({ form, values, parts, onOpen }: Props): ReactNode {
   const format = useFormat();
   const { accountById, vehicleById, memberById } = useLookups();
   const cell = (part: Part, name: keyof EntryValues, icon: IconName, text: CellProps["text"]): ReactNode =>
-    parts.includes(part) && <Cell {...{ form, name, icon, text }} label={t(`entries.part.${part}`)} onPress={() => onOpen(part)} />;
+    parts.includes(part) && (
+      <Cell {...{ form, name, icon, text }} label={t(`entries.part.${part}`)} onPress={() => onOpen(part)} />
+    );
   return (
     <View style={styles.card}>
       <View style={[styles.line, styles.first]}>
@@ -64,9 +73,28 @@ export function EntryLinks({ form, values, parts, onOpen }: Props): ReactNode {
 
 // Each cell draws its top and left edge, and the card hides those along its own, so the grid holds when cells wrap.
 const useStyles = makeStyles(({ colors }) => ({
-  card: { overflow: "hidden", borderWidth: 1, borderRadius: radius.lg, borderColor: colors.border, backgroundColor: colors.card, boxShadow: `0 3px 10px ${colors.shadow}` },
+  card: {
+    overflow: "hidden",
+    borderWidth: 1,
+    borderRadius: radius.lg,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: `0 3px 10px ${colors.shadow}`,
+  },
   line: { flexDirection: "row", flexWrap: "wrap", marginLeft: -1 },
   first: { marginTop: -1 },
-  cell: { flexGrow: 1, maxWidth: "100%", minHeight: layout.touch, alignItems: "flex-start", gap: 1, paddingLeft: 14, paddingRight: space.sm, paddingVertical: 7, borderTopWidth: 1, borderLeftWidth: 1, borderColor: colors.border },
+  cell: {
+    flexGrow: 1,
+    maxWidth: "100%",
+    minHeight: layout.touch,
+    alignItems: "flex-start",
+    gap: 1,
+    paddingLeft: 14,
+    paddingRight: space.sm,
+    paddingVertical: 7,
+    borderTopWidth: 1,
+    borderLeftWidth: 1,
+    borderColor: colors.border,
+  },
   value: { maxWidth: "100%", lineHeight: 20 },
 }));

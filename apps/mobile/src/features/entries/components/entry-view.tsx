@@ -1,6 +1,16 @@
 import { cashEffectCents, monthOf, type Entry } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { Banner, Card, categoryGlyphs, DetailRow, HeroCard, PlateChip, Screen, Text, type IconName } from "@/components/ui";
+import {
+  Banner,
+  Card,
+  categoryGlyphs,
+  DetailRow,
+  HeroCard,
+  PlateChip,
+  Screen,
+  Text,
+  type IconName,
+} from "@/components/ui";
 import { EntryPhotos } from "@/features/photos";
 import { useCategoryName, useFormat } from "@/hooks";
 import { useLookups } from "@/hooks/api";
@@ -26,15 +36,24 @@ export function EntryView({ entry, own }: Props): ReactNode {
   const category = categoryById.get(entry.categoryId);
   const plate = vehicleById.get(entry.vehicleId ?? "")?.plate;
   const fact = (icon: IconName, label: string, value: ReactNode): ReactNode =>
-    value ? <DetailRow icon={icon} label={label}>{value}</DetailRow> : null;
+    value ? (
+      <DetailRow icon={icon} label={label}>
+        {value}
+      </DetailRow>
+    ) : null;
 
   return (
     <Screen leading="close" width="form" title={t("entries.viewTitle")}>
-      <HeroCard label={dotted(t(`common.${entry.type}`), entry.refund && t("common.refund"), currency)} text={format.signed(cashEffectCents(entry))} />
+      <HeroCard
+        label={dotted(t(`common.${entry.type}`), entry.refund && t("common.refund"), currency)}
+        text={format.signed(cashEffectCents(entry))}
+      />
       <Banner
         tone="neutral"
         icon="lock-closed-outline"
-        text={own ? t("entries.locked.closed", { month: format.month(monthOf(entry.day)) }) : t("entries.locked.notOwn")}
+        text={
+          own ? t("entries.locked.closed", { month: format.month(monthOf(entry.day)) }) : t("entries.locked.notOwn")
+        }
       />
       <Card flush>
         {fact(categoryGlyphs[category?.icon ?? "other"], t("common.category"), categoryName(category))}

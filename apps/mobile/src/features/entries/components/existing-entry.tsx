@@ -28,7 +28,13 @@ function UnsentNotice({ form, item: { refusal, draft } }: { form: EntryForm; ite
       void form.save();
     },
   };
-  return <Banner tone="negative" text={codeText(t, refusal.code)} action={refusal.code === "month_closed" ? redate : undefined} />;
+  return (
+    <Banner
+      tone="negative"
+      text={codeText(t, refusal.code)}
+      action={refusal.code === "month_closed" ? redate : undefined}
+    />
+  );
 }
 
 function EntryEditor({ id, source }: { id: string; source: Source }): ReactNode {
@@ -36,7 +42,13 @@ function EntryEditor({ id, source }: { id: string; source: Source }): ReactNode 
   const { entry, unsent } = source;
   const photos = useRecordPhotos({ id, photoPaths: entry?.photoPaths ?? [] });
   return (
-    <EntryLayout form={form} photos={photos} isPayment={Boolean(entry?.customerId)} notice={unsent && <UnsentNotice form={form} item={unsent} />} onDelete={remove}>
+    <EntryLayout
+      form={form}
+      photos={photos}
+      isPayment={Boolean(entry?.customerId)}
+      notice={unsent && <UnsentNotice form={form} item={unsent} />}
+      onDelete={remove}
+    >
       {entry && <AllocationsCard entry={entry} />}
     </EntryLayout>
   );
@@ -66,7 +78,10 @@ export function ExistingEntry({ id }: Props): ReactNode {
     <QueryScreen leading="close" title={t("entries.viewTitle")} query={{ ...query, data: source }}>
       {(found) => {
         const { entry } = found;
-        const own = !entry || office || (entry.createdBy === memberId && entry.type === "expense" && accountById.has(entry.accountId));
+        const own =
+          !entry ||
+          office ||
+          (entry.createdBy === memberId && entry.type === "expense" && accountById.has(entry.accountId));
         if (entry && (!own || closedMonths.has(monthOf(entry.day)))) return <EntryView entry={entry} own={own} />;
         return <EntryEditor id={id} source={found} />;
       }}

@@ -10,7 +10,11 @@ type Props = { values: EntryValues; onChange: (changes: Partial<EntryValues>) =>
 
 const fuelSchema = routes.entries.create.input.pick({ volumeMl: true, odometerKm: true, fullTank: true });
 
-export function FuelSheet({ values: { volumeMl, odometerKm, fullTank, vehicleId }, onChange, onClose }: Props): ReactNode {
+export function FuelSheet({
+  values: { volumeMl, odometerKm, fullTank, vehicleId },
+  onChange,
+  onClose,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const vehicle = useLookups().vehicleById.get(vehicleId ?? "");
@@ -35,7 +39,12 @@ export function FuelSheet({ values: { volumeMl, odometerKm, fullTank, vehicleId 
         trailing={t(`entries.fuel.unit.${format.distanceUnit}`)}
       />
       <DistanceField form={form} name="odometerKm" label={t("common.odometer")} hint={lastReading} />
-      <SwitchField form={form} name="fullTank" label={t("entries.fuel.fullTank")} hint={t("entries.fuel.fullTankHint")} />
+      <SwitchField
+        form={form}
+        name="fullTank"
+        label={t("entries.fuel.fullTank")}
+        hint={t("entries.fuel.fullTankHint")}
+      />
     </FormSheet>
   );
 }

@@ -14,7 +14,8 @@ function Hints({ hints }: { hints: Hint[] }): ReactNode {
     <View style={styles.hints}>
       {hints.map(
         (hint) =>
-          hint && hint.keys && (
+          hint &&
+          hint.keys && (
             <Row key={hint.keys} gap="xs">
               <Text variant="tag" style={styles.key}>
                 {hint.keys}
@@ -58,5 +59,16 @@ export function KeyGuide({ categories, parts, mayChooseType, isNew }: Props): Re
 
 const useStyles = makeStyles(({ colors }) => ({
   hints: { flexDirection: "row", flexWrap: "wrap", columnGap: space.md, rowGap: 6 },
-  key: { flexShrink: 0, minWidth: 22, paddingHorizontal: 5, paddingVertical: 1, textAlign: "center", borderWidth: 1, borderBottomWidth: 2, borderRadius: radius.xs, borderColor: colors.border, backgroundColor: colors.page },
+  key: {
+    flexShrink: 0,
+    minWidth: 22,
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    textAlign: "center",
+    borderWidth: 1,
+    borderBottomWidth: 2,
+    borderRadius: radius.xs,
+    borderColor: colors.border,
+    backgroundColor: colors.page,
+  },
 }));

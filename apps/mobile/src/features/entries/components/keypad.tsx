@@ -25,7 +25,13 @@ export function Keypad({ compact, onKey }: Props): ReactNode {
         <View key={keys[0]} style={styles.row}>
           {keys.map((key) => (
             // Whoever has a Tab key also has digits.
-            <Tap key={key} tabIndex={-1} aria-label={key === ERASE ? t("entries.erase") : undefined} onPress={() => onKey(key)} style={styles.key}>
+            <Tap
+              key={key}
+              tabIndex={-1}
+              aria-label={key === ERASE ? t("entries.erase") : undefined}
+              onPress={() => onKey(key)}
+              style={styles.key}
+            >
               {key === ERASE ? (
                 <Icon name="backspace-outline" size={22} />
               ) : (
@@ -44,6 +50,15 @@ export function Keypad({ compact, onKey }: Props): ReactNode {
 const useStyles = makeStyles(({ colors }) => ({
   pad: { gap: 6 },
   row: { flexDirection: "row", gap: space.sm },
-  key: { flex: 1, minHeight: layout.touch, alignItems: "center", justifyContent: "center", borderWidth: 1, borderRadius: radius.md, borderColor: colors.border, backgroundColor: colors.card },
+  key: {
+    flex: 1,
+    minHeight: layout.touch,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1,
+    borderRadius: radius.md,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
   digit: { fontSize: 21, userSelect: "none" },
 }));

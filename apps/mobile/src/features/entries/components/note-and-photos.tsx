@@ -21,12 +21,22 @@ export function NoteAndPhotos({ form, values: { addedPhotoIds, removedPhotos }, 
 
   const add = (id: string): void => setValues(form, { addedPhotoIds: [...form.getValues("addedPhotoIds"), id] });
   const remove = (photo: Photo): void =>
-    setValues(form, { addedPhotoIds: addedPhotoIds.filter((id) => id !== photo.id), removedPhotos: [...removedPhotos, photo] });
+    setValues(form, {
+      addedPhotoIds: addedPhotoIds.filter((id) => id !== photo.id),
+      removedPhotos: [...removedPhotos, photo],
+    });
 
   return (
     <Row align="flex-start">
       <Stack grow>
-        <TextField hideLabel form={form} name="note" label={t("common.note")} placeholder={t("common.note")} returnKeyType="done" />
+        <TextField
+          hideLabel
+          form={form}
+          name="note"
+          label={t("common.note")}
+          placeholder={t("common.note")}
+          returnKeyType="done"
+        />
       </Stack>
       <PhotoStrip stacked photos={photos} side={layout.touch} onRemove={remove} />
       <AddPhotoButton count={photos.length} onKept={add} onPicking={onPicking} />

@@ -17,7 +17,12 @@ const whenSchema = z.object({ occurredAt: field.instant });
 
 function WhenSheet({ values: { occurredAt }, onChange, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const form = useApiForm({ check: whenSchema, defaultValues: { occurredAt }, submit: async (when) => onChange(when), onSaved: onClose });
+  const form = useApiForm({
+    check: whenSchema,
+    defaultValues: { occurredAt },
+    submit: async (when) => onChange(when),
+    onSaved: onClose,
+  });
   return (
     <FormSheet form={form} title={t("entries.part.when")} saveLabel={t("common.done")} onClose={onClose}>
       <DateTimeField form={form} name="occurredAt" label={t("common.date")} />
@@ -32,7 +37,10 @@ export function PartSheet({ part, ...props }: Props & { part: Part }): ReactNode
   const { values, onChange, onClose } = props;
 
   /** What is no longer in use is offered only to the entry that already names it. */
-  const picker = (name: "accountId" | "vehicleId" | "driverMemberId", options: (Option & { inUse: boolean })[]): ReactNode => (
+  const picker = (
+    name: "accountId" | "vehicleId" | "driverMemberId",
+    options: (Option & { inUse: boolean })[],
+  ): ReactNode => (
     <PickerSheet
       visible
       title={t(`entries.part.${part}`)}
@@ -58,14 +66,33 @@ export function PartSheet({ part, ...props }: Props & { part: Part }): ReactNode
         })),
       );
     case "vehicle":
-      return picker("vehicleId", vehicles.map(({ id, plate, model, archived }) => ({ value: id, label: plate, detail: model, inUse: !archived })));
+      return picker(
+        "vehicleId",
+        vehicles.map(({ id, plate, model, archived }) => ({
+          value: id,
+          label: plate,
+          detail: model,
+          inUse: !archived,
+        })),
+      );
     case "driver":
       return picker(
         "driverMemberId",
-        members.map(({ id, displayName, role, active }) => ({ value: id, label: displayName, detail: t(`common.role.${role}`), inUse: active })),
+        members.map(({ id, displayName, role, active }) => ({
+          value: id,
+          label: displayName,
+          detail: t(`common.role.${role}`),
+          inUse: active,
+        })),
       );
     case "order":
-      return <OrderPicker value={values.orderId} onPick={(order) => onChange(order ? linksOf(order) : { orderId: null, orderNo: null })} onClose={onClose} />;
+      return (
+        <OrderPicker
+          value={values.orderId}
+          onPick={(order) => onChange(order ? linksOf(order) : { orderId: null, orderNo: null })}
+          onClose={onClose}
+        />
+      );
     case "fuel":
       return <FuelSheet {...props} />;
     default:

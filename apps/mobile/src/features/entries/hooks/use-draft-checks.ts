@@ -20,12 +20,16 @@ export function useDraftChecks(): (draft: EntryDraft, before?: EntryDraft) => Pr
     const vehicle = vehicleById.get(vehicleId ?? "");
     if (!vehicle || odometerKm === null) return;
     // Neither an unchanged reading nor the correction of the vehicle's latest one is news.
-    if (vehicleId === before?.vehicleId && [odometerKm, vehicle.odometerKm].some((km) => km === before.odometerKm)) return;
+    if (vehicleId === before?.vehicleId && [odometerKm, vehicle.odometerKm].some((km) => km === before.odometerKm))
+      return;
     const doubt = odometerDoubt({ day, odometerKm }, { day: vehicle.odometerDay, odometerKm: vehicle.odometerKm });
     if (!doubt) return;
     const sure = await confirm({
       title: t("entries.fuel.question", { reading: format.distance(odometerKm) }),
-      message: t(`entries.fuel.${doubt}`, { last: format.distance(vehicle.odometerKm), day: format.day(vehicle.odometerDay) }),
+      message: t(`entries.fuel.${doubt}`, {
+        last: format.distance(vehicle.odometerKm),
+        day: format.day(vehicle.odometerDay),
+      }),
       confirmLabel: t("entries.fuel.itIsRight"),
       cancelLabel: t("common.form.keepEditing"),
     });

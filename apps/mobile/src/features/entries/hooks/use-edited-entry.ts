@@ -67,7 +67,8 @@ export function useEditedEntry(source: Source): { form: EntryForm; remove: () =>
   const report = (error: unknown): void => toast.error(errorText(error));
 
   async function remove(): Promise<void> {
-    if (!(await confirm({ title: t("entries.deleteQuestion"), confirmLabel: t("common.delete"), danger: true }))) return;
+    if (!(await confirm({ title: t("entries.deleteQuestion"), confirmLabel: t("common.delete"), danger: true })))
+      return;
     await deleteEntry(source);
     const undo = { label: t("common.undo"), onPress: () => restoreEntry(id).catch(report) };
     toast.success(t("entries.deleted"), source.entry && mayRestore ? undo : undefined);

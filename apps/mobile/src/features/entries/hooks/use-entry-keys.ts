@@ -4,7 +4,16 @@ import { Platform } from "react-native";
 import type { CategoryChoice } from "./use-category-choice";
 
 /** The letter that, with Alt, leads to each part of the form. Browsers keep D, E and F for themselves. */
-export const altKeys = { account: "A", when: "W", order: "O", vehicle: "V", driver: "P", note: "N", fuel: "L", refund: "R" } as const;
+export const altKeys = {
+  account: "A",
+  when: "W",
+  order: "O",
+  vehicle: "V",
+  driver: "P",
+  note: "N",
+  fuel: "L",
+  refund: "R",
+} as const;
 export type Part = keyof typeof altKeys;
 
 type Actions = {
@@ -31,7 +40,9 @@ function actionOf(event: KeyboardEvent, target: HTMLElement, actions: Actions): 
   const command = event.ctrlKey || event.metaKey;
   if (key === "Enter") {
     // On a button, Enter alone presses it.
-    return shiftKey || command || target.matches("input, body, [role=radio][aria-checked=true]") ? () => actions.save(shiftKey) : undefined;
+    return shiftKey || command || target.matches("input, body, [role=radio][aria-checked=true]")
+      ? () => actions.save(shiftKey)
+      : undefined;
   }
   if (command) return undefined;
   if (altKey) {

@@ -4,7 +4,11 @@ import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
 
 /** "210.5 L · 182,040 km · Full", or empty for an entry with none of them. */
-export function useFuelText({ volumeMl, odometerKm, fullTank }: Pick<Entry, "volumeMl" | "odometerKm" | "fullTank">): string {
+export function useFuelText({
+  volumeMl,
+  odometerKm,
+  fullTank,
+}: Pick<Entry, "volumeMl" | "odometerKm" | "fullTank">): string {
   const { t } = useTranslation();
   const { number, distance, distanceUnit } = useFormat();
   return dotted(

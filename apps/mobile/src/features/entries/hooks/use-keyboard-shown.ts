@@ -2,7 +2,10 @@ import { useSyncExternalStore } from "react";
 import { Keyboard } from "react-native";
 
 function watchKeyboard(onChange: () => void): () => void {
-  const watches = [Keyboard.addListener("keyboardDidShow", onChange), Keyboard.addListener("keyboardDidHide", onChange)];
+  const watches = [
+    Keyboard.addListener("keyboardDidShow", onChange),
+    Keyboard.addListener("keyboardDidHide", onChange),
+  ];
   return () => watches.forEach((watch) => watch.remove());
 }
 

@@ -26,7 +26,9 @@ export function useStartValues(params: ParamsOf<"EntryEdit">): EntryValues | nul
   if (visible.length === 0 || !accountsLoaded || (mustFetch && fetched.isPending)) return null;
 
   const own = office ? [] : runningOrders.map((order) => ({ ...order, status: statusWithUnsent(order, queued) }));
-  const order = orderId ? (running ?? fetched.data) : currentOrder(own.filter((one) => !vehicleId || one.vehicleId === vehicleId));
+  const order = orderId
+    ? (running ?? fetched.data)
+    : currentOrder(own.filter((one) => !vehicleId || one.vehicleId === vehicleId));
   setStart({
     ...blankReceipt,
     type,

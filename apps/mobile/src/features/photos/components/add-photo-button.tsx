@@ -49,11 +49,31 @@ export function AddPhotoButton({ count, onKept, onPicking }: Props): ReactNode {
 
   return (
     <>
-      <Button variant="neutral" icon="camera-outline" label={tally} aria-label={`${t("photos.add")}, ${tally}`} loading={busy} onPress={start} />
+      <Button
+        variant="neutral"
+        icon="camera-outline"
+        label={tally}
+        aria-label={`${t("photos.add")}, ${tally}`}
+        loading={busy}
+        onPress={start}
+      />
       <Sheet visible={sheet.visible} title={t("photos.add")} onClose={sheet.close}>
         {problem && <Banner text={t(`photos.${problem}`)} action={problem === "notKept" ? undefined : settings} />}
-        {!atDesk && <Button icon="camera-outline" label={t("photos.camera")} disabled={disabled} onPress={() => pickFrom("camera")} />}
-        <Button variant="secondary" icon="images-outline" label={t("photos.library")} disabled={disabled} onPress={() => pickFrom("library")} />
+        {!atDesk && (
+          <Button
+            icon="camera-outline"
+            label={t("photos.camera")}
+            disabled={disabled}
+            onPress={() => pickFrom("camera")}
+          />
+        )}
+        <Button
+          variant="secondary"
+          icon="images-outline"
+          label={t("photos.library")}
+          disabled={disabled}
+          onPress={() => pickFrom("library")}
+        />
       </Sheet>
     </>
   );

@@ -11,7 +11,12 @@ import type { Photo } from "../photo";
 import { AddPhotoButton } from "./add-photo-button";
 import { PhotoStrip } from "./photo-strip";
 
-type Props = { of: PhotoTarget["of"]; record: WithPhotos & { orderNo: string | null }; mayAdd: boolean; mayRemove: boolean };
+type Props = {
+  of: PhotoTarget["of"];
+  record: WithPhotos & { orderNo: string | null };
+  mayAdd: boolean;
+  mayRemove: boolean;
+};
 
 /** Adding works offline. Removing a photo that has been sent needs the network. */
 function PhotoCard({ of, record, mayAdd, mayRemove }: Props): ReactNode {

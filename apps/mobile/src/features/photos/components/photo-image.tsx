@@ -23,7 +23,10 @@ function Picture({ photo: { id, path }, size, label = "", fallback }: Omit<Props
   const source = useMemo(() => (path ? photoSource(path, size) : fileUri), [path, size, fileUri]);
 
   useEffect(() => {
-    if (!path) getPlatform().photos.uri(id).then(setFileUri, () => setFileUri(null));
+    if (!path)
+      getPlatform()
+        .photos.uri(id)
+        .then(setFileUri, () => setFileUri(null));
   }, [id, path]);
 
   if (source === null || failedWhile?.online === online) return fallback;

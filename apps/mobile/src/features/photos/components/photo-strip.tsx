@@ -29,7 +29,9 @@ export function PhotoStrip({ photos, side = 64, stacked, onRemove }: Props): Rea
           onPress={() => setOpened(index)}
         />
       ))}
-      {opened !== null && <PhotoViewer photos={photos} startAt={opened} onClose={() => setOpened(null)} onRemove={onRemove} />}
+      {opened !== null && (
+        <PhotoViewer photos={photos} startAt={opened} onClose={() => setOpened(null)} onRemove={onRemove} />
+      )}
     </>
   );
 }

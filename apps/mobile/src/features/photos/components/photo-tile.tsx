@@ -37,9 +37,23 @@ export function PhotoTile({ photo, label, side, count = 1, current, onPress }: P
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  target: { minWidth: layout.touch, minHeight: layout.touch, alignItems: "center", justifyContent: "center", borderRadius: radius.sm },
+  target: {
+    minWidth: layout.touch,
+    minHeight: layout.touch,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.sm,
+  },
   face: { borderRadius: radius.sm },
   picture: { borderWidth: 1, borderRadius: radius.sm, borderColor: colors.border, backgroundColor: colors.band },
   current: { borderWidth: 3, borderColor: colors.accent },
-  count: { position: "absolute", right: -space.xs, bottom: -space.xs, minWidth: 16, alignItems: "center", borderRadius: radius.pill, backgroundColor: colors.hero },
+  count: {
+    position: "absolute",
+    right: -space.xs,
+    bottom: -space.xs,
+    minWidth: 16,
+    alignItems: "center",
+    borderRadius: radius.pill,
+    backgroundColor: colors.hero,
+  },
 }));

@@ -36,7 +36,13 @@ export function PhotoViewer({ photos, startAt, onClose, onRemove }: Props): Reac
   };
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={t("photos.viewer")} supportedOrientations={["portrait", "landscape"]} onRequestClose={onClose}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={t("photos.viewer")}
+      supportedOrientations={["portrait", "landscape"]}
+      onRequestClose={onClose}
+    >
       <View style={[styles.window, { paddingTop: top, paddingBottom: bottom }]}>
         <Row gap="xs" style={styles.bar}>
           <IconButton icon="close" color="onHero" label={t("common.close")} onPress={onClose} />
@@ -52,7 +58,9 @@ export function PhotoViewer({ photos, startAt, onClose, onRemove }: Props): Reac
             label={t(zoomed ? "photos.zoomOut" : "photos.zoomIn")}
             onPress={() => setZoomed(!zoomed)}
           />
-          {onRemove && <IconButton icon="trash-outline" color="onHero" label={t("photos.removeThis")} onPress={remove} />}
+          {onRemove && (
+            <IconButton icon="trash-outline" color="onHero" label={t("photos.removeThis")} onPress={remove} />
+          )}
         </Row>
         <View style={styles.stage} onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}>
           <ScrollView maximumZoomScale={ZOOM}>
@@ -61,7 +69,11 @@ export function PhotoViewer({ photos, startAt, onClose, onRemove }: Props): Reac
                 photo={photo}
                 size="full"
                 label={nameOf(at)}
-                fallback={<Text color="onHeroMuted" align="center">{t("photos.unavailable")}</Text>}
+                fallback={
+                  <Text color="onHeroMuted" align="center">
+                    {t("photos.unavailable")}
+                  </Text>
+                }
                 style={{ width: stage.width * scale, height: stage.height * scale }}
               />
             </ScrollView>
@@ -70,7 +82,14 @@ export function PhotoViewer({ photos, startAt, onClose, onRemove }: Props): Reac
         {photos.length > 1 && (
           <Row wrap gap="xs" justify="center" style={styles.bar}>
             {photos.map((other, index) => (
-              <PhotoTile key={other.id} photo={other} label={nameOf(index)} side={layout.touch} current={index === at} onPress={() => setChosen(index)} />
+              <PhotoTile
+                key={other.id}
+                photo={other}
+                label={nameOf(index)}
+                side={layout.touch}
+                current={index === at}
+                onPress={() => setChosen(index)}
+              />
             ))}
           </Row>
         )}

@@ -60,7 +60,9 @@ export function ItemSummary({ item }: Props): ReactNode {
       title={t(`sync.item.photo.${item.of}`)}
       subtitle={dotted(item.orderNo, when)}
       action={thumbnails([item.id])}
-      onPress={() => (item.of === "order" ? navigation.navigate("OrderDetail", { id }) : navigation.navigate("EntryEdit", { id }))}
+      onPress={() =>
+        item.of === "order" ? navigation.navigate("OrderDetail", { id }) : navigation.navigate("EntryEdit", { id })
+      }
     />
   );
 }

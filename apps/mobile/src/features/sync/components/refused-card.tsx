@@ -28,7 +28,8 @@ export function RefusedCard({ item, refusal }: Props): ReactNode {
   const run = (change: Promise<void>): Promise<void> => change.catch((error: unknown) => toast.error(errorText(error)));
   const discard = async (): Promise<void> => {
     const question = { title: t("sync.discardQuestion"), message: t("sync.discardWarning") };
-    if (await confirm({ ...question, confirmLabel: t("sync.discard"), danger: true })) await run(outbox().discard(item.id));
+    if (await confirm({ ...question, confirmLabel: t("sync.discard"), danger: true }))
+      await run(outbox().discard(item.id));
   };
 
   return (
@@ -44,7 +45,13 @@ export function RefusedCard({ item, refusal }: Props): ReactNode {
           />
         ) : null}
         <Row wrap gap="none" style={styles.buttons}>
-          {entry && <PillButton icon="create-outline" label={t("common.edit")} onPress={() => navigation.navigate("EntryEdit", { id: item.id })} />}
+          {entry && (
+            <PillButton
+              icon="create-outline"
+              label={t("common.edit")}
+              onPress={() => navigation.navigate("EntryEdit", { id: item.id })}
+            />
+          )}
           <PillButton icon="refresh" label={t("common.retry")} onPress={() => run(outbox().retry(item.id))} />
           <PillButton variant="danger" label={t("sync.discard")} onPress={discard} />
         </Row>

@@ -26,10 +26,27 @@ export function SyncBanner(): ReactNode {
   const count = items.length;
   const what = items.every((item) => item.kind === "entry" && !item.deleted) ? "entries" : "changes";
 
-  if (refused > 0) return <Banner tone="negative" text={t("sync.banner.refused", { count: refused })} onPress={openOutbox} />;
+  if (refused > 0)
+    return <Banner tone="negative" text={t("sync.banner.refused", { count: refused })} onPress={openOutbox} />;
   if (!online && count === 0) return <Banner icon="cloud-offline-outline" text={t("sync.banner.offline")} />;
-  if (!online) return <Banner icon="cloud-offline-outline" text={t(`sync.banner.saved.${what}`, { count, device })} onPress={openOutbox} />;
-  if (lasting) return <Banner icon="cloud-upload-outline" text={t(`sync.banner.unsynced.${what}`, { count })} onPress={openOutbox} />;
+  if (!online)
+    return (
+      <Banner
+        icon="cloud-offline-outline"
+        text={t(`sync.banner.saved.${what}`, { count, device })}
+        onPress={openOutbox}
+      />
+    );
+  if (lasting)
+    return (
+      <Banner icon="cloud-upload-outline" text={t(`sync.banner.unsynced.${what}`, { count })} onPress={openOutbox} />
+    );
   if (!openRelease) return null;
-  return <Banner tone="info" text={t("sync.banner.newRelease")} action={{ label: t("sync.banner.reload"), onPress: openRelease }} />;
+  return (
+    <Banner
+      tone="info"
+      text={t("sync.banner.newRelease")}
+      action={{ label: t("sync.banner.reload"), onPress: openRelease }}
+    />
+  );
 }

@@ -25,15 +25,26 @@ export function OutboxScreen(): ReactNode {
   const { loaded, items } = useOutbox();
   const waiting = items.filter((item) => !item.refusal);
   const drafts = items.flatMap((item) => (item.kind === "entry" && !item.deleted ? item.draft : []));
-  const net = { label: t("sync.entryCount", { count: drafts.length }), text: format.signed(sumOf(drafts, cashEffectCents)), accent: true };
+  const net = {
+    label: t("sync.entryCount", { count: drafts.length }),
+    text: format.signed(sumOf(drafts, cashEffectCents)),
+    accent: true,
+  };
 
   return (
     <Screen title={t("sync.title")} width="form" onRefresh={sendOutboxNow}>
       {!loaded && <Skeleton hero />}
       {loaded && items.length === 0 && (
-        <EmptyState icon="cloud-done-outline" tone="positive" title={t("sync.empty.title")} message={t("sync.empty.message")} />
+        <EmptyState
+          icon="cloud-done-outline"
+          tone="positive"
+          title={t("sync.empty.title")}
+          message={t("sync.empty.message")}
+        />
       )}
-      {items.length > 0 && <HeroCard label={t("sync.notSent")} text={format.number(items.length)} side={drafts.length > 0 ? [net] : []} />}
+      {items.length > 0 && (
+        <HeroCard label={t("sync.notSent")} text={format.number(items.length)} side={drafts.length > 0 ? [net] : []} />
+      )}
       {waiting.length < items.length && (
         <Text role="heading" aria-level={2} variant="subheading">
           {t("sync.needsAttention")}
