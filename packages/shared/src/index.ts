@@ -25,6 +25,7 @@ export * from "./contract/recurring";
 export * from "./contract/refusals";
 export * from "./contract/reminders";
 export * from "./contract/reports";
+export * from "./contract/request";
 export * from "./contract/route";
 export * from "./contract/routes";
 export * from "./contract/settlements";

@@ -1,5 +1,5 @@
 import { promisify } from "node:util";
-import type { Route } from "@waytally/shared";
+import { takesBody, type Route } from "@waytally/shared";
 import { json, type Request, type Response } from "express";
 import multer, { MulterError } from "multer";
 import type { UploadedFile } from "../services/core/context";
@@ -34,9 +34,9 @@ async function readUpload(upload: NonNullable<Route["upload"]>, request: Request
 }
 
 /** A request's input apart from its path: the query of a GET or DELETE, else its JSON or multipart body. */
-export async function readBody({ method, upload }: Route, request: Request, response: Response): Promise<Body> {
-  if (method === "GET" || method === "DELETE") return { fields: request.query, files: [] };
-  if (upload) return readUpload(upload, request, response);
+export async function readBody(route: Route, request: Request, response: Response): Promise<Body> {
+  if (!takesBody(route)) return { fields: request.query, files: [] };
+  if (route.upload) return readUpload(route.upload, request, response);
   if (request.is("json") === false && request.get("content-length") !== "0") throw new Refusal("unsupported_type");
   await parseJson(request, response);
   return { fields: (request.body as object | undefined) ?? {}, files: [] };

@@ -1,4 +1,3 @@
-import { routes } from "@waytally/shared";
-import { bind } from "./bindings";
+import type { Binding } from "./bindings";
 
-export const fileBindings = [...bind(routes.imports, {}), ...bind(routes.exports, {})];
+export const fileBindings: Binding[] = [];

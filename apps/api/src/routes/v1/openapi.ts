@@ -1,4 +1,4 @@
-import { allRoutes, API_PREFIX, refusals, type Route } from "@waytally/shared";
+import { allRoutes, API_PREFIX, refusals, takesBody, type Route } from "@waytally/shared";
 import * as z from "zod";
 
 const jsonOf = (schema: z.ZodType): object => ({
@@ -14,10 +14,11 @@ const refusal = z.object({
   }),
 });
 
-function operation({ method, path, summary, access, input, output, upload }: Route): object {
+function operation(route: Route): object {
+  const { path, summary, access, input, output, upload } = route;
   const { properties = {}, required = [] } = z.toJSONSchema(input, { io: "input" });
   const inPath = (name: string): boolean => path.split("/").includes(`:${name}`);
-  const hasBody = method !== "GET" && method !== "DELETE";
+  const hasBody = takesBody(route);
   const inputs = Object.entries(properties);
   const files = upload
     ? [[upload.field, { type: "array", maxItems: upload.maxFiles, items: { format: "binary" } }]]
