@@ -1,10 +1,11 @@
 import { asc, desc, getTableColumns, sql, type SQL } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
 import type { PgTable } from "drizzle-orm/pg-core";
 import type { Connection } from "../../db/transaction";
 import type { FindOptions, Table, Where } from "../table";
 import { fieldSql, whereSql, type Fields } from "./where-sql";
 
-/** Keeps a statement under PostgreSQL's 65,535 parameters. */
+/** Keeps the time for which one statement's JSON holds up other requests to a few milliseconds. */
 const ROWS_IN_A_STATEMENT = 1000;
 
 export type TableOptions = {
@@ -54,17 +55,27 @@ export function postgresTable<Row extends { id: string }, Read extends Row>(
     return rows.map((row) => row.id);
   }
 
+  /** Sends the rows as one JSON parameter. Drizzle's `values` makes one of each cell, which is many times slower. */
+  async function insertMany(rows: readonly Row[]): Promise<void> {
+    const given = writable(rows[0] ?? {});
+    const written = Object.entries(columns).filter(([name]) => name in given);
+    const names = written.map(([name]) => sql.identifier(toSnakeCase(name)));
+    const values = written.map(([name]) => sql`${fixed[name] ?? sql.identifier(name)}`);
+    const types = written.map(([name, column]) => sql`${sql.identifier(name)} ${sql.raw(column.getSQLType())}`);
+    await db().execute(sql`
+      insert into ${table} ${names}
+      select ${sql.join(values, sql`, `)} from json_to_recordset(${JSON.stringify(rows)}) as given ${types}`);
+  }
+
   return {
     get: async (id) => (await select<Read>(readable, { id } as Where<unknown>, {}))[0],
     find: (where, options = {}) => select(readable, where, options),
     ids,
     has: async (where) => (await ids(where, 1)).length > 0,
     async insert(rows) {
-      const list: readonly Row[] = "id" in rows ? [rows] : rows;
-      for (let start = 0; start < list.length; start += ROWS_IN_A_STATEMENT) {
-        await db()
-          .insert(table)
-          .values(list.slice(start, start + ROWS_IN_A_STATEMENT).map(writable));
+      if ("id" in rows) return void (await db().insert(table).values(writable(rows)));
+      for (let start = 0; start < rows.length; start += ROWS_IN_A_STATEMENT) {
+        await insertMany(rows.slice(start, start + ROWS_IN_A_STATEMENT));
       }
     },
     async update(where, changes) {
