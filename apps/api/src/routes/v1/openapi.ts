@@ -17,7 +17,7 @@ const refusal = z.object({
 function operation(route: Route): object {
   const { path, summary, access, input, output, upload } = route;
   const { properties = {}, required = [] } = z.toJSONSchema(input, { io: "input" });
-  const inPath = (name: string): boolean => path.split("/").includes(`:${name}`);
+  const inPath = (name: string): boolean => path.split(/[/.]/).includes(`:${name}`);
   const hasBody = takesBody(route);
   const inputs = Object.entries(properties);
   const files = upload

@@ -1,4 +1,4 @@
-import { nameKey, type Day, type ParsedOf, type Routes } from "@waytally/shared";
+import { monthOf, nameKey, type Day, type Month, type ParsedOf, type Routes } from "@waytally/shared";
 import type { OrderRow } from "../../repositories/rows";
 import type { WriteContext } from "../core/context";
 
@@ -17,14 +17,22 @@ export function orderWording(
   };
 }
 
-/** The next number of the day's month, such as "2606-0042". None is given twice, and typed ones are stepped over. */
-export async function nextOrderNo({ repos }: WriteContext, day: Day): Promise<string> {
-  const id = day.slice(2, 4) + day.slice(5, 7);
+/** The month's next numbers, such as "2606-0042". None is given twice, and typed ones are stepped over. */
+export async function nextOrderNos({ repos }: WriteContext, month: Month, count: number): Promise<string[]> {
+  const id = month.slice(2).replace("-", "");
   const counter = await repos.orderCounters.get(id);
-  for (let last = (counter?.last ?? 0) + 1; ; last += 1) {
-    const orderNo = `${id}-${String(last).padStart(4, "0")}`;
-    if (await repos.orders.has({ orderNoKey: orderNo })) continue;
-    await (counter ? repos.orderCounters.update({ id }, { last }) : repos.orderCounters.insert({ id, last }));
-    return orderNo;
+  const numbers: string[] = [];
+  let last = counter?.last ?? 0;
+  while (numbers.length < count) {
+    const tried = Array.from({ length: count - numbers.length }, () => `${id}-${String(++last).padStart(4, "0")}`);
+    const taken = (await repos.orders.find({ orderNoKey: { in: tried } })).map((order) => order.orderNoKey);
+    numbers.push(...tried.filter((orderNo) => !taken.includes(orderNo)));
   }
+  await (counter ? repos.orderCounters.update({ id }, { last }) : repos.orderCounters.insert({ id, last }));
+  return numbers;
+}
+
+export async function nextOrderNo(ctx: WriteContext, day: Day): Promise<string> {
+  const [orderNo = ""] = await nextOrderNos(ctx, monthOf(day), 1);
+  return orderNo;
 }

@@ -6,7 +6,7 @@ import { existing, newRecord, revised, save } from "../core/records";
 /** An odometer only counts up, so the highest of one day's readings is its last. */
 export const latestReadingsFirst = { by: ["day", "odometerKm", "id"], descending: true } as const;
 
-async function refreshVehicle(ctx: WriteContext, vehicleId: string): Promise<void> {
+export async function refreshVehicle(ctx: WriteContext, vehicleId: string): Promise<void> {
   const { readings, maintenance, vehicles } = ctx.repos;
   const lastService = { sort: { by: ["date", "odometerKm"], descending: true }, limit: 1 } as const;
   const [added, [latest = added], [service]] = await Promise.all([

@@ -1,5 +1,6 @@
 import { nextMaintenance, plateKey, type ParsedOf, type Routes, type Vehicle } from "@waytally/shared";
 import type { ReadingRow, VehicleRow } from "../../repositories/rows";
+import type { FleetRepos } from "../../repositories/store";
 import { Refusal } from "../../utils/refusal";
 import { todayOf, type FleetContext, type Services, type WriteContext } from "../core/context";
 import { pageOfTable } from "../core/paging";
@@ -54,6 +55,13 @@ async function saveVehicle({ repos }: WriteContext, vehicle: VehicleRow): Promis
   await save(repos.vehicles, { ...vehicle, plateKey: key });
 }
 
+export function hasHistory(
+  { orders, entries, maintenance, recurring }: FleetRepos,
+  vehicleId: string,
+): Promise<boolean> {
+  return anyOf(...[orders, entries, maintenance, recurring].map((table) => table.has({ vehicleId })));
+}
+
 export const vehicleService: Services<Routes["vehicles"]> = {
   list: ({ repos }, { archived, ...page }) =>
     pageOfTable(repos.vehicles, { where: { archived }, sort: { by: ["plateKey", "id"] }, page }, present),
@@ -77,12 +85,9 @@ export const vehicleService: Services<Routes["vehicles"]> = {
   },
 
   async remove(ctx, { id: vehicleId }) {
-    const { vehicles, orders, entries, maintenance, recurring, reminders, readings } = ctx.repos;
+    const { vehicles, reminders, readings } = ctx.repos;
     const vehicle = await existing(vehicles, vehicleId);
-    const hasHistory = await anyOf(
-      ...[orders, entries, maintenance, recurring].map((table) => table.has({ vehicleId })),
-    );
-    if (hasHistory) return saveVehicle(ctx, revised(vehicle, { archived: true }));
+    if (await hasHistory(ctx.repos, vehicleId)) return saveVehicle(ctx, revised(vehicle, { archived: true }));
     await reminders.remove({ vehicleId });
     await readings.remove({ vehicleId });
     await vehicles.remove({ id: vehicleId });
