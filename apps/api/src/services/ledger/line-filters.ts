@@ -12,22 +12,23 @@ import type { FleetRepos } from "../../repositories/store";
 import type { Where } from "../../repositories/table";
 import { vehiclesMatching } from "../vehicles/plates";
 
-type Searched = Pick<EntryRow, "note" | "amountCents" | "orderId">;
-
-/** The ways in which any line can match a search: by its note, its exact amount or its order's whole number. */
-async function lineMatches(repos: FleetRepos, q: string): Promise<Where<Searched>[]> {
+/** The ways in which any line can match a search: by its note or by its exact amount. */
+function lineMatches(q: string): Where<Pick<EntryRow, "note" | "amountCents">>[] {
   const readings = [readTypedAmount(q, "."), readTypedAmount(q, ",")];
   const amounts = readings.flatMap((reading) => ("cents" in reading ? [Math.abs(reading.cents)] : []));
-  const orderIds = await repos.orders.ids({ orderNoKey: nameKey(q) });
-  return [{ note: { contains: q } }, { amountCents: { in: amounts } }, { orderId: { in: orderIds } }];
+  return [{ note: { contains: q } }, { amountCents: { in: [...new Set(amounts)] } }];
 }
 
+const ordersNumbered = (repos: FleetRepos, q: string): Promise<string[]> =>
+  repos.orders.ids({ orderNoKey: nameKey(q) });
+
 async function entrySearch(repos: FleetRepos, q: string): Promise<Where<EntryRow>> {
-  const [common, vehicleIds, categories] = await Promise.all([
-    lineMatches(repos, q),
+  const [[orderId], vehicleIds, categories] = await Promise.all([
+    ordersNumbered(repos, q),
     vehiclesMatching(repos, q),
     repos.categories.find({}),
   ]);
+  const common = [...lineMatches(q), ...(orderId ? [await entriesOfOrder(repos, orderId)] : [])];
   const named = categories.filter((category) =>
     languages.some((language) => nameKey(categoryName(category, language)).startsWith(nameKey(q))),
   );
@@ -60,7 +61,7 @@ export async function transfersWhere(repos: FleetRepos, filter: TransferFilter):
   const { from, to, accountId, orderId, q } = filter;
   const all: Where<TransferRow>[] = [];
   if (accountId) all.push({ any: [{ fromAccountId: accountId }, { toAccountId: accountId }] });
-  if (q) all.push({ any: await lineMatches(repos, q) });
+  if (q) all.push({ any: [...lineMatches(q), { orderId: { in: await ordersNumbered(repos, q) } }] });
   return { day: { from, to }, orderId, all };
 }
 
