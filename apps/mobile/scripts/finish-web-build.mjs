@@ -10,8 +10,9 @@ const dist = join(import.meta.dirname, "../dist");
 const { warnings } = await generateSW({
   globDirectory: dist,
   globPatterns: ["**/*"],
-  // Workbox leaves out "node_modules" by default, which is in the path of every exported font.
-  globIgnores: ["metadata.json", "sw.js", "**/*.{br,gz,map}"],
+  // Workbox leaves out "node_modules" by default, which is in the path of every exported font. The toast library
+  // brings a dozen icon fonts that the app never shows.
+  globIgnores: ["metadata.json", "**/*.{br,gz,map}", "**/Fonts/!(Ionicons.*|MaterialCommunityIcons.*)"],
   maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
   dontCacheBustURLsMatching: /[0-9a-f]{32}/,
   swDest: join(dist, "sw.js"),

@@ -42,6 +42,8 @@ export type OutboxStorage = {
 
 export type PhotoSource = "camera" | "library";
 
+export type ImageSource = { uri: string; headers?: Record<string, string> };
+
 export type PhotoFiles = {
   /** Gives up to `limit` pictures, which last only as long as the picker's cache. None if the user cancels. */
   pick(source: PhotoSource, limit: number): Promise<string[] | "denied">;
@@ -51,6 +53,8 @@ export type PhotoFiles = {
   uri(id: string): Promise<string | null>;
   part(id: string): Promise<UploadPart | null>;
   remove(id: string): Promise<void>;
+  /** What an image needs to show a photo of the server's, which is fetched once however often it is shown. */
+  view(source: ImageSource): Promise<ImageSource>;
   /** Empties the cache of photos that came from the server. */
   forgetViewed(): Promise<void>;
 };

@@ -108,6 +108,7 @@ export function testPlatform(me: Me | null = null, answers: Record<string, unkno
       uri: async (id) => `file:///photos/${id}.jpg`,
       part: async (id) => ({ uri: `file:///photos/${id}.jpg`, name: `${id}.jpg`, type: "image/jpeg" }),
       remove: jest.fn(async () => undefined),
+      view: async (source) => source,
       forgetViewed: jest.fn(async () => undefined),
     },
     files: {

@@ -4,7 +4,28 @@ import { pickPhotos } from "../pick-photos";
 import type { PhotoFiles } from "../types";
 
 const store = createStore("waytally-photos", "files");
+
+const MOST_SHOWN = 200;
+/** The server lets no browser store a photo, so those seen lately are held here, the latest last. */
 const shown = new Map<string, string>();
+
+async function addressOf(key: string, load: () => Promise<Blob | null>): Promise<string> {
+  const content = shown.has(key) ? null : await load();
+  const address = shown.get(key) ?? (content && URL.createObjectURL(content));
+  if (!address) throw new Error("The photo cannot be had.");
+  shown.delete(key);
+  shown.set(key, address);
+  forgetAllBut(MOST_SHOWN);
+  return address;
+}
+
+function forgetAllBut(count: number): void {
+  for (const [key, address] of shown) {
+    if (shown.size <= count) return;
+    URL.revokeObjectURL(address);
+    shown.delete(key);
+  }
+}
 
 async function toJpeg(uri: string): Promise<Blob> {
   const picture = new Image();
@@ -38,16 +59,12 @@ export const photos: PhotoFiles = {
     }
   },
   list: () => keys<string>(store),
-  async uri(id) {
-    const file = await fileOf(id);
-    if (file && !shown.has(id)) shown.set(id, URL.createObjectURL(file));
-    return shown.get(id) ?? null;
-  },
+  uri: (id) => addressOf(id, () => fileOf(id)).catch(() => null),
   part: fileOf,
   // Its address stays good, as a screen may still be showing the photo that was just sent.
   remove: (id) => del(id, store),
-  async forgetViewed() {
-    for (const uri of shown.values()) URL.revokeObjectURL(uri);
-    shown.clear();
-  },
+  view: async ({ uri, headers }) => ({
+    uri: await addressOf(uri, () => fetch(uri, { headers }).then((reply) => (reply.ok ? reply.blob() : null))),
+  }),
+  forgetViewed: async () => forgetAllBut(0),
 };

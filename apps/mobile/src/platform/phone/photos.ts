@@ -47,6 +47,8 @@ export const photos: PhotoFiles = {
     const file = fileOf(id);
     if (file.exists) file.delete();
   },
+  // expo-image keeps them on disk.
+  view: async (source) => source,
   async forgetViewed() {
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },

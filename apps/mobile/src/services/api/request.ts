@@ -1,4 +1,4 @@
-import { API_PREFIX, type Envelope, type InputOf, type OutputOf, type Route } from "@waytally/shared";
+import { requestOf, type Envelope, type InputOf, type OutputOf, type Route } from "@waytally/shared";
 import { create, isAxiosError, isCancel, type AxiosAdapter } from "axios";
 import type { UploadPart } from "../../platform/types";
 import { ApiError, type ErrorCode } from "./api-error";
@@ -24,18 +24,9 @@ const http = create({ validateStatus: null, transitional: { clarifyTimeoutError:
 export const bearerHeader = (token: string | null): Record<string, string> =>
   token ? { Authorization: `Bearer ${token}` } : {};
 
-/** Splits a route's flat input into its address and what is left for the body. */
 export function addressOf(server: string, route: Route, input: object): { url: string; body?: object } {
-  const rest = new Map(Object.entries(input).filter(([, value]) => value !== undefined));
-  const path = route.path.replace(/:(\w+)/g, (_, name: string) => {
-    const value = String(rest.get(name));
-    rest.delete(name);
-    return encodeURIComponent(value);
-  });
-  const url = `${server}${API_PREFIX}${path}`;
-  const fields = Object.fromEntries(rest);
-  const hasBody = route.method !== "GET" && route.method !== "DELETE";
-  return hasBody ? { url, body: fields } : { url: http.getUri({ url, params: fields }) };
+  const { path, query, body } = requestOf(route, input);
+  return { url: http.getUri({ url: server + path, params: query }), body };
 }
 
 function multipart(fields: object, name: string, files: readonly UploadPart[]): FormData {

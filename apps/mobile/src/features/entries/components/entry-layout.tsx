@@ -60,6 +60,7 @@ export function EntryLayout({
   const values = useWatch({ control: form.control }) as EntryValues;
   const amount = useAmount(form);
   const amountInput = useRef<TextInput>(null);
+  const noteInput = useRef<TextInput>(null);
   const categories = useCategoryChoice(form, values.type, isNew);
   const fuelText = useFuelText(values);
   const [opened, setOpened] = useState<Part | null>(null);
@@ -77,7 +78,7 @@ export function EntryLayout({
 
   function goTo(part: Part): void {
     if (absent[part]) return;
-    if (part === "note") form.setFocus("note");
+    if (part === "note") noteInput.current?.focus();
     else if (part === "refund") setValues(form, { refund: !values.refund });
     else setOpened(part);
   }
@@ -144,7 +145,13 @@ export function EntryLayout({
           </AmountCard>
           <CategoryChips choice={categories} compact={compact} />
           <EntryLinks form={form} values={values} parts={parts} onOpen={goTo} />
-          <NoteAndPhotos form={form} values={values} saved={photos} onPicking={(done) => (photosKept.current = done)} />
+          <NoteAndPhotos
+            form={form}
+            values={values}
+            saved={photos}
+            noteRef={noteInput}
+            onPicking={(done) => (photosKept.current = done)}
+          />
           {children}
         </>
         {wide && (

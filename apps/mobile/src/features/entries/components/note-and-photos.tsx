@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
-import { TextField } from "@/components/form";
-import { Row, Stack } from "@/components/ui";
+import type { ReactNode, Ref } from "react";
+import type { TextInput } from "react-native";
+import { useField } from "@/components/form";
+import { Input, Row, Stack } from "@/components/ui";
 import { AddPhotoButton, PhotoStrip, unsentPhoto, type Photo } from "@/features/photos";
 import { useTranslation } from "@/i18n";
 import { layout } from "@/theme";
@@ -11,11 +12,19 @@ type Props = {
   values: EntryValues;
   /** Those that the entry already has. */
   saved: readonly Photo[];
+  noteRef: Ref<TextInput>;
   onPicking: (done: Promise<unknown>) => void;
 };
 
-export function NoteAndPhotos({ form, values: { addedPhotoIds, removedPhotos }, saved, onPicking }: Props): ReactNode {
+export function NoteAndPhotos({
+  form,
+  values: { addedPhotoIds, removedPhotos },
+  saved,
+  noteRef,
+  onPicking,
+}: Props): ReactNode {
   const { t } = useTranslation();
+  const note = useField<string | null, EntryValues>(form, "note");
   const changed = [...addedPhotoIds, ...removedPhotos.map(({ id }) => id)];
   const photos = [...saved.filter(({ id }) => !changed.includes(id)), ...addedPhotoIds.map(unsentPhoto)];
 
@@ -29,10 +38,14 @@ export function NoteAndPhotos({ form, values: { addedPhotoIds, removedPhotos }, 
   return (
     <Row align="flex-start">
       <Stack grow>
-        <TextField
+        <Input
+          quiet
           hideLabel
-          form={form}
-          name="note"
+          ref={noteRef}
+          icon="create-outline"
+          value={note.value ?? ""}
+          error={note.error}
+          onChangeText={note.onChange}
           label={t("common.note")}
           placeholder={t("common.note")}
           returnKeyType="done"

@@ -1,10 +1,11 @@
 import { field } from "@waytally/shared";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import * as z from "zod";
 import { DateTimeField, FormSheet, useApiForm } from "@/components/form";
 import { accountGlyphs, Amount, PickerSheet, type Option } from "@/components/ui";
 import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
+import { useWide } from "@/theme";
 import { linksOf } from "../choices";
 import type { EntryValues } from "../entry-values";
 import type { Part } from "../hooks/use-entry-keys";
@@ -23,6 +24,11 @@ function WhenSheet({ values: { occurredAt }, onChange, onClose }: Props): ReactN
     submit: async (when) => onChange(when),
     onSaved: onClose,
   });
+  const { setFocus } = form;
+  const wide = useWide();
+  useEffect(() => {
+    if (wide) setFocus("occurredAt", { shouldSelect: true });
+  }, [wide, setFocus]);
   return (
     <FormSheet form={form} title={t("entries.part.when")} saveLabel={t("common.done")} onClose={onClose}>
       <DateTimeField form={form} name="occurredAt" label={t("common.date")} />

@@ -1,7 +1,8 @@
 import { Image } from "expo-image";
-import { useEffect, useMemo, useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { useOnline } from "@/hooks/api";
+import type { ImageSource } from "@/platform";
 import { getPlatform } from "@/platform/current";
 import { photoSource } from "@/services/api";
 import type { Photo } from "../photo";
@@ -17,19 +18,16 @@ type Props = {
 
 function Picture({ photo: { id, path }, size, label = "", fallback }: Omit<Props, "style">): ReactNode {
   const online = useOnline();
-  const [fileUri, setFileUri] = useState<string | null>();
+  const [source, setSource] = useState<ImageSource | string | null>();
+
   // A photo that failed offline is asked for again once the signal is back.
-  const [failedWhile, setFailedWhile] = useState<{ online: boolean }>();
-  const source = useMemo(() => (path ? photoSource(path, size) : fileUri), [path, size, fileUri]);
-
   useEffect(() => {
-    if (!path)
-      getPlatform()
-        .photos.uri(id)
-        .then(setFileUri, () => setFileUri(null));
-  }, [id, path]);
+    const { photos } = getPlatform();
+    const finding: Promise<typeof source> = path ? photos.view(photoSource(path, size)) : photos.uri(id);
+    finding.then(setSource, () => setSource(null));
+  }, [id, path, size, online]);
 
-  if (source === null || failedWhile?.online === online) return fallback;
+  if (source === null) return fallback;
   return (
     <Image
       source={source}
@@ -37,7 +35,7 @@ function Picture({ photo: { id, path }, size, label = "", fallback }: Omit<Props
       accessibilityLabel={label}
       contentFit={size === "thumb" ? "cover" : "contain"}
       allowDownscaling={size === "thumb"}
-      onError={() => setFailedWhile({ online })}
+      onError={() => setSource(null)}
       style={StyleSheet.absoluteFill}
     />
   );
