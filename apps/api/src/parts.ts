@@ -1,13 +1,13 @@
 import { fileURLToPath } from "node:url";
-import { createAdapter } from "@socket.io/postgres-adapter";
 import { diskMedia } from "./adapters/disk-media";
 import { createLogger } from "./adapters/logger";
 import { smsGateway } from "./adapters/sms-gateway";
 import { smtpMailer } from "./adapters/smtp-mailer";
 import type { Settings } from "./config/settings";
+import { openChannel } from "./db/channel";
 import { migrateDatabase } from "./db/migrate";
 import { openPool } from "./db/pool";
-import { createSockets, type SocketServer } from "./realtime/socket-server";
+import { createSockets, type LiveMessage, type SocketServer } from "./realtime/socket-server";
 import { createPostgresStore } from "./repositories/postgres/store";
 import type { Dependencies } from "./services/ports";
 
@@ -24,13 +24,13 @@ export async function realParts(settings: Settings): Promise<Parts> {
   await migrateDatabase(pool, MIGRATIONS_FOLDER);
   const store = createPostgresStore(pool);
   const clock = (): Date => new Date();
-  const adapter = createAdapter(pool, { errorHandler: (err) => logger.warn({ err }, "live updates failed") });
-  const { io, live } = createSockets(store, clock, adapter);
+  const { io, live, deliver, catchUp } = createSockets(store, clock, (message) => channel.send(message));
+  const channel = await openChannel<LiveMessage>(DATABASE_URL, logger, { onMessage: deliver, onGap: catchUp });
   const mailer = SMTP_URL && MAIL_FROM ? smtpMailer(SMTP_URL, MAIL_FROM) : null;
   const sms = SMS_URL ? smsGateway(SMS_URL, SMS_TOKEN) : null;
   return {
     deps: { store, media: diskMedia(MEDIA_DIR), live, mailer, sms, clock, logger, inviteOnly: SIGN_UP === "invite" },
     io,
-    close: () => pool.end(),
+    close: async () => void (await Promise.all([channel.close(), pool.end()])),
   };
 }

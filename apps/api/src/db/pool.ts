@@ -9,16 +9,29 @@ export type Database = NodePgDatabase;
 
 export const drizzleOn = (client: pg.Pool | pg.PoolClient): Database => drizzle({ client, casing: "snake_case" });
 
+const sessionSettings = [
+  // Days and moments are read back from text, whatever the database's own habits.
+  "DateStyle=ISO",
+  "TimeZone=UTC",
+  // A machine that vanishes in the middle of a write would keep its fleet's lock for two hours.
+  "tcp_keepalives_idle=30",
+  "tcp_keepalives_interval=10",
+  "tcp_keepalives_count=3",
+];
+
+export const connectionTo = (databaseUrl: string): pg.ClientConfig => ({
+  connectionString: databaseUrl,
+  application_name: "waytally",
+  options: sessionSettings.map((setting) => `-c ${setting}`).join(" "),
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 30_000,
+  // A transaction's independent look-ups travel together on its one connection.
+  pipeline: true,
+});
+
 export function openPool(databaseUrl: string, logger: Logger): Pool {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    application_name: "waytally",
-    max: POOL_SIZE,
-    connectionTimeoutMillis: 10_000,
-    keepAlive: true,
-    // A transaction's independent look-ups travel together on its one connection.
-    pipeline: true,
-  });
+  const pool = new pg.Pool({ ...connectionTo(databaseUrl), max: POOL_SIZE });
   // Without a listener on both, a dropped connection would end the process. The pool only relays idle clients' errors.
   pool.on("connect", (client) => client.on("error", (err) => logger.warn({ err }, "database connection lost")));
   pool.on("error", () => undefined);
