@@ -15,13 +15,17 @@ function asRefusal(cause: unknown): Refusal {
 
 export function errorReplies(logger: Logger): ErrorRequestHandler {
   return (error, request, response, _next) => {
+    // Whoever scrolls past a photo or cancels a download has met no fault.
+    if (response.destroyed && error?.code === "ERR_STREAM_PREMATURE_CLOSE") return;
     const refusal = asRefusal(error);
     const { status, code, message, details } = refusal;
     if (status >= 500) logger.error({ err: refusal.cause ?? refusal, reqId: request.id }, "request failed");
     // Cutting the connection is the only way left to say that a file is not whole.
     if (response.headersSent) return void response.destroy();
     if (refusal instanceof TooManyTries) response.set("Retry-After", String(refusal.retryAfterSeconds));
-    response.removeHeader("Content-Disposition");
+    // These were set for a file that is not coming after all.
+    for (const name of ["Content-Disposition", "Content-Encoding", "ETag"]) response.removeHeader(name);
+    response.set("Cache-Control", "no-store");
     response.status(status).type("json").json({ success: false, error: { code, message, details } });
   };
 }

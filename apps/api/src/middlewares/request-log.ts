@@ -15,7 +15,7 @@ export function requestLog(logger: Logger): RequestHandler {
       return id;
     },
     serializers: {
-      req: ({ id, method, path }: Request) => ({ id, method, path }),
+      req: ({ id, method, path, ip }: Request) => ({ id, method, path, ip }),
       res: ({ statusCode }: Response) => ({ statusCode }),
       err: describeError,
     },
