@@ -69,7 +69,13 @@ async function removePhoto(ctx: WriteContext, owner: PhotoOwner, photoId: string
     record,
     record.photoIds.filter((id) => id !== photoId),
   );
-  for (const size of sizes) ctx.afterCommit(() => ctx.media.remove(photoKey(ctx.fleet.id, owner, photoId, size)));
+  // Under the lock again, since the same photo may have been added back in between.
+  ctx.afterCommit(() =>
+    ctx.store.write({ ...ctx.scope, driver: null }, async (repos) => {
+      if ((await repos[owner.resource].get(owner.id))?.photoIds.includes(photoId)) return;
+      await Promise.all(sizes.map((size) => ctx.media.remove(photoKey(ctx.fleet.id, owner, photoId, size))));
+    }),
+  );
 }
 
 export const photoService: Services<Routes["photos"]> = {

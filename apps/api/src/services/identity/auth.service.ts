@@ -6,7 +6,7 @@ import type { PublicContext, Services } from "../core/context";
 import { newId } from "../core/records";
 import { matchingCode, redeem, sendCode } from "./codes";
 import { readIdentifier } from "./identifiers";
-import { acceptInvite } from "./joining";
+import { acceptInvite, needsInvite } from "./joining";
 import { hashSecret, secretMatches } from "./secrets";
 import { startSession } from "./sessions";
 import { attempt, spend } from "./tries";
@@ -41,12 +41,26 @@ async function signInByPassword(ctx: PublicContext, identifier: string, password
   return user;
 }
 
+/** Signs in unless the password was changed, or the login erased, since it was checked. */
+function signInAs(ctx: PublicContext, { id, passwordHash }: UserRow): Promise<{ token: string }> {
+  return ctx.store.writeLogins(async (logins) => {
+    // Writing to the row waits for a change under way, and makes a later one wait and then end this session too.
+    await logins.users.update({ id, passwordHash }, { passwordHash });
+    if (!(await logins.users.has({ id, passwordHash }))) throw new Refusal("wrong_credentials");
+    return startSession(ctx, logins, id);
+  });
+}
+
 export const authService: Services<Routes["auth"]> = {
-  options: async ({ mailer, sms, inviteOnly }) => ({ emailCodes: mailer !== null, smsCodes: sms !== null, inviteOnly }),
+  options: async (ctx) => ({
+    emailCodes: ctx.mailer !== null,
+    smsCodes: ctx.sms !== null,
+    inviteOnly: await needsInvite(ctx),
+  }),
 
   async signUp(ctx, { displayName, password, inviteCode, ...input }) {
     const identifier = readIdentifier(input.identifier);
-    if (ctx.inviteOnly && !inviteCode) throw new Refusal("invite_needed", "inviteCode");
+    if (!inviteCode && (await needsInvite(ctx))) throw new Refusal("invite_needed", "inviteCode");
     await spend(ctx, "signUpsFromAddress", ctx.client.address);
     return attempt(ctx, identifier, async () => {
       const code = input.code ? await matchingCode(ctx, { identifier, typed: input.code }) : null;
@@ -71,7 +85,7 @@ export const authService: Services<Routes["auth"]> = {
     const user = await attempt(ctx, identifier, () =>
       code ? signInByCode(ctx, identifier, code, password) : signInByPassword(ctx, identifier, password),
     );
-    return startSession(ctx, ctx.store.logins, user.id);
+    return signInAs(ctx, user);
   },
 
   async otp(ctx, input) {

@@ -62,7 +62,8 @@ export async function matchingCode(
   const { codes } = ctx.store.logins;
   for (const code of await codes.find({ identifier, purpose: { in: purposes }, expiresAt: { from: ctx.now } })) {
     try {
-      await spend(ctx, "triesOfCode", code.id);
+      // A recovery code is too long to guess, and nobody else's wrong tries may spoil it.
+      if (code.purpose === "sent") await spend(ctx, "triesOfCode", code.id);
       if (await secretMatches(code.codeHash, readCode(typed))) return code;
     } catch (error) {
       if (!(error instanceof TooManyTries)) throw error;

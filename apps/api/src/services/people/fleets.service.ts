@@ -3,7 +3,7 @@ import { Refusal } from "../../utils/refusal";
 import type { Services, UserContext } from "../core/context";
 import { createOnce } from "../core/create-once";
 import { existing, newRecord, revised, save } from "../core/records";
-import { acceptInvite, fleetOfInvite, memberFor } from "../identity/joining";
+import { acceptInvite, fleetOfInvite, memberFor, needsInvite } from "../identity/joining";
 import { attempt } from "../identity/tries";
 import { newAccount } from "../ledger/accounts.service";
 import { newBuiltInCategory } from "../ledger/categories.service";
@@ -27,6 +27,7 @@ export const fleetService: Services<Routes["fleets"]> = {
     const { language = "en", currency = "USD", distanceUnit = "km", balanceBasis = "received", name, timeZone } = input;
     const fleet = { ...newRecord(ctx, input.id), name, timeZone, currency, distanceUnit, balanceBasis };
     const repeated = membership?.member.active && membership.fleet.id === fleet.id;
+    if (!repeated && (await needsInvite(ctx, user.id))) throw new Refusal("invite_needed");
     if (!repeated) await becomeFree(ctx);
     return ctx.store.write({ fleetId: fleet.id, driver: null }, async (repos) => {
       const read = (): Promise<typeof fleet> => existing(repos.fleets, fleet.id);
@@ -47,7 +48,7 @@ export const fleetService: Services<Routes["fleets"]> = {
     attempt(ctx, `invite:${ctx.caller.user.id}`, async () => {
       const invite = { typed: code, field: "code" };
       if (ctx.caller.membership?.member.active) throw new Refusal("already_in_fleet");
-      // Looked up first, so that a mistyped code costs nobody their old membership.
+      // Looked up first, so that a mistyped or expired code costs nobody their old membership.
       await fleetOfInvite(ctx, invite);
       await becomeFree(ctx);
       return acceptInvite(ctx, invite, async () => ctx.caller.user);

@@ -17,6 +17,11 @@ export function newMember(
   return { ...newRecord(ctx, id), userId: null, displayName, role, phone: phone || null, active: true };
 }
 
+async function voidRecoveryCodes({ repos: { logins } }: WriteContext, members: MemberRow[]): Promise<void> {
+  const users = await logins.users.find({ id: { in: members.flatMap(({ userId }) => userId ?? []) } });
+  await logins.codes.remove({ purpose: "recovery", identifier: { in: users.map((user) => user.identifier) } });
+}
+
 export async function saveMember(ctx: WriteContext, before: MemberRow, after: MemberRow): Promise<MemberRow> {
   const { members, invites } = ctx.repos;
   if (runsFleet(before) && !runsFleet(after)) {
@@ -24,8 +29,13 @@ export async function saveMember(ctx: WriteContext, before: MemberRow, after: Me
     if (!another) throw new Refusal("last_admin");
     // An admin has seen every open code, and could come back in with one.
     await invites.remove({});
+    await voidRecoveryCodes(ctx, await members.find({}));
   }
-  if (!after.active) await invites.remove({ memberId: after.id });
+  // A code was given for the standing that the member had then.
+  if (!after.active || after.role !== before.role) {
+    await invites.remove({ memberId: after.id, role: after.active ? { not: after.role } : undefined });
+    await voidRecoveryCodes(ctx, [before]);
+  }
   const { userId } = before;
   if (userId && !after.active) ctx.afterCommit(() => ctx.live.disconnect(`user:${userId}`));
   if (userId && before.active && !after.active) await ctx.repos.logins.sessions.remove({ userId });
