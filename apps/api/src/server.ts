@@ -1,4 +1,3 @@
-import { once } from "node:events";
 import { fileURLToPath } from "node:url";
 import { createApp } from "./app";
 import { readSettings } from "./config/settings";
@@ -12,7 +11,8 @@ async function serve(): Promise<void> {
   const webFolder = fileURLToPath(new URL("../../mobile/dist", import.meta.url));
   const app = createApp(deps, { webFolder, trustProxy: settings.TRUST_PROXY });
   const server = await listen(app, io, { port: settings.PORT, host: settings.HOST });
-  const stopped = Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);
+  // The listeners stay, since npm passes on a signal that its whole process group has already had.
+  const stopped = new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
   deps.logger.info({ port: server.port }, `Waytally is listening on http://${settings.HOST}:${server.port}`);
   await stopped;
   deps.logger.info("finishing the requests under way");

@@ -8,8 +8,15 @@ const settingsSchema = z
     MEDIA_DIR: z.string().default("media"),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
     MAIL_FROM: z.string().optional(),
-    SMS_URL: z.url({ protocol: /^https?$/ }).optional(),
-    SMS_TOKEN: z.string().optional(),
+    // fetch refuses a password in the address and odd characters in a header, and quotes them in its error.
+    SMS_URL: z
+      .url({ protocol: /^https?$/ })
+      .refine((url) => !/^\w+:\/\/[^/?#]*@/.test(url), "Put the secret in SMS_TOKEN")
+      .optional(),
+    SMS_TOKEN: z
+      .string()
+      .regex(/^[!-~]+$/, "Use printable ASCII with no spaces")
+      .optional(),
     SIGN_UP: z.enum(["open", "invite"]).default("open"),
     TRUST_PROXY: z.union([z.coerce.number().int().min(0), z.string()]).optional(),
     LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),

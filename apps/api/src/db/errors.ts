@@ -12,7 +12,7 @@ const uniqueRefusals: Record<string, RefusalCode> = {
 };
 
 const LOST_CONNECTION =
-  /ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|\.s\.PGSQL|Connection terminated|connection error|trying to connect/;
+  /ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|UNREACH|\.s\.PGSQL|Connection terminated|not queryable|trying to connect/;
 
 /** What a failure of the database means to the caller, or undefined if it is a fault of ours. */
 export function databaseRefusal(wrapped: unknown): RefusalCode | undefined {
@@ -25,8 +25,9 @@ export function databaseRefusal(wrapped: unknown): RefusalCode | undefined {
   const { code = "", constraint = "" } = error;
   if (code === "23505") return constraint.endsWith("_pkey") ? "id_reused" : uniqueRefusals[constraint];
   if (code === "23503") return "in_use";
-  // The classes for a lost connection, a lack of resources and a shutdown.
-  return /^(08|53|57)/.test(code) ? "unavailable" : undefined;
+  if (code === "54000") return "too_large";
+  // A lost connection, a standby, a deadlock, a lack of resources, a database closed to connections, a shutdown.
+  return /^(08|25006|40|53|55000|57)/.test(code) ? "unavailable" : undefined;
 }
 
 /** One line for whoever started the program. A failure to reach each of a host's addresses has no message of its own. */

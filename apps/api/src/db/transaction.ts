@@ -26,7 +26,8 @@ export async function inTransaction<Result>(
       if (!open) throw new Error("The transaction has ended.");
       return database;
     }).finally(() => (open = false));
-    await client.query("commit");
+    // After a failed statement, PostgreSQL answers a commit by rolling back, with no error.
+    if ((await client.query("commit")).command !== "COMMIT") throw new Error("The transaction was rolled back.");
     return result;
   } catch (error) {
     await client.query("rollback").catch(() => (broken = true));
