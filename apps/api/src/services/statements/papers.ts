@@ -39,7 +39,7 @@ export function customerPaper(printing: Printing, statement: CustomerStatement):
         columns: [
           { width: 86 },
           { width: "*" },
-          { width: 108 },
+          { width: 120 },
           { width: 80, figures: true },
           { width: 84, figures: true },
         ],
