@@ -9,6 +9,12 @@ export const ordersScreens = {
     preload: true,
     load: async () => (await import("./screens/orders-screen")).OrdersScreen,
   }),
+  OrdersDrill: defineScreen({
+    path: "order-list",
+    params: orderFilters,
+    access: "records.read",
+    load: async () => (await import("./screens/orders-screen")).OrdersScreen,
+  }),
   OrderDetail: defineScreen({
     path: "orders/:id",
     params: { id: field.id },
