@@ -1,1 +1,1 @@
-export {};
+export { AddDriverDialog } from "./components/add-driver-dialog";

@@ -1,0 +1,33 @@
+import type { Member } from "@waytally/shared";
+import type { ReactNode } from "react";
+import { FormSheet } from "@/components/form";
+import { useTranslation } from "@/i18n";
+import { useNewMemberForm } from "../hooks/use-new-member-form";
+import { ContactFields, PettyCashField } from "./member-fields";
+
+type Props = {
+  visible: boolean;
+  /** What was typed into the picker that found no such driver. */
+  initialName?: string;
+  onClose: () => void;
+  onAdded: (driver: Member) => void;
+};
+
+function AddDriverForm({ initialName, onClose, onAdded }: Omit<Props, "visible">): ReactNode {
+  const { t } = useTranslation();
+  const form = useNewMemberForm((driver) => {
+    onAdded(driver);
+    onClose();
+  }, initialName);
+  return (
+    <FormSheet form={form} title={t("members.addDriver")} onClose={onClose}>
+      <ContactFields autoFocus form={form} />
+      <PettyCashField form={form} />
+    </FormSheet>
+  );
+}
+
+/** Adds a driver without leaving the screen. It takes the permission "fleet.manage". */
+export function AddDriverDialog({ visible, ...rest }: Props): ReactNode {
+  return visible && <AddDriverForm {...rest} />;
+}
