@@ -1,0 +1,78 @@
+import type { Language } from "@waytally/shared";
+
+/** The words that the server writes into files, in English, Chinese and Spanish. The importer knows each of them. */
+const words = {
+  entries: ["Ledger", "流水", "Movimientos"],
+  orders: ["Orders", "运单", "Órdenes"],
+  vehicles: ["Vehicles", "车辆", "Vehículos"],
+  periods: ["Report", "报表", "Informe"],
+  receivables: ["Receivables", "应收账款", "Por cobrar"],
+
+  date: ["Date", "日期", "Fecha"],
+  month: ["Month", "月份", "Mes"],
+  time: ["Time", "时间", "Hora"],
+  type: ["Type", "类型", "Tipo"],
+  amount: ["Amount", "金额", "Importe"],
+  category: ["Category", "分类", "Categoría"],
+  account: ["Account", "账户", "Cuenta"],
+  toAccount: ["To account", "转入账户", "Cuenta de destino"],
+  vehicle: ["Vehicle", "车辆", "Vehículo"],
+  plate: ["Plate", "车牌号", "Matrícula"],
+  driver: ["Driver", "司机", "Conductor"],
+  order: ["Order", "运单号", "Orden"],
+  customer: ["Customer", "客户", "Cliente"],
+  shares: ["Spread over orders", "分摊运单", "Reparto entre órdenes"],
+  note: ["Note", "备注", "Nota"],
+  refund: ["Refund", "退款", "Reembolso"],
+  costGroup: ["Cost group", "成本归类", "Grupo de costos"],
+  fullTank: ["Full tank", "加满", "Tanque lleno"],
+  volume_km: ["Volume (L)", "加油量(升)", "Volumen (L)"],
+  volume_mi: ["Volume (gal)", "加油量(加仑)", "Volumen (gal)"],
+  odometer_km: ["Odometer (km)", "里程表(公里)", "Odómetro (km)"],
+  odometer_mi: ["Odometer (mi)", "里程表(英里)", "Odómetro (mi)"],
+  interval_km: ["Service every (km)", "保养间隔(公里)", "Servicio cada (km)"],
+  interval_mi: ["Service every (mi)", "保养间隔(英里)", "Servicio cada (mi)"],
+  intervalDays: ["Service every (days)", "保养间隔(天)", "Servicio cada (días)"],
+  model: ["Model", "车型", "Modelo"],
+  capacity: ["Capacity (t)", "载重(吨)", "Capacidad (t)"],
+  from: ["From", "装货地", "Origen"],
+  to: ["To", "卸货地", "Destino"],
+  route: ["Route", "路线", "Ruta"],
+  status: ["Status", "状态", "Estado"],
+  freight: ["Freight", "运费", "Flete"],
+  adjustments: ["Adjustments", "运费调整", "Ajustes"],
+  received: ["Received", "已收", "Cobrado"],
+  unreceived: ["Unreceived", "未收", "Por cobrar"],
+  expenses: ["Expenses", "支出", "Gastos"],
+  receivableBalance: ["Receivable balance", "应收结余", "Saldo por cobrar"],
+  receivedBalance: ["Received balance", "实收结余", "Saldo cobrado"],
+  balance: ["Balance", "结余", "Saldo"],
+  outsideIncome: ["Income outside trading", "非经营收入", "Ingresos no operativos"],
+  outsideExpense: ["Expense outside trading", "非经营支出", "Gastos no operativos"],
+  openOrders: ["Open orders", "未结运单", "Órdenes abiertas"],
+  upTo30: ["Up to 30 days", "30天内", "Hasta 30 días"],
+  upTo60: ["31 to 60 days", "31至60天", "31 a 60 días"],
+  upTo90: ["61 to 90 days", "61至90天", "61 a 90 días"],
+  over90: ["Over 90 days", "90天以上", "Más de 90 días"],
+  credit: ["Credit", "预收款", "Saldo a favor"],
+  total: ["Total", "合计", "Total"],
+
+  yes: ["Yes", "是", "Sí"],
+  no: ["No", "否", "No"],
+  income: ["Income", "收入", "Ingreso"],
+  expense: ["Expense", "支出", "Gasto"],
+  transfer: ["Transfer", "转账", "Transferencia"],
+  outside: ["Outside trading", "非经营", "No operativo"],
+  accepted: ["Accepted", "已接单", "Aceptada"],
+  loading: ["Loading", "装货中", "Cargando"],
+  in_transit: ["In transit", "运输中", "En tránsito"],
+  completed: ["Completed", "已完成", "Completada"],
+  cancelled: ["Cancelled", "已取消", "Cancelada"],
+} satisfies Record<string, [en: string, zh: string, es: string]>;
+
+export type Word = keyof typeof words;
+
+const places = { en: 0, zh: 1, es: 2 } as const satisfies Record<Language, number>;
+
+export const wordIn = (language: Language, word: Word): string => words[word][places[language]];
+export const spellingsOf = (word: Word): readonly string[] => words[word];
