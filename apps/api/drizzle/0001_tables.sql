@@ -62,6 +62,38 @@ CREATE TABLE "fleets" (
 	"balance_basis" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "imported_rows" (
+	"fleet_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"import_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"incoming" boolean NOT NULL,
+	"owner_id" uuid,
+	"reference" text,
+	"time" text,
+	"plate_key" text,
+	"note_key" text,
+	"category_key" text,
+	CONSTRAINT "imported_rows_pkey" PRIMARY KEY("fleet_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"fleet_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"created_by" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"file_name" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"totals" jsonb NOT NULL,
+	"added" jsonb NOT NULL,
+	"shape" text,
+	"choices" jsonb NOT NULL,
+	"undone_at" timestamp (3) with time zone,
+	CONSTRAINT "imports_pkey" PRIMARY KEY("fleet_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "accounts" (
 	"fleet_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -397,6 +429,8 @@ ALTER TABLE "settlements" ADD CONSTRAINT "settlements_fleet_id_fleets_id_fk" FOR
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_driver_member_id_fkey" FOREIGN KEY ("fleet_id","driver_member_id") REFERENCES "public"."members"("fleet_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_pay_entry_id_fkey" FOREIGN KEY ("fleet_id","pay_entry_id") REFERENCES "public"."entries"("fleet_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_return_transfer_id_fkey" FOREIGN KEY ("fleet_id","return_transfer_id") REFERENCES "public"."transfers"("fleet_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_rows" ADD CONSTRAINT "imported_rows_fleet_id_fleets_id_fk" FOREIGN KEY ("fleet_id") REFERENCES "public"."fleets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_fleet_id_fleets_id_fk" FOREIGN KEY ("fleet_id") REFERENCES "public"."fleets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_fleet_id_fleets_id_fk" FOREIGN KEY ("fleet_id") REFERENCES "public"."fleets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_authorized_driver_id_fkey" FOREIGN KEY ("fleet_id","authorized_driver_id") REFERENCES "public"."members"("fleet_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "allocations" ADD CONSTRAINT "allocations_fleet_id_fleets_id_fk" FOREIGN KEY ("fleet_id") REFERENCES "public"."fleets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -446,6 +480,9 @@ CREATE INDEX "maintenance_records_by_vehicle" ON "maintenance_records" USING btr
 CREATE INDEX "settlements_by_driver" ON "settlements" USING btree ("fleet_id","driver_member_id","to_day");--> statement-breakpoint
 CREATE INDEX "settlements_by_entry" ON "settlements" USING btree ("fleet_id","pay_entry_id");--> statement-breakpoint
 CREATE INDEX "settlements_by_transfer" ON "settlements" USING btree ("fleet_id","return_transfer_id");--> statement-breakpoint
+CREATE INDEX "imported_rows_by_import" ON "imported_rows" USING btree ("fleet_id","import_id","id");--> statement-breakpoint
+CREATE INDEX "imported_rows_by_day" ON "imported_rows" USING btree ("fleet_id","day","id");--> statement-breakpoint
+CREATE INDEX "imports_by_time" ON "imports" USING btree ("fleet_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "accounts_by_driver" ON "accounts" USING btree ("fleet_id","authorized_driver_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "allocations_by_entry" ON "allocations" USING btree ("fleet_id","entry_id","order_id");--> statement-breakpoint
 CREATE INDEX "allocations_by_order" ON "allocations" USING btree ("fleet_id","order_id");--> statement-breakpoint

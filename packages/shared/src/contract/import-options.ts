@@ -83,7 +83,7 @@ export const importOptionsSchema = z
     /** For a word that the fleet does not know: an id from its list, "create" or "none". */
     names: z.array(z.strictObject({ list: z.enum(nameLists), value: word, choice: field.text(40) })).max(2000),
     /** The same, for every unknown word that `names` leaves open. */
-    otherNames: z.partialRecord(z.enum(nameLists), z.enum(["create", "none"])),
+    otherNames: z.partialRecord(z.enum(nameLists), field.text(40)),
     rules: z.array(z.strictObject({ column, value: word, decision: decisionSchema })).max(200),
     /** A row's own decision comes before any rule, and books it even if an earlier import did. */
     lines: z.array(z.strictObject({ line: z.int().min(1), decision: decisionSchema })).max(5000),

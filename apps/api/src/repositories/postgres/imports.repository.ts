@@ -1,6 +1,9 @@
+import { importedRows, imports } from "../../db/schema/imports";
 import type { Connection } from "../../db/transaction";
 import type { ImportQueries } from "../import-queries";
+import { postgresTable } from "./table.repository";
 
-export function postgresImports(_db: Connection, _fleetId: string): ImportQueries {
-  return {};
+export function postgresImports(db: Connection, fleetId: string): ImportQueries {
+  const ofFleet = { fixed: { fleetId } };
+  return { runs: postgresTable(db, imports, ofFleet), rows: postgresTable(db, importedRows, ofFleet) };
 }

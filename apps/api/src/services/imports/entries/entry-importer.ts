@@ -1,0 +1,103 @@
+import type { EntryRow, ReadingRow, TransferRow } from "../../../repositories/rows";
+import { demandOpen } from "../../core/closed-months";
+import { todayOf, type WriteContext } from "../../core/context";
+import { newRecord } from "../../core/records";
+import { deleteEntry } from "../../ledger/entry-writes";
+import { latestReadingsFirst, refreshVehicle } from "../../vehicles/readings";
+import type { Importer } from "../job";
+import { idOf } from "../name-book";
+import { inSlices } from "../paced";
+import { endsOf, isRefund, type EntryDraft } from "./entry-draft";
+import { planEntries } from "./plan-entries";
+import { readEntry, type EntryCells } from "./read-entry";
+
+type Rows = { entries: EntryRow[]; transfers: TransferRow[]; readings: ReadingRow[] };
+
+function rowsOf(ctx: WriteContext, drafts: EntryDraft[]): Rows {
+  const rows: Rows = { entries: [], transfers: [], readings: [] };
+  const today = todayOf(ctx);
+  for (const draft of drafts) {
+    const { day, occurredAt, amountCents, note, volumeMl, odometerKm, fullTank } = draft.entry;
+    const record = newRecord(ctx, draft.id);
+    const line = { ...record, day, occurredAt, amountCents, note, orderId: draft.order.id, createdBy: ctx.member.id };
+    if (draft.type === "transfer") {
+      const [from, to] = endsOf(draft);
+      rows.transfers.push({ ...line, fromAccountId: idOf(from), toAccountId: idOf(to) });
+      continue;
+    }
+    const vehicleId = draft.vehicle?.id ?? draft.orderLinks?.vehicleId ?? null;
+    rows.entries.push({
+      ...line,
+      ...{ type: draft.type, refund: isRefund(draft), categoryId: idOf(draft.target), accountId: idOf(draft.account) },
+      ...{ vehicleId, volumeMl, odometerKm, customerId: null, creditCents: 0, photoIds: [] },
+      driverMemberId: draft.driver?.id ?? draft.orderLinks?.driverMemberId ?? null,
+      // A fuel card does not say, and a truck that stops at a pump fills up.
+      fullTank: fullTank ?? (volumeMl !== null && odometerKm !== null),
+    });
+    if (vehicleId && odometerKm !== null) {
+      rows.readings.push({ ...record, vehicleId, odometerKm, day: day < today ? day : today, source: "fuel" });
+    }
+  }
+  return rows;
+}
+
+/** A vehicle that was added with no odometer starts from the file's last reading, which its 0 would otherwise hide. */
+async function takeReadings(ctx: WriteContext, vehicleId: string): Promise<void> {
+  const { readings } = ctx.repos;
+  const [last] = await readings.find({ vehicleId, source: "fuel" }, { sort: latestReadingsFirst, limit: 1 });
+  if (last) await readings.update({ id: vehicleId, odometerKm: 0 }, { odometerKm: last.odometerKm, day: last.day });
+  await refreshVehicle(ctx, vehicleId);
+}
+
+export const entryImporter: Importer<EntryCells, EntryDraft> = {
+  optionalLists: ["vehicle", "driver", "order"],
+  read: readEntry,
+  plan: planEntries,
+  namesOf: ({ account, target, vehicle, driver, order }) => [account, target, vehicle, driver, order],
+
+  show(draft) {
+    const { row, status, type, account, target, vehicle, resembles } = draft;
+    const { day, time, amountCents, note, volumeMl, odometerKm } = draft.entry;
+    const [from, to] = type === "transfer" ? endsOf(draft) : [account, null];
+    return {
+      ...{ line: row.line, status, type, day, time, amountCents, note, volumeMl, odometerKm, resembles },
+      refund: isRefund(draft),
+      category: to ? null : target.label,
+      account: from.label,
+      toAccount: to?.label ?? null,
+      plate: vehicle?.label ?? null,
+    };
+  },
+
+  async book(ctx, drafts) {
+    const vehicleIds = new Set<string>();
+    await inSlices(drafts, async (some) => {
+      const { entries, transfers, readings } = rowsOf(ctx, some);
+      await ctx.repos.entries.insert(entries);
+      await ctx.repos.transfers.insert(transfers);
+      await ctx.repos.readings.insert(readings);
+      for (const { vehicleId } of readings) vehicleIds.add(vehicleId);
+    });
+    for (const vehicleId of vehicleIds) await takeReadings(ctx, vehicleId);
+  },
+
+  async undo(ctx, batches) {
+    const { repos } = ctx;
+    const vehicleIds = new Set<string>();
+    for await (const ids of batches) {
+      const id = { in: ids };
+      const [entries, transfers] = await Promise.all([repos.entries.find({ id }), repos.transfers.find({ id })]);
+      await demandOpen(
+        ctx,
+        [...entries, ...transfers].map(({ day }) => day),
+      );
+      for (const entry of entries) {
+        // Someone's later work on an entry is not destroyed: it goes to where it can be restored from.
+        if (entry.version > 1 || entry.photoIds.length > 0) await deleteEntry(ctx, entry);
+        else if (entry.vehicleId && entry.odometerKm !== null) vehicleIds.add(entry.vehicleId);
+      }
+      await Promise.all([repos.readings.remove({ id }), repos.entries.remove({ id }), repos.transfers.remove({ id })]);
+    }
+    for (const vehicleId of vehicleIds) await refreshVehicle(ctx, vehicleId);
+  },
+};

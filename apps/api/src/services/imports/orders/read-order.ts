@@ -1,0 +1,57 @@
+import { MAX_STOPS, type Day, type Instant, type OrderStatus } from "@waytally/shared";
+import { RowFault } from "../findings";
+import { MAX_NOTE, type Job } from "../job";
+import { valueOf } from "../reading/cells";
+import type { TableRow } from "../reading/read-table";
+import { statusOfWord } from "../reading/value-words";
+
+const MAX_ORDER_NO = 40;
+const MAX_PLACE = 200;
+
+export type OrderCells = {
+  row: TableRow;
+  orderNo: string | null;
+  day: Day;
+  instant: Instant;
+  /** The first is where it loads, and the others where it unloads. */
+  places: string[];
+  freightCents: number | null;
+  /** Null until the user has chosen one for the rows that have none. */
+  stage: OrderStatus | "cancelled" | null;
+  note: string | null;
+};
+
+/** The first of these that a route holds is what parts its stops, so "Winston-Salem → Reno" has two. */
+const BETWEEN_STOPS = [/→|[-=]*>/, /\s[-–—/]\s|\sto\s|—+/, /(?<=\p{sc=Han})[-–至到](?=\p{sc=Han})/u, /-/];
+
+function placesOf(row: TableRow, { cells }: Job): string[] {
+  const route = valueOf(row.cells.route);
+  const between = BETWEEN_STOPS.find((pattern) => pattern.test(route));
+  const listed = between
+    ? route
+        .split(between)
+        .map((place) => place.trim())
+        .filter(Boolean)
+    : [];
+  if (listed.length > MAX_STOPS || listed.some((place) => place.length > MAX_PLACE))
+    throw new RowFault("too_long", "route");
+  const from = cells.text(row, "from", MAX_PLACE) || listed[0];
+  const to = cells.text(row, "to", MAX_PLACE) || listed.slice(1).at(-1);
+  if (!from || !to) throw new RowFault("missing", from ? "to" : "from");
+  return [from, ...listed.slice(1, -1), to];
+}
+
+export function readOrder(row: TableRow, job: Job): OrderCells {
+  const { cells } = job;
+  const { day, instant } = job.momentOf(row);
+  const freight = cells.amount(row, "freight");
+  if (freight?.negative && freight.cents) throw new RowFault("out_of_range", "freight");
+  return {
+    ...{ row, day, instant },
+    orderNo: cells.text(row, "orderNo", MAX_ORDER_NO) || null,
+    places: placesOf(row, job),
+    freightCents: freight?.cents || null,
+    note: cells.text(row, "note", MAX_NOTE) || null,
+    stage: statusOfWord(valueOf(row.cells.status)) ?? (job.meaningOf(row, "status") as OrderCells["stage"]),
+  };
+}

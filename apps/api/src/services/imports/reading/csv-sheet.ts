@@ -1,0 +1,76 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+import { MAX_IMPORT_COLUMNS } from "@waytally/shared";
+import { parse } from "csv-parse";
+import { Refusal } from "../../../utils/refusal";
+import { cleanText, MAX_ROW_BYTES, type Sheet, type SheetRow } from "./cells";
+
+export const separators = [",", ";", "\t", "|"];
+
+const CHUNK_BYTES = 8 * 1024;
+/** A spreadsheet can save all of its 1,048,576 rows, the empty ones too. */
+const MAX_LINES = 1_100_000;
+const LINE_END = /\r\n|\n|\r/;
+
+/**
+ * A quote that is never closed runs on to the next one and takes the rows between into its cell. The parser leaves
+ * the opening quote on such a cell.
+ */
+function swallowedRows(record: string[], separator: string): boolean {
+  return record.some(
+    (cell) =>
+      cell.startsWith('"') && cell.split(LINE_END).some((part, at) => at > 0 && part.split(separator).length > 2),
+  );
+}
+
+/** A cell without the guards by which CSV files keep a spreadsheet from taking text for a formula or a number. */
+function unguarded(raw: string): string {
+  const text = cleanText(raw);
+  if (text.startsWith("=")) return text.replace(/^="([^"]*)"$/, "$1");
+  return text.startsWith("'") ? text.replace(/^'(?='*[=+\-@＝＋－＠])/, "") : text;
+}
+
+async function* csvRows(utf8: Buffer, separator: string): AsyncGenerator<SheetRow[]> {
+  const batch: SheetRow[] = [];
+  let line = 1;
+  let rowStart = 0;
+  let tooWide = false;
+
+  const parser = parse({
+    delimiter: separator,
+    record_delimiter: ["\r\n", "\n", "\r"],
+    relax_column_count: true,
+    relax_quotes: true,
+    trim: true,
+  });
+  // The callbacks of write and end get the error too.
+  parser.on("error", () => undefined);
+  parser.on("data", (record: string[]) => {
+    const cells = record.map(unguarded);
+    cells.length = cells.findLastIndex(Boolean) + 1;
+    tooWide ||= cells.length > MAX_IMPORT_COLUMNS;
+    const breaks = record.reduce((sum, cell) => sum + (LINE_END.test(cell) ? cell.split(LINE_END).length - 1 : 0), 0);
+    if (cells.length > 0) batch.push({ line, cells, openQuote: breaks > 0 && swallowedRows(record, separator) });
+    line += 1 + breaks;
+    rowStart = parser.info.bytes;
+  });
+  await nextTurn();
+
+  for (let at = 0; at < utf8.length; at += CHUNK_BYTES) {
+    const chunk = utf8.subarray(at, at + CHUNK_BYTES);
+    const failure = await new Promise<unknown>((resolve) => {
+      if (at + CHUNK_BYTES < utf8.length) parser.write(chunk, resolve);
+      else parser.end(chunk, (error?: Error) => resolve(error));
+    });
+    await nextTurn();
+    if (tooWide || at - rowStart > MAX_ROW_BYTES) throw new Refusal("file_too_wide");
+    if (line > MAX_LINES) throw new Refusal("file_too_many_rows");
+    // With these options, quotes are the only thing that the parser can fail on.
+    if (failure) batch.push({ line, cells: [], openQuote: true });
+    yield batch.splice(0);
+    if (failure) return;
+  }
+}
+
+export function csvSheet(utf8: Buffer, separator: string): Sheet {
+  return { name: "", rows: () => csvRows(utf8, separator) };
+}
