@@ -1,1 +1,1 @@
-export {};
+export { RecordHistory } from "./components/record-history";

@@ -1,1 +1,2 @@
-export {};
+export { DueRecurringRow } from "./components/due-recurring-row";
+export { useDueRecurring } from "./hooks/use-due-recurring";
