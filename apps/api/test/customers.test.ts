@@ -51,6 +51,25 @@ onBothStores("customers", (server) => {
     });
   });
 
+  it("leads from what is overpaid, and from a statement's lines, to their records", async () => {
+    const { admin, order, receive, join, driver } = await newFleet(server);
+    const [over, open] = [await order(100_00, { day: "2026-03-01" }), await order(100_00, { day: "2026-03-02" })];
+    const direct = await receive(150_00, { orderId: over.id, occurredAt: noonOf("2026-03-03") });
+    const credit = await receive(20_00, { customerId: over.customerId, occurredAt: noonOf("2026-03-04") });
+    expect(await admin.orders.list({ overpaid: true })).toMatchObject({
+      items: [{ id: over.id }],
+      totals: { count: 1 },
+    });
+    expect(await outcome((await join("driver", driver.id)).orders.list({ overpaid: true }))).toBe("403 forbidden");
+    const { lines } = await admin.statements.customer({ id: over.customerId, from: "2026-03-01", to: "2026-03-31" });
+    expect(lines.map(({ orderId, entryId }) => [orderId, entryId])).toEqual([
+      [over.id, null],
+      [open.id, null],
+      [over.id, direct.id],
+      [null, credit.id],
+    ]);
+  });
+
   it("refuses shares that do not fit the payment", async () => {
     const { admin, order, receive, spend } = await newFleet(server);
     const [ours, theirs] = [await order(9_00), await order(9_00, { customer: "Someone else" })];

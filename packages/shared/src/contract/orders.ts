@@ -66,6 +66,8 @@ export const orderFilters = {
   running: field.flag.optional(),
   /** Only orders with something unreceived. */
   unpaid: field.flag.optional(),
+  /** Only orders that have received more than they earn. */
+  overpaid: field.flag.optional(),
   customerId: field.id.optional(),
   vehicleId: field.id.optional(),
   driverMemberId: field.id.optional(),

@@ -16,6 +16,10 @@ const customerStatementSchema = z.object({
       kind: z.enum(["order", "payment", "refund", ...adjustmentReasons]),
       /** The order numbers that the line is about. */
       reference: z.string(),
+      /** Null for a payment that is spread over orders or kept as credit. */
+      orderId: z.string().nullable(),
+      /** Set on a payment or a refund. */
+      entryId: z.string().nullable(),
       detail: z.string(),
       amountCents: z.number(),
       balanceCents: z.number(),

@@ -18,6 +18,10 @@ export async function ordersWhere(ctx: FleetContext, filter: OrderFilter): Promi
     demand(ctx, "books.read", "unpaid");
     all.push({ owedCents: { from: 1 } });
   }
+  if (filter.overpaid) {
+    demand(ctx, "books.read", "overpaid");
+    all.push({ owedCents: { to: -1 } });
+  }
   if (q) {
     const text = { contains: nameKey(q) };
     const [vehicleIds, customerIds] = await Promise.all([

@@ -42,19 +42,22 @@ export const customerStatement: Service<Routes["statements"]["customer"]> = (
     const adjustments = everAdjusted.filter(({ orderId }) => numberOf.has(orderId));
 
     const lines = [
-      ...orders.map(({ day, orderNo, stops, freightCents }): Line => {
-        return { day, kind: "order", reference: orderNo, detail: routeLabel(stops), amountCents: freightCents ?? 0 };
+      ...orders.map(({ id, day, orderNo, stops, freightCents }): Line => {
+        const source = { orderId: id, entryId: null, reference: orderNo };
+        return { day, kind: "order", ...source, detail: routeLabel(stops), amountCents: freightCents ?? 0 };
       }),
       ...adjustments
         .filter((adjustment) => adjustment.day >= from)
         .map(({ day, reason, orderId, amountCents }): Line => {
-          return { day, kind: reason, reference: numberOf.get(orderId) ?? "", detail: "", amountCents };
+          const source = { orderId, entryId: null, reference: numberOf.get(orderId) ?? "" };
+          return { day, kind: reason, ...source, detail: "", amountCents };
         }),
       // The office's own notes stay off a paper that goes to the customer.
       ...payments.map((payment): Line => {
         const reference = payment.orderNo ?? payment.allocations.map((share) => share.orderNo).join(", ");
         const kind = payment.refund ? "refund" : "payment";
-        return { day: payment.day, kind, reference, detail: "", amountCents: -signedCents(payment) };
+        const source = { orderId: payment.orderId, entryId: payment.id, reference };
+        return { day: payment.day, kind, ...source, detail: "", amountCents: -signedCents(payment) };
       }),
     ].sort((a, b) => a.day.localeCompare(b.day));
     if (lines.length > MAX_STATEMENT_LINES) throw new Refusal("statement_too_long", "from");
