@@ -201,12 +201,6 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_token" UNIQUE("token_hash")
 );
 --> statement-breakpoint
-CREATE TABLE "socket_io_attachments" (
-	"id" bigserial PRIMARY KEY NOT NULL,
-	"created_at" timestamp with time zone DEFAULT now(),
-	"payload" "bytea"
-);
---> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"identifier" text NOT NULL,
@@ -272,6 +266,7 @@ CREATE TABLE "orders" (
 	"expense_cents" bigint DEFAULT 0 NOT NULL,
 	"adjustment_cents" bigint DEFAULT 0 NOT NULL,
 	"owed_cents" bigint GENERATED ALWAYS AS (case when cancelled then 0 else coalesce(freight_cents, 0) + adjustment_cents end - received_cents) STORED NOT NULL,
+	"owed_sign" integer GENERATED ALWAYS AS (sign((case when cancelled then 0 else coalesce(freight_cents, 0) + adjustment_cents end - received_cents)::numeric)) STORED NOT NULL,
 	CONSTRAINT "orders_pkey" PRIMARY KEY("fleet_id","id"),
 	CONSTRAINT "orders_freight" CHECK (freight_cents between 1 and 999999999)
 );
@@ -323,6 +318,65 @@ CREATE TABLE "members" (
 	"active" boolean NOT NULL,
 	CONSTRAINT "members_pkey" PRIMARY KEY("fleet_id","id"),
 	CONSTRAINT "members_one_fleet" UNIQUE("user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "account_sums" (
+	"fleet_id" uuid NOT NULL,
+	"span" text NOT NULL,
+	"day" date NOT NULL,
+	"lines" integer NOT NULL,
+	"account_id" uuid NOT NULL,
+	"cents" bigint NOT NULL,
+	CONSTRAINT "account_sums_pkey" PRIMARY KEY("fleet_id","span","account_id","day")
+);
+--> statement-breakpoint
+CREATE TABLE "category_sums" (
+	"fleet_id" uuid NOT NULL,
+	"span" text NOT NULL,
+	"day" date NOT NULL,
+	"lines" integer NOT NULL,
+	"category_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"cents" bigint NOT NULL,
+	CONSTRAINT "category_sums_pkey" PRIMARY KEY("fleet_id","span","day","category_id","type")
+);
+--> statement-breakpoint
+CREATE TABLE "order_sums" (
+	"fleet_id" uuid NOT NULL,
+	"span" text NOT NULL,
+	"day" date NOT NULL,
+	"lines" integer NOT NULL,
+	"party" text NOT NULL,
+	"party_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"cancelled" boolean NOT NULL,
+	"owed_sign" integer NOT NULL,
+	"order_count" integer NOT NULL,
+	"unpaid_count" integer NOT NULL,
+	"order_total_cents" bigint NOT NULL,
+	"earned_cents" bigint NOT NULL,
+	"received_cents" bigint NOT NULL,
+	"unreceived_cents" bigint NOT NULL,
+	"overpaid_cents" bigint NOT NULL,
+	"expense_cents" bigint NOT NULL,
+	CONSTRAINT "order_sums_pkey" PRIMARY KEY("fleet_id","party","party_id","span","day","status","cancelled","owed_sign")
+);
+--> statement-breakpoint
+CREATE TABLE "vehicle_sums" (
+	"fleet_id" uuid NOT NULL,
+	"span" text NOT NULL,
+	"day" date NOT NULL,
+	"lines" integer NOT NULL,
+	"vehicle_id" uuid NOT NULL,
+	"order_count" integer NOT NULL,
+	"freight_cents" bigint NOT NULL,
+	"adjustment_cents" bigint NOT NULL,
+	"fuel_cents" bigint NOT NULL,
+	"tolls_cents" bigint NOT NULL,
+	"loan_cents" bigint NOT NULL,
+	"maintenance_cents" bigint NOT NULL,
+	"other_cents" bigint NOT NULL,
+	CONSTRAINT "vehicle_sums_pkey" PRIMARY KEY("fleet_id","span","day","vehicle_id")
 );
 --> statement-breakpoint
 CREATE TABLE "closed_months" (
@@ -466,6 +520,10 @@ ALTER TABLE "leave_requests" ADD CONSTRAINT "leave_requests_fleet_id_fleets_id_f
 ALTER TABLE "leave_requests" ADD CONSTRAINT "leave_requests_driver_member_id_fkey" FOREIGN KEY ("fleet_id","driver_member_id") REFERENCES "public"."members"("fleet_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_fleet_id_fleets_id_fk" FOREIGN KEY ("fleet_id") REFERENCES "public"."fleets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "account_sums" ADD CONSTRAINT "account_sums_fleet_id_fleets_id_fk" FOREIGN KEY ("fleet_id") REFERENCES "public"."fleets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "category_sums" ADD CONSTRAINT "category_sums_fleet_id_fleets_id_fk" FOREIGN KEY ("fleet_id") REFERENCES "public"."fleets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_sums" ADD CONSTRAINT "order_sums_fleet_id_fleets_id_fk" FOREIGN KEY ("fleet_id") REFERENCES "public"."fleets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vehicle_sums" ADD CONSTRAINT "vehicle_sums_fleet_id_fleets_id_fk" FOREIGN KEY ("fleet_id") REFERENCES "public"."fleets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closed_months" ADD CONSTRAINT "closed_months_fleet_id_fleets_id_fk" FOREIGN KEY ("fleet_id") REFERENCES "public"."fleets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_entries" ADD CONSTRAINT "deleted_entries_fleet_id_fleets_id_fk" FOREIGN KEY ("fleet_id") REFERENCES "public"."fleets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "history" ADD CONSTRAINT "history_fleet_id_fleets_id_fk" FOREIGN KEY ("fleet_id") REFERENCES "public"."fleets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -476,8 +534,10 @@ ALTER TABLE "reminders" ADD CONSTRAINT "reminders_fleet_id_fleets_id_fk" FOREIGN
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_vehicle_id_fkey" FOREIGN KEY ("fleet_id","vehicle_id") REFERENCES "public"."vehicles"("fleet_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_fleet_id_fleets_id_fk" FOREIGN KEY ("fleet_id") REFERENCES "public"."fleets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "maintenance_records_by_entry" ON "maintenance_records" USING btree ("fleet_id","entry_id");--> statement-breakpoint
-CREATE INDEX "maintenance_records_by_vehicle" ON "maintenance_records" USING btree ("fleet_id","vehicle_id","date");--> statement-breakpoint
-CREATE INDEX "settlements_by_driver" ON "settlements" USING btree ("fleet_id","driver_member_id","to_day");--> statement-breakpoint
+CREATE INDEX "maintenance_records_by_vehicle" ON "maintenance_records" USING btree ("fleet_id","vehicle_id","date","odometer_km","id");--> statement-breakpoint
+CREATE INDEX "maintenance_records_by_date" ON "maintenance_records" USING btree ("fleet_id","date","odometer_km","id");--> statement-breakpoint
+CREATE INDEX "settlements_by_driver" ON "settlements" USING btree ("fleet_id","driver_member_id","to_day","created_at","id");--> statement-breakpoint
+CREATE INDEX "settlements_by_period" ON "settlements" USING btree ("fleet_id","to_day","created_at","id");--> statement-breakpoint
 CREATE INDEX "settlements_by_entry" ON "settlements" USING btree ("fleet_id","pay_entry_id");--> statement-breakpoint
 CREATE INDEX "settlements_by_transfer" ON "settlements" USING btree ("fleet_id","return_transfer_id");--> statement-breakpoint
 CREATE INDEX "imported_rows_by_import" ON "imported_rows" USING btree ("fleet_id","import_id","id");--> statement-breakpoint
@@ -487,22 +547,25 @@ CREATE INDEX "accounts_by_driver" ON "accounts" USING btree ("fleet_id","authori
 CREATE UNIQUE INDEX "allocations_by_entry" ON "allocations" USING btree ("fleet_id","entry_id","order_id");--> statement-breakpoint
 CREATE INDEX "allocations_by_order" ON "allocations" USING btree ("fleet_id","order_id");--> statement-breakpoint
 CREATE INDEX "entries_by_day" ON "entries" USING btree ("fleet_id","day","occurred_at","id");--> statement-breakpoint
-CREATE INDEX "entries_by_category" ON "entries" USING btree ("fleet_id","category_id","day");--> statement-breakpoint
-CREATE INDEX "entries_by_account" ON "entries" USING btree ("fleet_id","account_id","day");--> statement-breakpoint
-CREATE INDEX "entries_by_vehicle" ON "entries" USING btree ("fleet_id","vehicle_id","day");--> statement-breakpoint
-CREATE INDEX "entries_by_author" ON "entries" USING btree ("fleet_id","created_by","day");--> statement-breakpoint
-CREATE INDEX "entries_by_driver" ON "entries" USING btree ("fleet_id","driver_member_id","day") WHERE driver_member_id is not null;--> statement-breakpoint
+CREATE INDEX "entries_by_category" ON "entries" USING btree ("fleet_id","category_id","day","occurred_at","id");--> statement-breakpoint
+CREATE INDEX "entries_by_account" ON "entries" USING btree ("fleet_id","account_id","day","occurred_at","id");--> statement-breakpoint
+CREATE INDEX "entries_by_vehicle" ON "entries" USING btree ("fleet_id","vehicle_id","day","occurred_at","id");--> statement-breakpoint
+CREATE INDEX "entries_by_author" ON "entries" USING btree ("fleet_id","created_by","day","occurred_at","id");--> statement-breakpoint
+CREATE INDEX "entries_by_driver" ON "entries" USING btree ("fleet_id","driver_member_id","day","occurred_at","id") WHERE driver_member_id is not null;--> statement-breakpoint
 CREATE INDEX "entries_by_order" ON "entries" USING btree ("fleet_id","order_id") WHERE order_id is not null;--> statement-breakpoint
 CREATE INDEX "entries_by_customer" ON "entries" USING btree ("fleet_id","customer_id","day") WHERE customer_id is not null;--> statement-breakpoint
-CREATE INDEX "entries_search" ON "entries" USING gin ("note" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "entries_by_amount" ON "entries" USING btree ("fleet_id","amount_cents","day");--> statement-breakpoint
+CREATE INDEX "entries_search" ON "entries" USING gin ("note" gin_trgm_ops) WITH (gin_pending_list_limit=64);--> statement-breakpoint
 CREATE INDEX "transfers_by_day" ON "transfers" USING btree ("fleet_id","day","occurred_at","id");--> statement-breakpoint
-CREATE INDEX "transfers_by_source" ON "transfers" USING btree ("fleet_id","from_account_id","day");--> statement-breakpoint
-CREATE INDEX "transfers_by_target" ON "transfers" USING btree ("fleet_id","to_account_id","day");--> statement-breakpoint
+CREATE INDEX "transfers_by_source" ON "transfers" USING btree ("fleet_id","from_account_id","day","occurred_at","id");--> statement-breakpoint
+CREATE INDEX "transfers_by_target" ON "transfers" USING btree ("fleet_id","to_account_id","day","occurred_at","id");--> statement-breakpoint
+CREATE INDEX "transfers_by_amount" ON "transfers" USING btree ("fleet_id","amount_cents","day");--> statement-breakpoint
+CREATE INDEX "transfers_search" ON "transfers" USING gin ("note" gin_trgm_ops) WITH (gin_pending_list_limit=64);--> statement-breakpoint
 CREATE INDEX "transfers_by_order" ON "transfers" USING btree ("fleet_id","order_id") WHERE order_id is not null;--> statement-breakpoint
 CREATE INDEX "one_time_codes_by_identifier" ON "one_time_codes" USING btree ("identifier");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "adjustments_by_order" ON "adjustments" USING btree ("fleet_id","order_id");--> statement-breakpoint
-CREATE INDEX "adjustments_by_day" ON "adjustments" USING btree ("fleet_id","day");--> statement-breakpoint
+CREATE INDEX "adjustments_by_day" ON "adjustments" USING btree ("fleet_id","day","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "customers_name" ON "customers" USING btree ("fleet_id","name_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_number" ON "orders" USING btree ("fleet_id","order_no_key");--> statement-breakpoint
 CREATE INDEX "orders_by_day" ON "orders" USING btree ("fleet_id","day","created_at","id");--> statement-breakpoint
@@ -510,10 +573,15 @@ CREATE INDEX "orders_by_status" ON "orders" USING btree ("fleet_id","status","da
 CREATE INDEX "orders_by_customer" ON "orders" USING btree ("fleet_id","customer_id","day","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_by_vehicle" ON "orders" USING btree ("fleet_id","vehicle_id","day","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_by_driver" ON "orders" USING btree ("fleet_id","driver_member_id","day","created_at","id");--> statement-breakpoint
-CREATE INDEX "orders_search" ON "orders" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "orders_by_debt" ON "orders" USING btree ("fleet_id","owed_sign","day","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_by_debtor" ON "orders" USING btree ("fleet_id","customer_id","owed_sign","day","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_cancelled" ON "orders" USING btree ("fleet_id","day","created_at","id") WHERE cancelled;--> statement-breakpoint
+CREATE INDEX "orders_search" ON "orders" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=64);--> statement-breakpoint
 CREATE INDEX "leave_requests_by_start" ON "leave_requests" USING btree ("fleet_id","start","id");--> statement-breakpoint
 CREATE INDEX "deleted_entries_by_time" ON "deleted_entries" USING btree ("fleet_id","deleted_at","id");--> statement-breakpoint
 CREATE INDEX "history_by_time" ON "history" USING btree ("fleet_id","at","id");--> statement-breakpoint
 CREATE INDEX "history_by_record" ON "history" USING btree ("fleet_id","record_id");--> statement-breakpoint
+CREATE INDEX "history_by_kind" ON "history" USING btree ("fleet_id","kind","at","id");--> statement-breakpoint
 CREATE INDEX "odometer_readings_by_vehicle" ON "odometer_readings" USING btree ("fleet_id","vehicle_id","day","odometer_km","id");--> statement-breakpoint
+CREATE INDEX "odometer_readings_by_day" ON "odometer_readings" USING btree ("fleet_id","day","odometer_km","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "vehicles_plate" ON "vehicles" USING btree ("fleet_id","plate_key") WHERE not archived;

@@ -19,19 +19,38 @@ export type Books = <Name extends keyof FleetTables>(
 const byId = <Row extends { id: string }>(rows: Row[], id: string | null): Row | undefined =>
   rows.find((row) => row.id === id);
 
-type Move = { accountId: string; orderId: string | null; cents: number };
-
-function moves(books: Books): Move[] {
+export function moves(books: Books): Rows.Move[] {
   return [
-    ...books("entries").map((entry) => ({
-      accountId: entry.accountId,
-      orderId: entry.orderId,
-      cents: cashEffectCents(entry),
-    })),
-    ...books("transfers").flatMap(({ fromAccountId, toAccountId, orderId, amountCents }) => [
-      { accountId: fromAccountId, orderId, cents: -amountCents },
-      { accountId: toAccountId, orderId, cents: amountCents },
+    ...books("entries").map((entry) => ({ ...entry, cents: cashEffectCents(entry) })),
+    ...books("transfers").flatMap((transfer) => [
+      { ...transfer, accountId: transfer.fromAccountId, cents: -transfer.amountCents },
+      { ...transfer, accountId: transfer.toAccountId, cents: transfer.amountCents },
     ]),
+  ];
+}
+
+export function charges(books: Books): Rows.Charge[] {
+  const standing = books("orders").filter((order) => !order.cancelled);
+  const charge = (
+    kind: Rows.Charge["kind"],
+    { id, day }: { id: string; day: string },
+    customerId: string | undefined,
+    cents: number,
+  ): Rows.Charge[] => (customerId ? [{ kind, id, day, customerId, cents }] : []);
+  const payments = books("entries").filter((entry) => entry.type === "income");
+  return [
+    ...standing.flatMap((order) => charge("order", order, order.customerId, order.freightCents ?? 0)),
+    ...books("adjustments").flatMap((row) =>
+      charge("adjustment", row, byId(standing, row.orderId)?.customerId, row.amountCents),
+    ),
+    ...payments.flatMap((entry) =>
+      charge(
+        "payment",
+        entry,
+        entry.customerId ?? byId(books("orders"), entry.orderId)?.customerId,
+        -signedCents(entry),
+      ),
+    ),
   ];
 }
 
@@ -74,12 +93,14 @@ export const readers = {
     const booked = (type: string): number => sumOf(entries, (entry) => (entry.type === type ? signedCents(entry) : 0));
     const receivedCents = booked("income") + sumOf(own(books("allocations")), (share) => share.amountCents);
     const adjustmentCents = sumOf(own(books("adjustments")), (adjustment) => adjustment.amountCents);
+    const owedCents = earnedCents({ ...row, adjustmentCents }) - receivedCents;
     return {
       ...row,
       receivedCents,
       adjustmentCents,
       expenseCents: booked("expense"),
-      owedCents: earnedCents({ ...row, adjustmentCents }) - receivedCents,
+      owedCents,
+      owedSign: Math.sign(owedCents),
       customer: byId(books("customers"), row.customerId)?.name ?? "",
       plate: byId(books("vehicles"), row.vehicleId)?.plate ?? "",
       driverName: byId(books("members"), row.driverMemberId)?.displayName ?? "",

@@ -4,7 +4,7 @@ import type { SessionRow, UserRow } from "../../src/repositories/rows";
 import { reachOf, type Scope } from "../../src/repositories/scope";
 import type { FleetRepos, LoginRepos, Store, Sums } from "../../src/repositories/store";
 import type { Where } from "../../src/repositories/table";
-import { entryFact, orderFact, pettyCash, readers, vehicleSums, type Books } from "./figures";
+import { charges, entryFact, moves, orderFact, pettyCash, readers, vehicleSums, type Books } from "./figures";
 import { matches, scanningSummer } from "./scan";
 import { memoryTable, type Shelves } from "./table";
 
@@ -50,6 +50,8 @@ function memoryFleet(shelves: Shelves, scope: Scope): FleetRepos {
     entries: scanningSummer(() => inReach("entries").map(entryFact)),
     transfers: scanningSummer(() => inReach("transfers")),
     orders: scanningSummer(() => inReach("orders").map((order) => orderFact(readers.orders(books, order)))),
+    moves: scanningSummer(() => moves(books)),
+    charges: scanningSummer(() => charges(books)),
     vehicles: async (range) => vehicleSums(books, range),
     pettyCash: async (orderId) => pettyCash(books, orderId),
   };

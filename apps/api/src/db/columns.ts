@@ -1,9 +1,23 @@
-import { bigint, customType, type PgBigInt53BuilderInitial } from "drizzle-orm/pg-core";
+import {
+  bigint,
+  customType,
+  index,
+  type ExtraConfigColumn,
+  type IndexBuilder,
+  type PgBigInt53BuilderInitial,
+} from "drizzle-orm/pg-core";
+
+export const readInstant = (value: string): string => new Date(value).toISOString();
 
 /** A moment that reads back as the ISO string in which it travels. */
 export const instant = customType<{ data: string; driverData: string }>({
   dataType: () => "timestamp (3) with time zone",
-  fromDriver: (value) => new Date(value).toISOString(),
+  fromDriver: readInstant,
 });
 
 export const cents = (): PgBigInt53BuilderInitial<""> => bigint({ mode: "number" });
+
+/** Finds text inside a column. Each search reads the index's list of unmerged rows, so that is kept to 64 kB. */
+export function searchIndex(name: string, column: ExtraConfigColumn): IndexBuilder {
+  return index(name).using("gin", column.op("gin_trgm_ops")).with({ gin_pending_list_limit: 64 });
+}

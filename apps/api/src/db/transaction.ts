@@ -1,10 +1,9 @@
-import type pg from "pg";
-import { drizzleOn, type Database, type Pool } from "./pool";
+import pg from "pg";
+import type { Connection } from "./connection";
+import { drizzleOn, type Pool } from "./pool";
 
-/** Gives the connection to query on. Inside a transaction it stops giving it once the transaction has ended. */
-export type Connection = () => Database;
-
-const databases = new WeakMap<pg.PoolClient, Database>();
+/** What each statement gets once an earlier one of its transaction has failed. */
+const isAftermath = (error: unknown): boolean => error instanceof pg.DatabaseError && error.code === "25P02";
 
 /**
  * Runs `work` between the `opening` statements and a commit. Drizzle's own `transaction` never returns a connection
@@ -16,22 +15,32 @@ export async function inTransaction<Result>(
   work: (connection: Connection) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
-  const database = databases.get(client) ?? drizzleOn(client);
-  databases.set(client, database);
+  const unheardFailures: unknown[] = [];
   let open = true;
   let broken = false;
+  const whileOpen = (): pg.PoolClient => {
+    if (!open) throw new Error("The transaction has ended.");
+    return client;
+  };
+  const connection: Connection = {
+    drizzle: () => drizzleOn(whileOpen()),
+    query: async (statement) => whileOpen().query(statement),
+    async send(statement) {
+      whileOpen()
+        .query(statement)
+        .catch((error: unknown) => unheardFailures.push(error));
+    },
+  };
   try {
     await Promise.all(opening.map((statement) => client.query(statement)));
-    const result = await work(() => {
-      if (!open) throw new Error("The transaction has ended.");
-      return database;
-    }).finally(() => (open = false));
-    // After a failed statement, PostgreSQL answers a commit by rolling back, with no error.
-    if ((await client.query("commit")).command !== "COMMIT") throw new Error("The transaction was rolled back.");
+    const result = await work(connection).finally(() => (open = false));
+    // PostgreSQL answers the COMMIT of a failed transaction with a ROLLBACK, and no error.
+    const { command } = await client.query("commit");
+    if (command !== "COMMIT") throw new Error("The transaction was rolled back.");
     return result;
   } catch (error) {
     await client.query("rollback").catch(() => (broken = true));
-    throw error;
+    throw unheardFailures.find((failure) => !isAftermath(failure)) ?? error;
   } finally {
     client.release(broken);
   }

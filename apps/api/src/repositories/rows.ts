@@ -51,7 +51,19 @@ export type EntryFact = EntryRow & { month: Month; cents: number };
 export type TransferRow = RowOf<typeof transfers>;
 export type StoredTransfer = TransferRow & { orderNo: string | null };
 
-export const orderSumFields = ["receivedCents", "expenseCents", "adjustmentCents", "owedCents"] as const;
+/** What an entry, or one side of a transfer, did to an account. */
+export type Move = Pick<EntryRow, "id" | "day" | "occurredAt" | "accountId" | "orderId"> & { cents: number };
+
+/** What an order, an adjustment or a payment did to a customer's debt. */
+export type Charge = {
+  id: string;
+  kind: "order" | "adjustment" | "payment";
+  day: Day;
+  customerId: string;
+  cents: number;
+};
+
+export const orderSumFields = ["receivedCents", "expenseCents", "adjustmentCents", "owedCents", "owedSign"] as const;
 export type SummedOrder = RowOf<typeof orders>;
 export type OrderRow = Omit<SummedOrder, (typeof orderSumFields)[number]>;
 export type StoredOrder = SummedOrder & { customer: string; plate: string; driverName: string };

@@ -56,6 +56,9 @@ export type Sums = {
   entries: Summer<Rows.EntryFact>;
   transfers: Summer<Rows.TransferRow>;
   orders: Summer<Rows.OrderFact>;
+  // The rest sum all of the fleet's rows, whoever asks.
+  moves: Summer<Rows.Move>;
+  charges: Summer<Rows.Charge>;
   /** Each vehicle's orders, adjustments and trading expenses in a range. Its freight includes the adjustments. */
   vehicles(range: DayRange): Promise<VehicleSums[]>;
   /** What came into petty-cash accounts for an order less what left them, whoever booked it. Null if nothing did. */

@@ -25,7 +25,8 @@ export const maintenanceRecords = pgTable(
     sameFleet(t, t.vehicleId, vehicles),
     sameFleet(t, t.entryId, entries),
     uniqueIndex("maintenance_records_by_entry").on(t.fleetId, t.entryId),
-    index("maintenance_records_by_vehicle").on(t.fleetId, t.vehicleId, t.date),
+    index("maintenance_records_by_vehicle").on(t.fleetId, t.vehicleId, t.date, t.odometerKm, t.id),
+    index("maintenance_records_by_date").on(t.fleetId, t.date, t.odometerKm, t.id),
   ],
 );
 
@@ -74,7 +75,8 @@ export const settlements = pgTable(
     sameFleet(t, t.driverMemberId, members),
     sameFleet(t, t.payEntryId, entries),
     sameFleet(t, t.returnTransferId, transfers),
-    index("settlements_by_driver").on(t.fleetId, t.driverMemberId, t.to),
+    index("settlements_by_driver").on(t.fleetId, t.driverMemberId, t.to, t.createdAt, t.id),
+    index("settlements_by_period").on(t.fleetId, t.to, t.createdAt, t.id),
     index("settlements_by_entry").on(t.fleetId, t.payEntryId),
     index("settlements_by_transfer").on(t.fleetId, t.returnTransferId),
   ],

@@ -1,7 +1,18 @@
 import type { AccountKind, CategoryIcon, CategoryKey, CostColumn, EntryType } from "@waytally/shared";
 import { sql } from "drizzle-orm";
-import { boolean, check, date, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
-import { cents, instant } from "../columns";
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+  type ExtraConfigColumn,
+} from "drizzle-orm/pg-core";
+import { cents, instant, searchIndex } from "../columns";
 import { fleetKey, ofFleet, recordColumns, sameFleet } from "./fleets";
 import { customers, orders } from "./orders";
 import { members } from "./people";
@@ -52,6 +63,13 @@ const lineColumns = {
   note: text(),
 };
 
+/** The order of the ledger. An index that ends in it gives any page of its lines without a sort. */
+const position = (t: Record<"day" | "occurredAt" | "id", ExtraConfigColumn>): ExtraConfigColumn[] => [
+  t.day,
+  t.occurredAt,
+  t.id,
+];
+
 export const entries = pgTable(
   "entries",
   {
@@ -80,13 +98,13 @@ export const entries = pgTable(
     sameFleet(t, t.customerId, customers),
     sameFleet(t, t.createdBy, members),
     check("entries_amount", amountInRange),
-    index("entries_by_day").on(t.fleetId, t.day, t.occurredAt, t.id),
-    index("entries_by_category").on(t.fleetId, t.categoryId, t.day),
-    index("entries_by_account").on(t.fleetId, t.accountId, t.day),
-    index("entries_by_vehicle").on(t.fleetId, t.vehicleId, t.day),
-    index("entries_by_author").on(t.fleetId, t.createdBy, t.day),
+    index("entries_by_day").on(t.fleetId, ...position(t)),
+    index("entries_by_category").on(t.fleetId, t.categoryId, ...position(t)),
+    index("entries_by_account").on(t.fleetId, t.accountId, ...position(t)),
+    index("entries_by_vehicle").on(t.fleetId, t.vehicleId, ...position(t)),
+    index("entries_by_author").on(t.fleetId, t.createdBy, ...position(t)),
     index("entries_by_driver")
-      .on(t.fleetId, t.driverMemberId, t.day)
+      .on(t.fleetId, t.driverMemberId, ...position(t))
       .where(sql`driver_member_id is not null`),
     index("entries_by_order")
       .on(t.fleetId, t.orderId)
@@ -94,7 +112,8 @@ export const entries = pgTable(
     index("entries_by_customer")
       .on(t.fleetId, t.customerId, t.day)
       .where(sql`customer_id is not null`),
-    index("entries_search").using("gin", t.note.op("gin_trgm_ops")),
+    index("entries_by_amount").on(t.fleetId, t.amountCents, t.day),
+    searchIndex("entries_search", t.note),
   ],
 );
 
@@ -129,9 +148,11 @@ export const transfers = pgTable(
     sameFleet(t, t.createdBy, members),
     check("transfers_amount", amountInRange),
     check("transfers_two_accounts", sql`from_account_id <> to_account_id`),
-    index("transfers_by_day").on(t.fleetId, t.day, t.occurredAt, t.id),
-    index("transfers_by_source").on(t.fleetId, t.fromAccountId, t.day),
-    index("transfers_by_target").on(t.fleetId, t.toAccountId, t.day),
+    index("transfers_by_day").on(t.fleetId, ...position(t)),
+    index("transfers_by_source").on(t.fleetId, t.fromAccountId, ...position(t)),
+    index("transfers_by_target").on(t.fleetId, t.toAccountId, ...position(t)),
+    index("transfers_by_amount").on(t.fleetId, t.amountCents, t.day),
+    searchIndex("transfers_search", t.note),
     index("transfers_by_order")
       .on(t.fleetId, t.orderId)
       .where(sql`order_id is not null`),

@@ -1,15 +1,4 @@
-import {
-  bigint,
-  bigserial,
-  boolean,
-  customType,
-  index,
-  integer,
-  pgTable,
-  text,
-  timestamp,
-  uuid,
-} from "drizzle-orm/pg-core";
+import { bigint, boolean, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "../columns";
 
 export const users = pgTable("users", {
@@ -54,11 +43,4 @@ export const rateLimits = pgTable("rate_limits", {
   key: text().primaryKey(),
   points: integer().notNull().default(0),
   expire: bigint({ mode: "number" }),
-});
-
-/** Where socket.io's adapter passes on a message that is too long for NOTIFY. */
-export const socketAttachments = pgTable("socket_io_attachments", {
-  id: bigserial({ mode: "number" }).primaryKey(),
-  createdAt: timestamp({ withTimezone: true }).defaultNow(),
-  payload: customType<{ data: Buffer }>({ dataType: () => "bytea" })(),
 });

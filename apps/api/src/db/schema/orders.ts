@@ -1,7 +1,7 @@
 import type { AdjustmentReason, OrderStatus, Stop } from "@waytally/shared";
 import { sql } from "drizzle-orm";
 import { boolean, check, date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
-import { cents, instant } from "../columns";
+import { cents, instant, searchIndex } from "../columns";
 import { fleetKey, ofFleet, recordColumns, sameFleet } from "./fleets";
 import { members } from "./people";
 import { vehicles } from "./vehicles";
@@ -11,6 +11,8 @@ export const customers = pgTable(
   { ...recordColumns, name: text().notNull(), nameKey: text().notNull() },
   (t) => [fleetKey(t), uniqueIndex("customers_name").on(t.fleetId, t.nameKey)],
 );
+
+const owed = sql`case when cancelled then 0 else coalesce(freight_cents, 0) + adjustment_cents end - received_cents`;
 
 export const orders = pgTable(
   "orders",
@@ -38,11 +40,11 @@ export const orders = pgTable(
     expenseCents: cents().notNull().default(0),
     adjustmentCents: cents().notNull().default(0),
     /** What it earns less what was received: negative when overpaid. */
-    owedCents: cents()
+    owedCents: cents().notNull().generatedAlwaysAs(owed),
+    /** 1 while something is unreceived, -1 when overpaid. Unlike the amount, it can be a key of indexes and sums. */
+    owedSign: integer()
       .notNull()
-      .generatedAlwaysAs(
-        sql`case when cancelled then 0 else coalesce(freight_cents, 0) + adjustment_cents end - received_cents`,
-      ),
+      .generatedAlwaysAs(sql`sign((${owed})::numeric)`),
   },
   (t) => [
     fleetKey(t),
@@ -56,7 +58,12 @@ export const orders = pgTable(
     index("orders_by_customer").on(t.fleetId, t.customerId, t.day, t.createdAt, t.id),
     index("orders_by_vehicle").on(t.fleetId, t.vehicleId, t.day, t.createdAt, t.id),
     index("orders_by_driver").on(t.fleetId, t.driverMemberId, t.day, t.createdAt, t.id),
-    index("orders_search").using("gin", t.searchText.op("gin_trgm_ops")),
+    index("orders_by_debt").on(t.fleetId, t.owedSign, t.day, t.createdAt, t.id),
+    index("orders_by_debtor").on(t.fleetId, t.customerId, t.owedSign, t.day, t.createdAt, t.id),
+    index("orders_cancelled")
+      .on(t.fleetId, t.day, t.createdAt, t.id)
+      .where(sql`cancelled`),
+    searchIndex("orders_search", t.searchText),
   ],
 );
 
@@ -86,6 +93,6 @@ export const adjustments = pgTable(
     sameFleet(t, t.orderId, orders),
     check("adjustments_amount", sql`abs(amount_cents) between 1 and 999999999`),
     index("adjustments_by_order").on(t.fleetId, t.orderId),
-    index("adjustments_by_day").on(t.fleetId, t.day),
+    index("adjustments_by_day").on(t.fleetId, t.day, t.createdAt, t.id),
   ],
 );

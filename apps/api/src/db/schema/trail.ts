@@ -22,6 +22,7 @@ export const history = pgTable(
     fleetKey(t),
     index("history_by_time").on(t.fleetId, t.at, t.id),
     index("history_by_record").on(t.fleetId, t.recordId),
+    index("history_by_kind").on(t.fleetId, t.kind, t.at, t.id),
   ],
 );
 

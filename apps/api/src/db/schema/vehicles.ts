@@ -43,6 +43,7 @@ export const odometerReadings = pgTable(
     fleetKey(t),
     sameFleet(t, t.vehicleId, vehicles),
     index("odometer_readings_by_vehicle").on(t.fleetId, t.vehicleId, t.day, t.odometerKm, t.id),
+    index("odometer_readings_by_day").on(t.fleetId, t.day, t.odometerKm, t.id),
   ],
 );
 

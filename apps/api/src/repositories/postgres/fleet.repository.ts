@@ -6,7 +6,7 @@ import { adjustments, customers, orderCounters, orders } from "../../db/schema/o
 import { columnPrefs, invites, leave, members } from "../../db/schema/people";
 import { closedMonths, deletedEntries, history, receipts } from "../../db/schema/trail";
 import { odometerReadings, reminders, vehicles } from "../../db/schema/vehicles";
-import type { Connection } from "../../db/transaction";
+import type { Connection } from "../../db/connection";
 import { orderSumFields } from "../rows";
 import { reachOf, type Scope } from "../scope";
 import type { FleetRepos, FleetTables } from "../store";
@@ -16,7 +16,6 @@ import { postgresImports } from "./imports.repository";
 import { postgresLogins } from "./logins.repository";
 import { postgresSums } from "./sums.repository";
 import { postgresTable } from "./table.repository";
-import type { Fields } from "./where-sql";
 
 type TableName = Exclude<keyof FleetTables, "fleets">;
 
@@ -54,7 +53,7 @@ function repository(db: Connection, scope: Scope, name: keyof FleetRepos): unkno
   if (name === "logins") return postgresLogins(db);
   if (!Object.hasOwn(tables, name)) return undefined;
   const reach: Partial<Record<TableName, Where<unknown>>> = reachOf(scope);
-  const derived: Partial<Record<TableName, Fields>> = derivedFields;
+  const derived: Partial<Record<TableName, Record<string, string>>> = derivedFields;
   const kept = name === "orders" ? orderSumFields : [];
   return postgresTable(db, tables[name], { fixed: { fleetId }, reach: reach[name], derived: derived[name], kept });
 }

@@ -1,5 +1,5 @@
 import { importedRows, imports } from "../../db/schema/imports";
-import type { Connection } from "../../db/transaction";
+import type { Connection } from "../../db/connection";
 import type { ImportQueries } from "../import-queries";
 import { postgresTable } from "./table.repository";
 

@@ -2,7 +2,7 @@ import { eq, sql } from "drizzle-orm";
 import { fleets } from "../../db/schema/fleets";
 import { codes, sessions, users } from "../../db/schema/logins";
 import { invites, members } from "../../db/schema/people";
-import type { Connection } from "../../db/transaction";
+import type { Connection } from "../../db/connection";
 import type { LoginRepos } from "../store";
 import { postgresTable } from "./table.repository";
 
@@ -11,7 +11,8 @@ const accountIds = sql<string[]>`array(
 )`;
 
 export function postgresLogins(db: Connection): LoginRepos {
-  const callerByToken = db()
+  const callerByToken = db
+    .drizzle()
     .select({ session: sessions, user: users, member: members, fleet: fleets, accountIds })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
@@ -31,7 +32,11 @@ export function postgresLogins(db: Connection): LoginRepos {
       return { session, user, membership: member && fleet && { member, fleet, accountIds: found.accountIds } };
     },
     async fleetOfInvite(code) {
-      const [invite] = await db().select({ fleetId: invites.fleetId }).from(invites).where(eq(invites.code, code));
+      const [invite] = await db
+        .drizzle()
+        .select({ fleetId: invites.fleetId })
+        .from(invites)
+        .where(eq(invites.code, code));
       return invite?.fleetId;
     },
   };

@@ -1,6 +1,8 @@
 import pLimit from "p-limit";
 import { RateLimiterPostgres } from "rate-limiter-flexible";
-import { drizzleOn, POOL_SIZE, type Pool } from "../../db/pool";
+import { pooledConnection } from "../../db/connection";
+import { tunePlanner } from "../../db/planner";
+import { POOL_SIZE, type Pool } from "../../db/pool";
 import { inTransaction } from "../../db/transaction";
 import { limitByKey } from "../../utils/limit-by-key";
 import type { Store } from "../store";
@@ -8,7 +10,8 @@ import { postgresFleet } from "./fleet.repository";
 import { postgresLogins } from "./logins.repository";
 
 export function createPostgresStore(pool: Pool): Store {
-  const database = drizzleOn(pool);
+  tunePlanner(pool);
+  const pooled = pooledConnection(pool);
   const limiters = new Map<string, RateLimiterPostgres>();
   // Writers that wait for their fleet's lock, and slow downloads, would otherwise hold the whole pool.
   const fleetWriters = limitByKey(2);
@@ -21,9 +24,9 @@ export function createPostgresStore(pool: Pool): Store {
     inTransaction(pool, [beginSnapshot], (db) => work(postgresFleet(db, scope)));
 
   return {
-    logins: postgresLogins(() => database),
+    logins: postgresLogins(pooled),
     writeLogins: (work) => inTransaction(pool, [begin], (db) => work(postgresLogins(db))),
-    read: (scope) => postgresFleet(() => database, scope),
+    read: (scope) => postgresFleet(pooled, scope),
     write: (scope, work) =>
       fleetWriters(scope.fleetId, () =>
         inTransaction(pool, [begin, { ...lockFleet, values: [scope.fleetId] }], (db) => work(postgresFleet(db, scope))),

@@ -1,86 +1,109 @@
-import { asc, desc, getTableColumns, sql, type SQL } from "drizzle-orm";
-import { toSnakeCase } from "drizzle-orm/casing";
-import type { PgTable } from "drizzle-orm/pg-core";
-import type { Connection } from "../../db/transaction";
+// Drizzle declares the tables. Their statements are written as text, since its builder takes longer to assemble a short
+// query than PostgreSQL takes to run it.
+import { getTableColumns, getTableName } from "drizzle-orm";
+import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
+import type { Connection } from "../../db/connection";
+import { noteGrowth } from "../../db/planner";
 import type { FindOptions, Table, Where } from "../table";
-import { fieldSql, whereSql, type Fields } from "./where-sql";
+import { clausesOf, neverHolds, type Clause } from "./clauses";
+import { columnName, fieldsOf, selectList, type Fields } from "./fields";
+import { selectSql } from "./select-sql";
+import { statement, type Parameters } from "./statement";
+import { whereSql } from "./where-sql";
 
 /** Keeps the time for which one statement's JSON holds up other requests to a few milliseconds. */
-const ROWS_IN_A_STATEMENT = 1000;
+const ROWS_IN_A_STATEMENT = 2000;
 
+/** `derived` and `kept` are the same at every use of a table. */
 export type TableOptions = {
   /** Values that every row in reach has and that every new row gets: the fleet. */
   fixed?: Record<string, string>;
   /** A further limit on the rows in reach. */
   reach?: Where<unknown>;
-  /** What a read works out beside the columns. */
-  derived?: Fields;
+  /** The SQL of what a read works out beside the columns. */
+  derived?: Record<string, string>;
   /** Columns that the database keeps itself. */
   kept?: readonly string[];
 };
 
+type Layout = { name: string; fields: Fields; wholeRow: string; writable: [field: string, column: PgColumn][] };
+type Values = Record<string, unknown>;
+
+const layouts = new Map<PgTable, Layout>();
+
+function newLayout(table: PgTable, { derived, kept = [] }: TableOptions): Layout {
+  const fields = fieldsOf(table, derived);
+  const { fleetId, ...readable } = fields;
+  const writable = Object.entries(getTableColumns(table)).filter(([field]) => !kept.includes(field));
+  const layout = { name: getTableName(table), fields, wholeRow: selectList(fields, Object.keys(readable)), writable };
+  layouts.set(table, layout);
+  return layout;
+}
+
+/** The rows travel as one JSON value, so one statement serves any number of them. */
+function insertSql({ name, writable }: Layout, rows: readonly object[], fixed: Values, parameters: Parameters): string {
+  const columns = writable.map(([, column]) => columnName(column.name));
+  const values = writable.map(([field]) => (field in fixed ? parameters.value(fixed[field]) : `"${field}"`));
+  const types = writable.map(([field, column]) => `"${field}" ${column.getSQLType()}`);
+  return `insert into ${name} (${columns.join()})
+    select ${values.join()} from json_to_recordset(${parameters.value(JSON.stringify(rows))}) as given (${types.join()})`;
+}
+
+function assignmentsSql({ writable }: Layout, changes: Values, parameters: Parameters): string {
+  const given = writable.filter(([field]) => changes[field] !== undefined);
+  const assignments = given.map(([field, column]) => {
+    const value = changes[field] === null ? null : column.mapToDriverValue(changes[field]);
+    return `${columnName(column.name)} = ${parameters.value(value)}`;
+  });
+  return assignments.join();
+}
+
 export function postgresTable<Row extends { id: string }, Read extends Row>(
   db: Connection,
   table: PgTable,
-  { fixed = {}, reach = {}, derived = {}, kept = [] }: TableOptions = {},
+  options: TableOptions = {},
 ): Table<Row, Read> {
-  const columns = getTableColumns(table);
-  const fields: Fields = { ...columns, ...derived };
-  const { fleetId, ...readable } = fields;
-  const inReach = (where: Where<unknown>): SQL => whereSql(fields, { all: [fixed, reach, where] });
-  const writable = (row: object): Record<string, unknown> =>
-    Object.fromEntries(
-      Object.entries({ ...row, ...fixed }).filter(([name]) => name in columns && !kept.includes(name)),
-    );
+  const { fixed = {}, reach = {} } = options;
+  const layout = layouts.get(table) ?? newLayout(table, options);
+  const inReach = (where: Where<unknown>): Clause[] => [fixed, reach, where].flatMap(clausesOf);
+  const matching = (where: Where<unknown>, parameters: Parameters): string =>
+    whereSql(layout.fields, inReach(where), parameters);
 
-  async function select<Result>(
-    selection: Fields,
-    where: Where<unknown>,
-    options: FindOptions<Read>,
-  ): Promise<Result[]> {
-    const { sort, after, limit } = options;
-    const keys = sort?.by.map((name) => fieldSql(fields, name)) ?? [];
-    // A comparison of rows is what lets an index start in the middle.
-    const behind = after ? sql` and ${keys} ${sql.raw(sort?.descending ? "<" : ">")} ${after}` : undefined;
-    const query = db()
-      .select(selection)
-      .from(table)
-      .where(sql`${inReach(where)}${behind}`)
-      .orderBy(...keys.map(sort?.descending ? desc : asc));
-    return (await (limit === undefined ? query : query.limit(limit))) as Result[];
+  async function select(list: string, where: Where<unknown>, find: FindOptions<Read> = {}): Promise<Read[]> {
+    const clauses = inReach(where);
+    if (neverHolds(clauses)) return [];
+    return (await db.query<Read>(statement((parameters) => selectSql(layout, { ...find, list, clauses }, parameters))))
+      .rows;
   }
 
-  async function ids(where: Where<unknown>, limit?: number): Promise<string[]> {
-    const rows = await select<{ id: string }>({ id: fieldSql(fields, "id") }, where, { limit });
-    return rows.map((row) => row.id);
-  }
-
-  /** Sends the rows as one JSON parameter. Drizzle's `values` makes one of each cell, which is many times slower. */
-  async function insertMany(rows: readonly Row[]): Promise<void> {
-    const given = writable(rows[0] ?? {});
-    const written = Object.entries(columns).filter(([name]) => name in given);
-    const names = written.map(([name]) => sql.identifier(toSnakeCase(name)));
-    const values = written.map(([name]) => sql`${fixed[name] ?? sql.identifier(name)}`);
-    const types = written.map(([name, column]) => sql`${sql.identifier(name)} ${sql.raw(column.getSQLType())}`);
-    await db().execute(sql`
-      insert into ${table} ${names}
-      select ${sql.join(values, sql`, `)} from json_to_recordset(${JSON.stringify(rows)}) as given ${types}`);
-  }
+  const ids = async (where: Where<unknown>, limit?: number): Promise<string[]> =>
+    (await select("id", where, { limit })).map((row) => row.id);
 
   return {
-    get: async (id) => (await select<Read>(readable, { id } as Where<unknown>, {}))[0],
-    find: (where, options = {}) => select(readable, where, options),
+    get: async (id) => (await select(layout.wholeRow, { id } as Where<unknown>))[0],
+    find: (where, find) => select(layout.wholeRow, where, find),
     ids,
     has: async (where) => (await ids(where, 1)).length > 0,
     async insert(rows) {
-      if ("id" in rows) return void (await db().insert(table).values(writable(rows)));
-      for (let start = 0; start < rows.length; start += ROWS_IN_A_STATEMENT) {
-        await insertMany(rows.slice(start, start + ROWS_IN_A_STATEMENT));
+      const list: readonly Row[] = "id" in rows ? [rows] : rows;
+      for (let start = 0; start < list.length; start += ROWS_IN_A_STATEMENT) {
+        const batch = list.slice(start, start + ROWS_IN_A_STATEMENT);
+        const insert = statement((parameters) => insertSql(layout, batch, fixed, parameters));
+        // An import that did not wait would queue up its whole file in memory.
+        await (batch.length > 1 ? db.query(insert) : db.send(insert));
+        await noteGrowth(db, batch.length);
       }
     },
-    async update(where, changes) {
-      await db().update(table).set(writable(changes)).where(inReach(where));
+    update: (where, changes) =>
+      db.send(
+        statement((parameters) => {
+          const assignments = assignmentsSql(layout, { ...changes, ...fixed }, parameters);
+          return `update ${layout.name} set ${assignments} where ${matching(where, parameters)}`;
+        }),
+      ),
+    async remove(where) {
+      const removal = statement((parameters) => `delete from ${layout.name} where ${matching(where, parameters)}`);
+      return (await db.query(removal)).rowCount ?? 0;
     },
-    remove: async (where) => (await db().delete(table).where(inReach(where))).rowCount ?? 0,
   };
 }

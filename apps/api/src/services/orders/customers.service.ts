@@ -44,9 +44,9 @@ export const customerService: Services<Routes["customers"]> = {
   async get({ repos }, { id: customerId }) {
     const [customer, open, [owed], [credit]] = await Promise.all([
       existing(repos.customers, customerId),
-      repos.orders.find({ customerId, owedCents: { from: 1 } }, { sort: oldestOrdersFirst, limit: MAX_ALLOCATIONS }),
+      repos.orders.find({ customerId, owedSign: 1 }, { sort: oldestOrdersFirst, limit: MAX_ALLOCATIONS }),
       repos.sums.orders({
-        where: { customerId, owedCents: { not: 0 } },
+        where: { customerId },
         by: [],
         of: ["unreceivedCents", "overpaidCents"],
       }),

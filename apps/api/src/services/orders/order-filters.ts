@@ -16,7 +16,7 @@ export async function ordersWhere(ctx: FleetContext, filter: OrderFilter): Promi
   if (unpaid) {
     // Which orders match would tell a driver what customers have paid.
     demand(ctx, "books.read", "unpaid");
-    all.push({ owedCents: { from: 1 } });
+    all.push({ owedSign: 1 });
   }
   if (filter.overpaid) {
     demand(ctx, "books.read", "overpaid");

@@ -32,7 +32,7 @@ type Asked = ParsedOf<Routes["settlements"]["create"]>;
 
 const latestFirst = { by: ["to", "createdAt", "id"], descending: true } as const;
 
-function tripOf({ id, orderNo, day, stops, vehicleId, status, freightCents }: OrderRow): Trip {
+export function tripOf({ id, orderNo, day, stops, vehicleId, status, freightCents }: OrderRow): Trip {
   return { id, orderNo, day, route: routeLabel(stops), vehicleId, status, freightCents };
 }
 

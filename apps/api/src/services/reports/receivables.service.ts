@@ -5,7 +5,7 @@ export const receivables: Service<Routes["reports"]["receivables"]> = async (ctx
   const { sums, customers } = ctx.repos;
   const [open, credits] = await Promise.all([
     sums.orders({
-      where: { owedCents: { not: 0 } },
+      where: { owedSign: { in: [-1, 1] } },
       by: ["customerId", "day"],
       of: ["unpaidCount", "unreceivedCents", "overpaidCents"],
     }),

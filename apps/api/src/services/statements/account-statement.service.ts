@@ -1,17 +1,18 @@
-import { cashEffectCents, shiftDay, type LedgerLine, type Routes } from "@waytally/shared";
+import { cashEffectCents, shiftDay, sumOf, type LedgerLine, type Routes } from "@waytally/shared";
+import type { Move } from "../../repositories/rows";
+import type { Where } from "../../repositories/table";
 import type { Service } from "../core/context";
 import { existing } from "../core/records";
 import { ledgerPage } from "../ledger/ledger.service";
 import { ledgerWhere } from "../ledger/line-filters";
-import { accountFlows, type LineWhere } from "./account-flows";
 
 function changeBy(line: LedgerLine, accountId: string): number {
   if (line.type !== "transfer") return cashEffectCents(line);
   return line.toAccountId === accountId ? line.amountCents : -line.amountCents;
 }
 
-function laterThatDay({ day, occurredAt, id }: LedgerLine): LineWhere {
-  const sameMoment: LineWhere = { occurredAt, id: { from: id }, all: [{ id: { not: id } }] };
+function laterThatDay({ day, occurredAt, id }: LedgerLine): Where<Move> {
+  const sameMoment: Where<Move> = { occurredAt, id: { from: id }, all: [{ id: { not: id } }] };
   return { day, occurredAt: { from: occurredAt }, any: [{ occurredAt: { not: occurredAt } }, sameMoment] };
 }
 
@@ -21,7 +22,8 @@ export const accountStatement: Service<Routes["statements"]["account"]> = (
   { id, from, to, ...page },
 ) =>
   store.snapshot(scope, async (repos) => {
-    const net = async (lines: LineWhere): Promise<number> => (await accountFlows(repos, [id], lines)).netCents;
+    const net = async (lines: Where<Move>): Promise<number> =>
+      sumOf(await repos.sums.moves({ where: { ...lines, accountId: id }, by: [], of: ["cents"] }), (sum) => sum.cents);
     const [account, { items, nextCursor }, sinceStart, inRange] = await Promise.all([
       existing(repos.accounts, id),
       ledgerWhere(repos, { accountId: id, from, to }).then((where) => ledgerPage(repos, where, page)),
