@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ConfirmHost, ErrorBoundary, QuietBoundary } from "@/components/ui";
@@ -10,8 +10,8 @@ import { onDemand } from "@/lib/on-demand";
 import type { Platform } from "@/platform";
 import { GestureRoot } from "@/platform/gesture-root";
 import { useSession } from "@/store/session-store";
-import { makeStyles, useTheme } from "@/theme";
-import { paperTheme } from "@/theme/library-themes";
+import { makeStyles } from "@/theme";
+import { usePaperTheme } from "@/theme/library-themes";
 
 const paperSettings = { icon: paperIcon };
 const ToastHost = onDemand(async () => (await import("@/components/ui/toast-host")).ToastHost);
@@ -32,8 +32,7 @@ function Toasts(): ReactNode {
 /** Everything that a screen can count on, short of navigation. */
 export function Providers({ platform, children }: { platform: Platform; children: ReactNode }): ReactNode {
   const styles = useStyles();
-  const theme = useTheme();
-  const paper = useMemo(() => paperTheme(theme), [theme]);
+  const paper = usePaperTheme();
   return (
     <GestureRoot style={styles.root}>
       <SafeAreaProvider>

@@ -1,15 +1,16 @@
 import type { Theme as NavigationTheme } from "@react-navigation/native";
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
-import { fonts, type Theme } from "./tokens";
+import { useMemo } from "react";
+import { configureFonts, useTheme as usePaperDefaults, type MD3Theme } from "react-native-paper";
 
-export function paperTheme({ dark, colors }: Theme): MD3Theme {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
+import { fonts, type Theme } from "./tokens";
+import { useTheme } from "./use-theme";
+
+function paperOverrides({ dark, colors }: Theme) {
   const { card } = colors;
   return {
-    ...base,
+    dark,
     fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: "400", letterSpacing: 0 } }),
     colors: {
-      ...base.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: colors.infoSoft,
@@ -23,7 +24,9 @@ export function paperTheme({ dark, colors }: Theme): MD3Theme {
       surface: card,
       onSurface: colors.text,
       surfaceVariant: colors.band,
-      onSurfaceVariant: colors.muted,
+      onSurfaceVariant: colors.text,
+      surfaceDisabled: colors.band,
+      onSurfaceDisabled: colors.outline,
       outline: colors.outline,
       outlineVariant: colors.border,
       error: colors.negative,
@@ -31,6 +34,12 @@ export function paperTheme({ dark, colors }: Theme): MD3Theme {
       elevation: { level0: "transparent", level1: card, level2: card, level3: card, level4: card, level5: card },
     },
   };
+}
+
+/** Importing Paper's own themes by name would bundle every one of its components, so its hook supplies the rest. */
+export function usePaperTheme(): MD3Theme {
+  const theme = useTheme();
+  return usePaperDefaults<MD3Theme>(useMemo(() => paperOverrides(theme), [theme]));
 }
 
 export function navigationTheme({ dark, colors }: Theme): NavigationTheme {

@@ -44,7 +44,11 @@ export function BarChart({ series, groups, write, height = 150 }: Props): ReactN
             spacing: index === series.length - 1 ? gap : 0,
           })),
         );
-        return <Columns width={width} height={room} barWidth={barWidth} inset={gap / 2} bars={bars} />;
+        return (
+          <View style={{ marginLeft: gap / 2 }}>
+            <Columns width={width} height={room} barWidth={barWidth} bars={bars} />
+          </View>
+        );
       }}
     </Canvas>
   );

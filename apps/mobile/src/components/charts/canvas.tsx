@@ -9,6 +9,9 @@ export const Ring = onDemand(async () => (await drawings()).Ring);
 export const Line = onDemand(async () => (await drawings()).Line);
 export const Columns = onDemand(async () => (await drawings()).Columns);
 
+// The library wraps a pie in a button, which the Tab key would stop at.
+const unreachable: object = { inert: true };
+
 type Props = { height: number; style?: StyleProp<ViewStyle>; children: (width: number) => ReactNode };
 
 /** The box that a drawing fills. It is only a picture: every chart also has its figures as text. */
@@ -18,6 +21,7 @@ export function Canvas({ height, style, children }: Props): ReactNode {
     // A covered screen measures zero in a browser, and the drawing is kept for its return.
     <View
       aria-hidden
+      {...unreachable}
       style={[styles.canvas, { height }, style]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
     >

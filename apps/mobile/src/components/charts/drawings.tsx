@@ -62,11 +62,11 @@ type ColumnsProps = {
   width: number;
   height: number;
   barWidth: number;
-  inset: number;
+
   bars: { value: number; frontColor: string; spacing: number }[];
 };
 
-export function Columns({ width, height, barWidth, inset, bars }: ColumnsProps): ReactNode {
+export function Columns({ width, height, barWidth, bars }: ColumnsProps): ReactNode {
   const corner = Math.min(4, barWidth / 2);
   return (
     <BarChart
@@ -75,7 +75,7 @@ export function Columns({ width, height, barWidth, inset, bars }: ColumnsProps):
       data={bars}
       width={width}
       barWidth={barWidth}
-      initialSpacing={inset}
+      initialSpacing={0}
       barBorderTopLeftRadius={corner}
       barBorderTopRightRadius={corner}
     />

@@ -2,8 +2,8 @@ import { instantAt, wallClock, type Day, type Instant } from "@waytally/shared";
 import { useMemo, type ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
-import { FieldFrame, IconButton, Input, QuietBoundary, Row, Sheet, type InputProps } from "@/components/ui";
-import { CalendarFrame, ClockDialog, DayCalendar } from "@/components/ui/calendars";
+import { FieldFrame, IconButton, Input, Row, Sheet, type InputProps } from "@/components/ui";
+import { CalendarFrame, Clock, DayCalendar } from "@/components/ui/calendars";
 import { useDisclosure, useFormat } from "@/hooks";
 import { useTranslation } from "@/i18n";
 import { dayOrder, readDay, readTime, writeDay, type Reading } from "@/lib/typed-text";
@@ -128,11 +128,9 @@ export function DateTimeField<Values extends FieldValues>({
           />
         </View>
       </Row>
-      {clock.visible && (
-        <QuietBoundary>
-          <ClockDialog value={valueOf(readTime(typed.time)) ?? NOON} onPick={pickTime} onClose={clock.close} />
-        </QuietBoundary>
-      )}
+      <Sheet title={t("common.dates.chooseTime")} visible={clock.visible} onClose={clock.close}>
+        <Clock value={valueOf(readTime(typed.time)) ?? NOON} onPick={pickTime} />
+      </Sheet>
     </FieldFrame>
   );
 }

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { Banner, Button, confirm, IconButton, Screen, Sheet, Stack, toast, type ScreenProps } from "@/components/ui";
 import { useErrorText } from "@/hooks";
 import { codeText, useTranslation } from "@/i18n";
@@ -48,7 +49,14 @@ function RemoveButton({ form, title, message, run, onRemoved }: Removal & { form
     setBusy(false);
   };
   return (
-    <IconButton icon="trash-outline" color="negative" label={t("common.delete")} disabled={busy} onPress={remove} />
+    <IconButton
+      icon="trash-outline"
+      color="negative"
+      label={t("common.delete")}
+      disabled={busy}
+      onPress={remove}
+      style={styles.remove}
+    />
   );
 }
 
@@ -94,3 +102,5 @@ export function FormSheet({ form, saveLabel, title, onClose, children }: SheetPr
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ remove: { marginRight: -12 } });

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
-import { IconButton, Input, type InputProps } from "@/components/ui";
+import { Button, Input, type InputProps } from "@/components/ui";
 import { useTranslation } from "@/i18n";
 import { useField, type FieldProps } from "./use-field";
 
@@ -18,13 +18,9 @@ export function PasswordField<Values extends FieldValues>({
 }: Props<Values> & { isNew?: boolean }): ReactNode {
   const { t } = useTranslation();
   const [shown, setShown] = useState(false);
-  const eye = (
-    <IconButton
-      icon={shown ? "eye-off-outline" : "eye-outline"}
-      color="muted"
-      label={t(shown ? "common.form.hideTyping" : "common.form.showTyping")}
-      onPress={() => setShown(!shown)}
-    />
+  // In words, so that Sign in can show before the icon font is fetched.
+  const reveal = (
+    <Button variant="text" label={t(shown ? "common.hide" : "common.show")} onPress={() => setShown(!shown)} />
   );
   return (
     <TextField
@@ -32,7 +28,7 @@ export function PasswordField<Values extends FieldValues>({
       autoCapitalize="none"
       autoCorrect={false}
       autoComplete={isNew ? "new-password" : "current-password"}
-      trailing={eye}
+      trailing={reveal}
       {...rest}
     />
   );

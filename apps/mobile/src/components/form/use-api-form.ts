@@ -17,6 +17,7 @@ import { settleBlanks } from "./blanks";
 type Options<Values extends FieldValues, Schema extends z.ZodObject, Result> = {
   /** A route of the contract, or a schema. A form that also edits checks against the create route. */
   check: { input: Schema } | Schema;
+  /** An edit form puts its record's `version` here, so that it sends the version that its values came from. */
   defaultValues: Values;
   /** Builds the input where it differs from the fields. */
   prepare?: (values: NoInfer<Values>) => object;
@@ -85,7 +86,14 @@ export function useApiForm<Values extends FieldValues, Schema extends z.ZodObjec
     };
   });
 
-  const { subscribe } = form;
+  const { subscribe, reset, getValues } = form;
+  const dirty = form.formState.isDirty || unreadable.length > 0;
+
+  // A form that opened on a cached record takes the newer one, as long as nothing has been typed.
+  useEffect(() => {
+    if (!dirty && defaultValues.version !== getValues().version) reset(defaultValues);
+  }, [dirty, defaultValues, getValues, reset]);
+
   useEffect(() => {
     const callback = () => {
       released.current = false;
@@ -151,7 +159,7 @@ export function useApiForm<Values extends FieldValues, Schema extends z.ZodObjec
     saving,
     failure,
     enlist,
-    dirty: form.formState.isDirty || unreadable.length > 0,
+    dirty,
     release: () => void (released.current = true),
     isReleased: () => released.current,
   };

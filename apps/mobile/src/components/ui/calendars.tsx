@@ -7,7 +7,7 @@ const library = () => import("./paper-dates");
 
 export const DayCalendar = onDemand(async () => (await library()).DayCalendar, <Spinner />);
 export const RangeCalendar = onDemand(async () => (await library()).RangeCalendar, <Spinner />);
-export const ClockDialog = onDemand(async () => (await library()).ClockDialog);
+export const Clock = onDemand(async () => (await library()).Clock, <Spinner />);
 
 /** A calendar takes the height it is given, and this is room for six weeks. */
 export function CalendarFrame({ children }: { children: ReactNode }): ReactNode {

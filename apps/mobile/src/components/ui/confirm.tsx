@@ -43,7 +43,7 @@ export function ConfirmHost(): ReactNode {
 
   if (!asked) return null;
   return (
-    <Overlay visible centred label={asked.title} onClose={() => answer(false)}>
+    <Overlay visible place="dialog" label={asked.title} onClose={() => answer(false)}>
       <ScrollView contentContainerStyle={styles.body}>
         <Stack gap="sm">
           <Text role="heading" aria-level={2} variant="heading">

@@ -1,3 +1,4 @@
+export { Divider } from "./divider";
 export { Amount } from "./amount";
 export { Banner } from "./banner";
 export { Button, IconButton, PillButton } from "./button";
@@ -29,7 +30,7 @@ export { SearchField } from "./search-field";
 export { Segmented } from "./segmented";
 export { Sheet } from "./sheet";
 export { SplitView } from "./split-view";
-export { Columns, Divider, Pair, Row, Stack } from "./stack";
+export { Columns, Pair, Row, Stack } from "./stack";
 export type { Column } from "./table-cell";
 export { Badge, IconTile, PlateChip, StatusBadge, type Tone } from "./tags";
 export { Tap } from "./tap";

@@ -1,12 +1,14 @@
 import { useRef, useState, type ReactNode } from "react";
-import { View } from "react-native";
-import { Menu } from "react-native-paper";
+import { ScrollView, StyleSheet, useWindowDimensions, type View } from "react-native";
+import { useDisclosure } from "@/hooks";
 import { useTranslation } from "@/i18n";
-import { layout, makeStyles, radius, space } from "@/theme";
+import { layout, space, useWide } from "@/theme";
 import { IconButton } from "./button";
 import { Icon, type IconName } from "./icon";
+import { Overlay, type Place } from "./overlay";
 import { Tap } from "./tap";
 import { Text } from "./text";
+import { useAfterDismiss } from "./use-after-dismiss";
 
 export type MenuItem = { label: string; icon?: IconName; danger?: boolean; onPress: () => void };
 
@@ -16,68 +18,71 @@ type Props = {
   label?: string;
 };
 
+/** Opens beside its button at the desk, and within a thumb's reach on a phone. */
 export function OverflowMenu({ items, label }: Props): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const wide = useWide();
+  const window = useWindowDimensions();
   const button = useRef<View>(null);
-  const [visible, setVisible] = useState(false);
+  const menu = useDisclosure();
+  const [beside, setBeside] = useState<Place>("dialog");
+  const { run, onDismiss } = useAfterDismiss();
+  const name = label ?? t("common.moreActions");
   const offered = items.filter((item) => !!item);
   if (offered.length === 0) return null;
 
-  const close = () => {
-    setVisible(false);
-    button.current?.focus();
+  const open = () => {
+    if (!wide) return menu.open();
+    button.current?.measureInWindow((x, y, width, height) => {
+      const right = window.width - x - width;
+      setBeside(y < window.height / 2 ? { right, top: y + height } : { right, bottom: window.height - y });
+      menu.open();
+    });
+  };
+  const choose = (item: MenuItem) => {
+    menu.close();
+    run(item.onPress);
   };
 
   return (
-    <View style={styles.button}>
+    <>
       <IconButton
         ref={button}
         icon="ellipsis-vertical"
         size={20}
-        label={label ?? t("common.moreActions")}
-        aria-expanded={visible}
-        onPress={() => setVisible(true)}
+        label={name}
+        aria-expanded={menu.visible}
+        onPress={open}
+        style={styles.button}
       />
-      {/* Paper's menu takes the focus when it mounts, even closed. */}
-      {visible && (
-        <Menu
-          visible
-          onDismiss={close}
-          anchor={<View style={styles.anchor} />}
-          overlayAccessibilityLabel={t("common.close")}
-          contentStyle={styles.menu}
-        >
-          {offered.map(({ label: name, icon, danger, onPress }) => (
-            <Tap
-              key={name}
-              style={styles.item}
-              onPress={() => {
-                close();
-                onPress();
-              }}
-            >
-              {icon && <Icon name={icon} color={danger ? "negative" : "muted"} />}
-              <Text color={danger ? "negative" : "text"}>{name}</Text>
+      <Overlay
+        visible={menu.visible}
+        label={name}
+        place={wide ? beside : "sheet"}
+        onClose={menu.close}
+        onDismiss={onDismiss}
+      >
+        <ScrollView contentContainerStyle={styles.items}>
+          {offered.map((item) => (
+            <Tap key={item.label} style={styles.item} onPress={() => choose(item)}>
+              {item.icon && <Icon name={item.icon} color={item.danger ? "negative" : "muted"} />}
+              <Text color={item.danger ? "negative" : "text"}>{item.label}</Text>
             </Tap>
           ))}
-        </Menu>
-      )}
-    </View>
+        </ScrollView>
+      </Overlay>
+    </>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  button: { height: layout.touch, marginLeft: -6, marginRight: -14 },
-  anchor: { width: layout.touch, height: 1 },
-  menu: { borderWidth: 1, borderRadius: radius.md, borderColor: colors.border },
+const styles = StyleSheet.create({
+  button: { marginLeft: -space.xs, marginRight: -space.md },
+  items: { paddingVertical: space.sm },
   item: {
     minHeight: layout.touch,
-    minWidth: 200,
-    maxWidth: 300,
     flexDirection: "row",
     alignItems: "center",
     gap: space.md,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.edge,
   },
-}));
+});

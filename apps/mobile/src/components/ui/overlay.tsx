@@ -1,22 +1,48 @@
-import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, View } from "react-native";
+import { useEffect, useState, type ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, Platform, View, type GestureResponderEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, radius, space } from "@/theme";
+
+/** Along the foot of the window, in its middle, or at these distances from its edges. */
+export type Place = "sheet" | "dialog" | { right: number; top?: number; bottom?: number };
 
 type Props = {
   visible: boolean;
   label: string;
-  /** In the middle of the window, and not along its foot. */
-  centred: boolean;
+  place: Place;
   onClose: () => void;
   onDismiss?: () => void;
   children: ReactNode;
 };
 
-/** A panel over a dimmed screen. Escape, Android's Back and a tap outside all close it. */
-export function Overlay({ visible, label, centred, onClose, onDismiss, children }: Props): ReactNode {
+// A browser hands the keyboard to a dialog only once it has faded in, and a quick typist is faster than that.
+const animation = Platform.OS === "web" ? "none" : "fade";
+
+/** The browser's modal forgets what opened it when a field inside takes the focus at once. */
+function FocusReturn(): ReactNode {
+  const [opener] = useState(() => document.activeElement);
+  useEffect(
+    () => () => {
+      if (opener instanceof HTMLElement && document.activeElement === document.body) opener.focus();
+    },
+    [opener],
+  );
+  return null;
+}
+
+/** A panel over the screen. Escape, Android's Back and a tap outside all close it. */
+export function Overlay({ visible, label, place, onClose, onDismiss, children }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const shapes = { sheet: [styles.sheet, { paddingBottom: bottom }], dialog: styles.dialog };
+  const dimmed = typeof place === "string";
+
+  const tapOutside = (event: GestureResponderEvent) => {
+    // Or a browser would follow the touch with a click on whatever lay beneath.
+    event.preventDefault();
+    onClose();
+  };
+
   return (
     <Modal
       transparent
@@ -31,47 +57,35 @@ export function Overlay({ visible, label, centred, onClose, onDismiss, children 
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.window, centred && styles.middle, { paddingTop: top + space.xl }]}
+        style={[styles.window, place === "dialog" && styles.middle, { paddingTop: top + space.xl }]}
       >
         <View
-          style={styles.backdrop}
+          style={[styles.outside, dimmed && styles.dimmed]}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={(event) => {
-            event.preventDefault();
-            onClose();
-          }}
+          onResponderRelease={tapOutside}
         />
-        <View
-          onAccessibilityEscape={onClose}
-          style={[styles.panel, centred ? styles.dialog : { paddingBottom: bottom }]}
-        >
+        <View onAccessibilityEscape={onClose} style={[styles.panel, dimmed ? shapes[place] : [styles.menu, place]]}>
           {children}
         </View>
       </KeyboardAvoidingView>
+      {Platform.OS === "web" && <FocusReturn />}
     </Modal>
   );
 }
 
-// A browser hands the keyboard to a dialog only once it has faded in, and a quick typist is faster than that.
-const animation = process.env.EXPO_OS === "web" ? "none" : "fade";
-
 const useStyles = makeStyles(({ colors }) => ({
   window: { flex: 1, justifyContent: "flex-end" },
   middle: { justifyContent: "center", alignItems: "center", paddingHorizontal: space.edge },
-  backdrop: { position: "absolute", inset: 0, backgroundColor: colors.backdrop },
-  panel: {
-    flexShrink: 1,
-    width: "100%",
-    overflow: "hidden",
-    borderTopLeftRadius: radius.xl,
-    borderTopRightRadius: radius.xl,
-    backgroundColor: colors.card,
-  },
-  dialog: {
-    maxWidth: 460,
-    marginBottom: space.xl,
-    borderRadius: radius.xl,
+  outside: { position: "absolute", inset: 0 },
+  dimmed: { backgroundColor: colors.backdrop },
+  panel: { flexShrink: 1, overflow: "hidden", borderColor: colors.border, backgroundColor: colors.card },
+  sheet: { borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
+  dialog: { width: "100%", maxWidth: 460, marginBottom: space.xl, borderRadius: radius.xl, borderWidth: 1 },
+  menu: {
+    position: "absolute",
+    minWidth: 220,
+    borderRadius: radius.md,
     borderWidth: 1,
-    borderColor: colors.border,
+    boxShadow: `0 10px 28px -10px ${colors.backdrop}`,
   },
 }));

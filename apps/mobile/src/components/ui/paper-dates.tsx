@@ -1,8 +1,10 @@
 import type { Day, DayRange } from "@waytally/shared";
 import { useCalendars } from "expo-localization";
-import type { ReactNode } from "react";
-import { Calendar, en, es, registerTranslation, TimePickerModal, zh } from "react-native-paper-dates";
+import { useState, type ReactNode } from "react";
+import { Calendar, en, es, registerTranslation, TimePicker, zh } from "react-native-paper-dates";
 import { useLanguage, useTranslation } from "@/i18n";
+import { Button } from "./button";
+import { Stack } from "./stack";
 
 for (const [language, words] of Object.entries({ en, es, zh })) registerTranslation(language, words);
 
@@ -46,23 +48,30 @@ export function RangeCalendar({ value, onChange }: RangeProps): ReactNode {
   );
 }
 
-type ClockProps = { value: string; onPick: (time: string) => void; onClose: () => void };
-
-export function ClockDialog({ value, onPick, onClose }: ClockProps): ReactNode {
+export function Clock({ value, onPick }: { value: string; onPick: (time: string) => void }): ReactNode {
   const { t } = useTranslation();
-  const [hours, minutes] = value.split(":").map(Number);
+  const [time, setTime] = useState({ hours: Number(value.slice(0, 2)), minutes: Number(value.slice(3)) });
+  const [hand, setHand] = useState<"hours" | "minutes">("hours");
   return (
-    <TimePickerModal
-      visible
-      use24HourClock
-      locale={useLanguage()}
-      hours={hours}
-      minutes={minutes}
-      label={t("common.dates.chooseTime")}
-      cancelLabel={t("common.cancel")}
-      confirmLabel={t("common.done")}
-      onDismiss={onClose}
-      onConfirm={(time) => onPick(`${twoDigits(time.hours % 24)}:${twoDigits(time.minutes)}`)}
-    />
+    <>
+      <Stack align="center">
+        <TimePicker
+          {...time}
+          use24HourClock
+          inputType="picker"
+          locale={useLanguage()}
+          focused={hand}
+          onFocusInput={setHand}
+          onChange={({ hours, minutes, focused = hand }) => {
+            setTime({ hours, minutes });
+            setHand(focused);
+          }}
+        />
+      </Stack>
+      <Button
+        label={t("common.done")}
+        onPress={() => onPick(`${twoDigits(time.hours % 24)}:${twoDigits(time.minutes)}`)}
+      />
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import { plateKey } from "@waytally/shared";
 import { useRef, useState, type ReactNode } from "react";
-import { FlatList, Platform, StyleSheet, View, type TextInputKeyPressEvent } from "react-native";
+import { FlatList, StyleSheet, View, type TextInputKeyPressEvent } from "react-native";
 import { useTranslation } from "@/i18n";
 import { space, useWide } from "@/theme";
 import { Icon } from "./icon";
@@ -9,6 +9,7 @@ import type { Option } from "./option";
 import { SearchBox } from "./search-field";
 import { Sheet } from "./sheet";
 import { Text } from "./text";
+import { useAfterDismiss } from "./use-after-dismiss";
 
 export type PickerChoices<Value extends string> = {
   options: readonly Option<Value>[];
@@ -135,7 +136,7 @@ export function PickerSheet<Value extends string>({
   add,
   ...list
 }: Props<Value>): ReactNode {
-  const afterDismiss = useRef<() => void>(undefined);
+  const { run, onDismiss } = useAfterDismiss();
 
   const close = () => {
     list.onSearch?.("");
@@ -147,17 +148,11 @@ export function PickerSheet<Value extends string>({
   };
   const startAdding = (typed: string) => {
     close();
-    // iOS cannot open the next sheet while this one is still leaving.
-    if (Platform.OS === "ios") afterDismiss.current = () => add?.onPress(typed);
-    else add?.onPress(typed);
-  };
-  const dismissed = () => {
-    afterDismiss.current?.();
-    afterDismiss.current = undefined;
+    run(() => add?.onPress(typed));
   };
 
   return (
-    <Sheet flush scroll={false} visible={visible} title={title} onClose={close} onDismiss={dismissed}>
+    <Sheet flush scroll={false} visible={visible} title={title} onClose={close} onDismiss={onDismiss}>
       <PickerList {...list} onPick={pick} add={add && { label: add.label, onPress: startAdding }} />
     </Sheet>
   );

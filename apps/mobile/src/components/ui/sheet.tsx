@@ -28,7 +28,7 @@ export function Sheet({ title, scroll = true, flush, footer, children, ...overla
   const { t } = useTranslation();
   const padding = flush ? styles.flush : styles.body;
   return (
-    <Overlay label={title} centred={useWide()} {...overlay}>
+    <Overlay label={title} place={useWide() ? "dialog" : "sheet"} {...overlay}>
       <Row justify="space-between" style={styles.header}>
         <Text role="heading" aria-level={2} variant="heading">
           {title}

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from "react";
-import { View, type ViewProps, type ViewStyle } from "react-native";
-import { makeStyles, space, useSplit } from "@/theme";
+import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
+import { space, useSplit } from "@/theme";
 
 type Props = ViewProps & {
   gap?: keyof typeof space | "none";
@@ -11,13 +11,11 @@ type Props = ViewProps & {
 };
 
 export function Stack({ gap = "md", align, justify, grow, style, ...rest }: Props): ReactNode {
-  const styles = useStyles();
   const spacing = { gap: gap === "none" ? 0 : space[gap], alignItems: align, justifyContent: justify };
   return <View style={[spacing, grow && styles.grow, style]} {...rest} />;
 }
 
 export function Row({ gap = "sm", align = "center", wrap, style, ...rest }: Props & { wrap?: boolean }): ReactNode {
-  const styles = useStyles();
   return <Stack gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} {...rest} />;
 }
 
@@ -35,7 +33,6 @@ export function Pair({ min = 130, children }: { min?: number; children: ReactNod
 
 /** Each child is a column at the desk, as wide as its weight. On a phone they follow one another. */
 export function Columns({ weights = [], children }: { weights?: number[]; children: ReactNode }): ReactNode {
-  const styles = useStyles();
   const split = useSplit();
   return (
     <Stack gap={split ? "lg" : "md"} style={split && styles.row}>
@@ -47,13 +44,8 @@ export function Columns({ weights = [], children }: { weights?: number[]; childr
   );
 }
 
-export function Divider(): ReactNode {
-  return <View style={useStyles().divider} />;
-}
-
-const useStyles = makeStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: "row" },
   wrap: { flexWrap: "wrap" },
   grow: { flex: 1, minWidth: 0 },
-  divider: { height: 1, backgroundColor: colors.border },
-}));
+});

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
+import { StyleSheet, type TextProps } from "react-native";
+import { Text as PaperText } from "react-native-paper";
 import { typography, useTheme, type ColorName, type TextVariant } from "@/theme";
 
 type Props = TextProps & {
@@ -10,10 +11,10 @@ type Props = TextProps & {
   tabular?: boolean;
 };
 
-export function Text({ variant = "body", color = "text", align, tabular, style, ...rest }: Props): ReactNode {
+export function Text({ variant = "body", color = "text", align, tabular, style, children, ...rest }: Props): ReactNode {
   const { colors } = useTheme();
   return (
-    <NativeText
+    <PaperText
       maxFontSizeMultiplier={2}
       style={[
         styles.text,
@@ -23,7 +24,9 @@ export function Text({ variant = "body", color = "text", align, tabular, style, 
         style,
       ]}
       {...rest}
-    />
+    >
+      {children}
+    </PaperText>
   );
 }
 
