@@ -4,6 +4,7 @@ const untranspiled = [
   "@react-navigation",
   "(jest-)?expo",
   "@expo",
+  "@formatjs",
   "@shopify/flash-list",
   "toastify-react-native",
   "gifted-charts-core",

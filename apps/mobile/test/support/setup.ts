@@ -1,3 +1,4 @@
+import type { ModalProps } from "react-native";
 import "react-native-gesture-handler/jestSetup";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -21,3 +22,29 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: box(60),
   };
 });
+
+// Node's own Intl is complete, and much faster than the polyfills. intl.test.ts loads the real ones.
+jest.mock("@/platform/intl", () => ({}));
+
+// Importing it asks for a native module that the Android preset lacks. The test platform stands in for it.
+jest.mock("expo-notifications", () => ({ setNotificationHandler: jest.fn() }));
+
+// The stock stand-in never says that a modal has gone, which is what a menu waits for on iOS.
+jest.mock("react-native/Libraries/Modal/Modal", () => {
+  const { useEffect, useRef } = jest.requireActual("react");
+  function Modal({ visible = true, onDismiss, children }: ModalProps) {
+    const wasVisible = useRef(visible);
+    useEffect(() => {
+      if (wasVisible.current && !visible) onDismiss?.();
+      wasVisible.current = visible;
+    });
+    return visible ? children : null;
+  }
+  return { __esModule: true, default: Modal };
+});
+
+// The scheme comes from the app's manifest, which only a build has.
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  createURL: (path: string) => `waytally:/${path}`,
+}));
