@@ -9,8 +9,15 @@ import { useTranslation } from "@/i18n";
 import { dayOrder, readDay, readTime, writeDay, type Reading } from "@/lib/typed-text";
 import { useTypedField, type FieldProps } from "./use-field";
 
+type Props<Values extends FieldValues> = FieldProps<Values> & { autoFocus?: boolean };
+
 const valueOf = <Value,>(reading: Reading<Value>): Value | null => ("value" in reading ? reading.value : null);
-const figures = { keyboardType: "numbers-and-punctuation", autoComplete: "off", autoCorrect: false } as const;
+const figures = {
+  keyboardType: "numbers-and-punctuation",
+  autoComplete: "off",
+  autoCorrect: false,
+  selectTextOnFocus: true,
+} as const;
 
 function useDayText() {
   const { t } = useTranslation();
@@ -56,7 +63,7 @@ function DayInput(props: InputProps & { value: string; onChangeText: (typed: str
 }
 
 /** Holds a day, or null while it is empty. */
-export function DayField<Values extends FieldValues>({ form, name, ...rest }: FieldProps<Values>): ReactNode {
+export function DayField<Values extends FieldValues>({ form, name, ...rest }: Props<Values>): ReactNode {
   const { read, write } = useDayText();
   const { typed, type, error, input } = useTypedField<Day, string, Values>(form, name, {
     read: (text) => (text.trim() ? read(text) : { value: null }),
@@ -72,8 +79,9 @@ export function DateTimeField<Values extends FieldValues>({
   form,
   name,
   disabled,
+  autoFocus,
   ...frame
-}: FieldProps<Values>): ReactNode {
+}: Props<Values>): ReactNode {
   const { t } = useTranslation();
   const { timeZone } = useFormat();
   const days = useDayText();
@@ -113,7 +121,13 @@ export function DateTimeField<Values extends FieldValues>({
     <FieldFrame error={error} {...frame}>
       <Row wrap>
         <View style={styles.day}>
-          <DayInput {...both} label={frame.label} value={typed.day} onChangeText={(day) => type({ ...typed, day })} />
+          <DayInput
+            {...both}
+            autoFocus={autoFocus}
+            label={frame.label}
+            value={typed.day}
+            onChangeText={(day) => type({ ...typed, day })}
+          />
         </View>
         <View style={styles.time}>
           <Input

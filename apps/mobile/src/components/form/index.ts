@@ -4,5 +4,5 @@ export { FormScreen, FormSheet, SaveBar } from "./form-screen";
 export { AmountField, DistanceField, NumberField } from "./number-fields";
 export { PasswordField, TextField } from "./text-fields";
 export { SaveDeclined, useApiForm, type ApiForm } from "./use-api-form";
-export { useField, type FieldProps } from "./use-field";
+export { useField, useTypedField, type FieldProps } from "./use-field";
 export { useLeaveGuard } from "./use-leave-guard";

@@ -33,7 +33,7 @@ export { SplitView } from "./split-view";
 export { Columns, Pair, Row, Stack } from "./stack";
 export type { Column } from "./table-cell";
 export { Badge, IconTile, PlateChip, StatusBadge, type Tone } from "./tags";
-export { Tap } from "./tap";
+export { Tap, type TapProps } from "./tap";
 export { Text } from "./text";
 export { toast } from "./toast";
 export { CheckRow, RadioRow, SwitchRow } from "./toggle-rows";
