@@ -62,9 +62,7 @@ export function AmountCard({ amount: { typed, type, error, register }, inputRef,
             style={[styles.amount, typed.length > 7 && styles.long]}
           />
         </Row>
-        <Row wrap gap="none" style={styles.marks}>
-          {children}
-        </Row>
+        <View style={styles.marks}>{children}</View>
       </View>
       <ErrorLine text={error} />
     </>
@@ -93,11 +91,10 @@ const useStyles = makeStyles(({ colors }) => ({
     outlineWidth: 0,
   },
   long: { fontSize: 32 },
-  marks: { columnGap: 6 },
+  marks: { flexDirection: "row", flexWrap: "wrap", columnGap: 6, marginVertical: -6 },
   markTarget: {
     minHeight: layout.touch,
     maxWidth: "100%",
-    marginVertical: -6,
     justifyContent: "center",
     borderRadius: radius.pill,
   },

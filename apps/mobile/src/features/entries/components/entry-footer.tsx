@@ -18,7 +18,7 @@ export function EntryFooter({ form: { failure, saving }, values, onSave, onDelet
   const styles = useStyles();
   const wide = useWide();
   const save = (): void => onSave(false);
-  const retry = failure?.retryable ? { label: t("common.retry"), onPress: save } : undefined;
+  const retry = failure?.code === "invalid_input" ? undefined : { label: t("common.retry"), onPress: save };
   return (
     <>
       {failure && <Banner tone="negative" text={codeText(t, failure.code)} action={retry} />}

@@ -2,8 +2,9 @@ import { entryTypes } from "@waytally/shared";
 import { useRef, useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { Platform, useWindowDimensions, type TextInput } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLeaveGuard } from "@/components/form";
-import { ChoiceChips, Columns, Screen } from "@/components/ui";
+import { ChoiceChips, Columns, Screen, Stack } from "@/components/ui";
 import type { Photo } from "@/features/photos";
 import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
@@ -38,7 +39,8 @@ type Props = {
   children?: ReactNode;
 };
 
-const SHORT_SCREEN = 720;
+/** Below this height, the chips take one line and the keypad three, so that the note is still in sight. */
+const SHORT_SCREEN = 740;
 
 /** Quick entry's one screen, for a new entry and for an edit. */
 export function EntryLayout({
@@ -52,7 +54,8 @@ export function EntryLayout({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const wide = useWide();
-  const compact = useWindowDimensions().height < SHORT_SCREEN;
+  const { top, bottom } = useSafeAreaInsets();
+  const compact = useWindowDimensions().height - top - bottom < SHORT_SCREEN;
   const keyboardShown = useKeyboardShown();
   const office = useCan()("books.write");
   const { categoryById } = useLookups();
@@ -122,7 +125,7 @@ export function EntryLayout({
     >
       {notice}
       <Columns weights={[3, 2]}>
-        <>
+        <Stack gap={wide ? "md" : "sm"}>
           <AmountCard amount={amount} inputRef={amountInput}>
             {!absent.refund && (
               <AmountMark
@@ -153,7 +156,7 @@ export function EntryLayout({
             onPicking={(done) => (photosKept.current = done)}
           />
           {children}
-        </>
+        </Stack>
         {wide && (
           <>
             <Keypad onKey={amount.press} />

@@ -15,16 +15,18 @@ type CellProps = {
   icon: IconName;
   label: string;
   text?: string | null;
+  /** One of two on its line. Three share theirs by the length of what they say. */
+  half: boolean;
   onPress: () => void;
 };
 
-function Cell({ form, name, icon, label, text, onPress }: CellProps): ReactNode {
+function Cell({ form, name, icon, label, text, half, onPress }: CellProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { value, error } = useField(form, name);
   const shown = text ?? t(value ? "entries.linked" : "common.none");
   return (
-    <Tap aria-label={`${label}: ${shown}`} onPress={onPress} style={styles.cell}>
+    <Tap aria-label={`${label}: ${shown}`} onPress={onPress} style={[styles.cell, half && styles.half]}>
       <Row gap="xs">
         <Icon name={icon} size={14} color="muted" />
         <Text variant="caption" color="muted">
@@ -44,6 +46,8 @@ function Cell({ form, name, icon, label, text, onPress }: CellProps): ReactNode 
   );
 }
 
+const links: Part[] = ["order", "vehicle", "driver"];
+
 type Props = { form: EntryForm; values: EntryValues; parts: readonly Part[]; onOpen: (part: Part) => void };
 
 /** The account, the time and the links, two lines in all, so that they stay in sight above the keypad. */
@@ -52,9 +56,15 @@ export function EntryLinks({ form, values, parts, onOpen }: Props): ReactNode {
   const styles = useStyles();
   const format = useFormat();
   const { accountById, vehicleById, memberById } = useLookups();
+  const threeLinks = links.every((link) => parts.includes(link));
   const cell = (part: Part, name: keyof EntryValues, icon: IconName, text: CellProps["text"]): ReactNode =>
     parts.includes(part) && (
-      <Cell {...{ form, name, icon, text }} label={t(`entries.part.${part}`)} onPress={() => onOpen(part)} />
+      <Cell
+        {...{ form, name, icon, text }}
+        half={!threeLinks || !links.includes(part)}
+        label={t(`entries.part.${part}`)}
+        onPress={() => onOpen(part)}
+      />
     );
   return (
     <View style={styles.card}>
@@ -96,5 +106,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderLeftWidth: 1,
     borderColor: colors.border,
   },
+  half: { flexBasis: "50%" },
   value: { maxWidth: "100%", lineHeight: 20 },
 }));

@@ -48,8 +48,8 @@ export function Keypad({ compact, onKey }: Props): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  pad: { gap: 6 },
-  row: { flexDirection: "row", gap: space.sm },
+  pad: { gap: space.xs },
+  row: { flexDirection: "row", gap: 6 },
   key: {
     flex: 1,
     minHeight: layout.touch,

@@ -1,7 +1,7 @@
 import { dayIn } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Button, Card, confirm, ErrorLine, PillButton, Row, Stack, toast } from "@/components/ui";
+import { Button, Card, ChipRow, confirm, ErrorLine, PillButton, Stack, toast } from "@/components/ui";
 import { useErrorText, useFormat } from "@/hooks";
 import { useLookups } from "@/hooks/api";
 import { codeText, useTranslation } from "@/i18n";
@@ -35,7 +35,7 @@ export function RefusedCard({ item, refusal }: Props): ReactNode {
   return (
     <Card flush>
       <ItemSummary item={item} />
-      <Stack gap="sm" style={styles.ways}>
+      <Stack style={styles.ways}>
         <ErrorLine text={codeText(t, refusal.code)} />
         {entry && occurredAt ? (
           <Button
@@ -44,7 +44,7 @@ export function RefusedCard({ item, refusal }: Props): ReactNode {
             onPress={() => run(outbox().editEntry({ ...entry, draft: { ...entry.draft, occurredAt } }, entry.draft))}
           />
         ) : null}
-        <Row wrap gap="none" style={styles.buttons}>
+        <ChipRow wrap>
           {entry && (
             <PillButton
               icon="create-outline"
@@ -54,13 +54,12 @@ export function RefusedCard({ item, refusal }: Props): ReactNode {
           )}
           <PillButton icon="refresh" label={t("common.retry")} onPress={() => run(outbox().retry(item.id))} />
           <PillButton variant="danger" label={t("sync.discard")} onPress={discard} />
-        </Row>
+        </ChipRow>
       </Stack>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  ways: { paddingHorizontal: space.lg, paddingBottom: space.xs },
-  buttons: { columnGap: space.sm },
+  ways: { paddingHorizontal: space.lg, paddingBottom: space.md },
 });
