@@ -6,6 +6,8 @@ import { openLive, type Live } from "@/services/live";
 import { closeOutbox, openOutbox, sendOutboxNow } from "./outbox-store";
 import { refreshSession, restoreSession, useSession } from "./session-store";
 
+const PROBE_EVERY_MS = 15_000;
+
 function fetchWhatWasMissed(): void {
   void refreshSession();
   void catchUp();
@@ -64,11 +66,16 @@ export function keepInSync(platform: Platform): Unsubscribe {
   const foreground = AppState.addEventListener("change", (state) => {
     if (state === "active") fetchWhatWasMissed();
   });
+  // Nothing announces that a server is back, or that a weak signal has become good enough.
+  const probing = setInterval(() => {
+    if (deviceConnected && !connection.getState().online) fetchWhatWasMissed();
+  }, PROBE_EVERY_MS);
   void restoreSession().then(refreshSession);
 
   return () => {
     for (const stop of stops) stop();
     foreground.remove();
+    clearInterval(probing);
     leaveSeat();
   };
 }

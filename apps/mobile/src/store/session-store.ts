@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { can, routes, type Fleet, type Me, type Member, type Permission } from "@waytally/shared";
 import { Mutex } from "async-mutex";
@@ -7,8 +6,7 @@ import { create } from "zustand";
 import { getPlatform } from "@/platform/current";
 import { callWithToken, connection } from "@/services/api";
 import { openCache, wipeCache } from "@/services/cache";
-
-const ME_KEY = "waytally.me";
+import { forgetMe, storedMe, storeMe } from "./stored-me";
 
 type SessionState = {
   status: "loading" | "signedOut" | "signedIn";
@@ -51,12 +49,8 @@ async function leave(expired: boolean): Promise<void> {
   useSession.setState({ status: "signedOut", me: null, expired });
   // Another tab may have signed in since.
   const stored = await storage.read().catch(() => token);
-  if (token && stored === token) await Promise.allSettled([storage.clear(), AsyncStorage.removeItem(ME_KEY)]);
+  if (token && stored === token) await Promise.allSettled([storage.clear(), forgetMe()]);
   await forgetViewer();
-}
-
-async function storedMe(): Promise<Me> {
-  return routes.me.get.output.parse(JSON.parse((await AsyncStorage.getItem(ME_KEY)) ?? "null"));
 }
 
 /** Opens the session that is stored on the device, which needs no network. */
@@ -67,9 +61,9 @@ export function restoreSession(): Promise<void> {
       await platform.server.load();
       const token = await platform.token.read();
       if (!token) return await leave(false);
-      const me = await storedMe().catch(async () => {
+      const me = await storedMe(token).catch(async () => {
         const fetched = await callWithToken(token)(routes.me.get, {});
-        await AsyncStorage.setItem(ME_KEY, JSON.stringify(fetched));
+        await storeMe(token, fetched);
         return fetched;
       });
       await enter(token, me);
@@ -84,11 +78,8 @@ export function restoreSession(): Promise<void> {
 export async function startSession(token: string): Promise<void> {
   const me = await callWithToken(token)(routes.me.get, {});
   await turns.runExclusive(async () => {
-    const storage = getPlatform().token;
-    // In this order, no crash can leave one user's token beside another's name.
-    await storage.clear();
-    await AsyncStorage.setItem(ME_KEY, JSON.stringify(me));
-    await storage.write(token);
+    await storeMe(token, me);
+    await getPlatform().token.write(token);
     await enter(token, me);
   });
 }
@@ -109,7 +100,7 @@ export async function refreshSession(): Promise<void> {
     await enter(token, me);
     if (useSession.getState().me === before) return;
     // A full disk costs only the stored copy's freshness.
-    await AsyncStorage.setItem(ME_KEY, JSON.stringify(me)).catch(() => undefined);
+    await storeMe(token, me).catch(() => undefined);
   });
 }
 

@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { API_PREFIX, type Me, type Role } from "@waytally/shared";
 import { Mutex } from "async-mutex";
 import { AxiosError } from "axios";
@@ -64,8 +63,6 @@ export function testPlatform(me: Me | null = null, answers: Record<string, unkno
   const watchers = new Set<(connected: boolean) => void>();
   let token = me && `token-${newId()}`;
   let connected = true;
-  // Whoever an earlier test left signed in is not this token's user.
-  void AsyncStorage.removeItem("waytally.me");
 
   const platform = {
     server: { changeable: true, load: async () => undefined, get: () => SERVER, set: jest.fn(async () => undefined) },

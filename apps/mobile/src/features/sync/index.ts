@@ -1,3 +1,4 @@
+export { DraftRow } from "./components/draft-row";
 export { SyncBanner } from "./components/sync-banner";
 export { UnsentBadge } from "./components/unsent-badge";
 export { useLinesWithUnsent } from "./hooks/use-lines-with-unsent";

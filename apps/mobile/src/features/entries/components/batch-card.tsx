@@ -1,28 +1,19 @@
 import { cashEffectCents, sumOf } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { Amount, Card, categoryGlyphs, ListRow, Text } from "@/components/ui";
-import { UnsentBadge, useUnsentEntry } from "@/features/sync";
-import { useCategoryName, useFormat } from "@/hooks";
-import { useLookups } from "@/hooks/api";
+import { Card, Text } from "@/components/ui";
+import { DraftRow, UnsentBadge, useUnsentEntry } from "@/features/sync";
+import { useFormat } from "@/hooks";
 import { useTranslation } from "@/i18n";
-import { dotted } from "@/lib/dotted";
 import { useNavigation } from "@/navigation";
 import type { NewEntry } from "@/services/outbox";
 
-function BatchRow({ entry: { id, draft, orderNo } }: { entry: NewEntry }): ReactNode {
+function BatchRow({ entry }: { entry: NewEntry }): ReactNode {
   const navigation = useNavigation();
-  const format = useFormat();
-  const categoryName = useCategoryName();
-  const { categoryById, accountById } = useLookups();
-  const unsent = useUnsentEntry(id);
-  const category = categoryById.get(draft.categoryId);
+  const unsent = useUnsentEntry(entry.id);
   return (
-    <ListRow
-      icon={categoryGlyphs[category?.icon ?? "other"]}
-      title={categoryName(category)}
-      tags={<UnsentBadge state={unsent && (unsent.refusal ? "refused" : "waiting")} />}
-      subtitle={dotted(format.dateTime(draft.occurredAt), accountById.get(draft.accountId)?.name, orderNo, draft.note)}
-      trailing={<Amount kind="flow" cents={cashEffectCents(draft)} />}
+    <DraftRow
+      entry={entry}
+      badge={<UnsentBadge state={unsent && (unsent.refusal ? "refused" : "waiting")} />}
       onPress={unsent?.refusal ? () => navigation.navigate("Outbox") : undefined}
     />
   );

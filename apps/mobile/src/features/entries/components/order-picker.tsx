@@ -8,7 +8,7 @@ import { dotted } from "@/lib/dotted";
 type Props = { value: string | null; onPick: (order: Order | undefined) => void; onClose: () => void };
 
 const detailOf = ({ customer, stops, plate }: Order): string =>
-  dotted(customer, `${stops[0]?.place} → ${stops.at(-1)?.place}`, plate);
+  dotted(plate, customer, `${stops[0]?.place} → ${stops.at(-1)?.place}`);
 
 /** The running orders, which are on the device, and after them whatever the server finds. */
 export function OrderPicker({ value, onPick, onClose }: Props): ReactNode {

@@ -78,5 +78,7 @@ export function useNewEntry(start: EntryValues): NewEntryForm {
     staying.current = false;
   }
 
-  return { form, saveAndAddAnother, batch };
+  // After a save the form compares itself with that receipt, and the next may well be for the same amount.
+  const dirty = form.dirty || batch.length > 0;
+  return { form: { ...form, dirty }, saveAndAddAnother, batch };
 }
