@@ -17,6 +17,9 @@ const sessionSettings = [
   "tcp_keepalives_idle=30",
   "tcp_keepalives_interval=10",
   "tcp_keepalives_count=3",
+  // The queries are short and read from indexes.
+  "random_page_cost=1.1",
+  "jit=off",
 ];
 
 export const connectionTo = (databaseUrl: string): pg.ClientConfig => ({
@@ -31,7 +34,8 @@ export const connectionTo = (databaseUrl: string): pg.ClientConfig => ({
 });
 
 export function openPool(databaseUrl: string, logger: Logger): Pool {
-  const pool = new pg.Pool({ ...connectionTo(databaseUrl), max: POOL_SIZE });
+  // A connection keeps its prepared plans, so it is worth keeping through a quiet spell.
+  const pool = new pg.Pool({ ...connectionTo(databaseUrl), max: POOL_SIZE, idleTimeoutMillis: 600_000 });
   // Without a listener on both, a dropped connection would end the process. The pool only relays idle clients' errors.
   pool.on("connect", (client) => client.on("error", (err) => logger.warn({ err }, "database connection lost")));
   pool.on("error", () => undefined);
