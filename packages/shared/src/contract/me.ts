@@ -15,6 +15,10 @@ const meSchema = z.object({
   }),
   member: memberSchema.nullable(),
   fleet: fleetSchema.nullable(),
+  /** They have no fleet because theirs has made them inactive. */
+  deactivated: z.literal(true).optional(),
+  /** They have no fleet, and on this server they can only join one. */
+  inviteNeeded: z.literal(true).optional(),
 });
 export type Me = z.infer<typeof meSchema>;
 

@@ -4,14 +4,18 @@ import { fleetContext, writing, type Services } from "../core/context";
 import { existing, revised } from "../core/records";
 import { eraseLogin, removeMember, saveMember } from "../people/members.service";
 import { matchingCode, redeem } from "./codes";
+import { needsInvite } from "./joining";
 import { hashSecret, secretMatches } from "./secrets";
 import { idleSince } from "./sessions";
 import { attempt } from "./tries";
 
 export const meService: Services<Routes["me"]> = {
-  async get({ caller: { user, membership } }) {
-    const { member = null, fleet = null } = membership?.member.active ? membership : {};
-    return { user: { ...user, hasPassword: user.passwordHash !== null }, member, fleet };
+  async get(ctx) {
+    const { user: login, membership } = ctx.caller;
+    const user = { ...login, hasPassword: login.passwordHash !== null };
+    if (membership?.member.active) return { user, ...membership };
+    const inviteNeeded = (await needsInvite(ctx, user.id)) || undefined;
+    return { user, member: null, fleet: null, deactivated: membership ? true : undefined, inviteNeeded };
   },
 
   async remove(ctx, { handOverTo }) {
