@@ -5,7 +5,7 @@ export const settingsScreens = {
     path: "fleet-settings",
     access: "fleet.manage",
     tab: "More",
-    load: async () => (await import("./screens/fleet-settings-screen")).FleetSettingsScreen,
+    load: async () => (await import("./fleet-forms")).FleetSettingsScreen,
   }),
   Language: defineScreen({
     path: "language",
