@@ -5,6 +5,7 @@ export const moreScreens = {
     path: "more",
     access: "records.read",
     preload: true,
+    badge: async () => (await import("./hooks/use-waiting")).useMoreCount,
     load: async () => (await import("./screens/more-screen")).MoreScreen,
   }),
 };
