@@ -4,7 +4,7 @@ import { defineScreen } from "@/navigation/define-screen";
 export const customersScreens = {
   Receivables: defineScreen({
     path: "customers",
-    params: { selected: field.id.optional() },
+    params: { q: field.search, all: field.flag.optional() },
     access: "books.read",
     tab: "More",
     load: async () => (await import("./screens/receivables-screen")).ReceivablesScreen,
@@ -18,7 +18,7 @@ export const customersScreens = {
   }),
   PaymentEdit: defineScreen({
     path: "payment-form",
-    params: { customerId: field.id, id: field.id.optional() },
+    params: { customerId: field.id, id: field.id.optional(), refund: field.flag.optional() },
     access: "books.write",
     load: async () => (await import("./screens/payment-edit-screen")).PaymentEditScreen,
   }),

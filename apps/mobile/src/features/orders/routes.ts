@@ -1,19 +1,21 @@
 import { field, orderFilters } from "@waytally/shared";
 import { defineScreen } from "@/navigation/define-screen";
 
+const listParams = { ...orderFilters, selected: field.id.optional() };
+
 export const ordersScreens = {
   Orders: defineScreen({
     path: "orders",
-    params: { ...orderFilters, selected: field.id.optional() },
+    params: listParams,
     access: "records.read",
     preload: true,
     load: async () => (await import("./screens/orders-screen")).OrdersScreen,
   }),
   OrdersDrill: defineScreen({
     path: "order-list",
-    params: orderFilters,
+    params: listParams,
     access: "records.read",
-    load: async () => (await import("./screens/orders-screen")).OrdersScreen,
+    load: async () => (await import("./screens/orders-drill-screen")).OrdersDrillScreen,
   }),
   OrderDetail: defineScreen({
     path: "orders/:id",

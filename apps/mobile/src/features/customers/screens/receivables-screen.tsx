@@ -1,6 +1,127 @@
 import type { ReactNode } from "react";
-import { Screen } from "@/components/ui";
+import {
+  Button,
+  CardSlice,
+  ChoiceChips,
+  EmptyState,
+  PagedList,
+  QueryState,
+  Row,
+  Screen,
+  SearchField,
+  Stack,
+} from "@/components/ui";
+import { SyncBanner } from "@/features/sync";
+import { useTranslation } from "@/i18n";
+import { useNavigation, useParams } from "@/navigation";
+import { useWide } from "@/theme";
+import { AgeingCard } from "../components/ageing-card";
+import { CustomerListRow } from "../components/customer-list-row";
+import { OwedCard } from "../components/owed-card";
+import { ReceivablesTable } from "../components/receivables-table";
+import { useCustomerRows } from "../hooks/use-customer-rows";
 
 export function ReceivablesScreen(): ReactNode {
-  return <Screen title="Receivables" />;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const wide = useWide();
+  const [{ q, all }, setParams] = useParams("Receivables");
+  const { query, rows, totals } = useCustomerRows({ q, all });
+
+  const search = (
+    <SearchField value={q} onChange={(typed) => setParams({ q: typed })} placeholder={t("customers.search")} />
+  );
+  const scope = (
+    <ChoiceChips
+      label={t("customers.title")}
+      options={[
+        { value: "open", label: t("customers.withBalance") },
+        { value: "all", label: t("customers.all") },
+      ]}
+      value={all || q ? "all" : "open"}
+      onChange={(value) => setParams(value === "all" ? { all: true } : { all: undefined, q: undefined })}
+    />
+  );
+  const newOrder = { label: t("orders.new"), onPress: () => navigation.navigate("OrderEdit") };
+  const empty = q ? (
+    <EmptyState icon="search-outline" title={t("common.noMatches")} />
+  ) : all ? (
+    <EmptyState
+      icon="people-outline"
+      title={t("customers.empty.none")}
+      message={t("customers.empty.noneHint")}
+      action={newOrder}
+    />
+  ) : (
+    <EmptyState
+      icon="checkmark-done-outline"
+      tone="positive"
+      title={t("customers.empty.square")}
+      message={t("customers.empty.squareHint")}
+      action={newOrder}
+    />
+  );
+  const frame = { title: t("customers.title") };
+
+  if (wide) {
+    return (
+      <Screen
+        {...frame}
+        width="full"
+        onRefresh={query.refetch}
+        toolbar={
+          <Row gap="md">
+            <Stack grow>{search}</Stack>
+            {scope}
+          </Row>
+        }
+      >
+        <SyncBanner />
+        {totals && rows.length > 0 && <OwedCard owed={totals} />}
+        <QueryState query={query}>
+          {() => (rows.length > 0 ? <ReceivablesTable rows={rows} totals={totals} /> : empty)}
+        </QueryState>
+        {query.hasNextPage && (
+          <Button
+            variant="text"
+            label={t("customers.showMore")}
+            loading={query.isFetchingNextPage}
+            onPress={() => query.loadMore?.()}
+          />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      {...frame}
+      scroll={false}
+      toolbar={
+        <>
+          {search}
+          {scope}
+        </>
+      }
+    >
+      <PagedList
+        joined
+        query={query}
+        items={rows}
+        keyOf={(row) => row.customerId}
+        header={
+          <>
+            <SyncBanner />
+            {totals && rows.length > 0 && <OwedCard owed={totals} />}
+            {totals && totals.unreceivedCents > 0 && <AgeingCard owed={totals} />}
+          </>
+        }
+        renderItem={(row, index) => (
+          <CardSlice first={index === 0} last={index === rows.length - 1}>
+            <CustomerListRow row={row} />
+          </CardSlice>
+        )}
+        empty={empty}
+      />
+    </Screen>
+  );
 }

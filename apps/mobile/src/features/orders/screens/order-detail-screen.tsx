@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
-import { Screen } from "@/components/ui";
+import { useGoBack, useParams } from "@/navigation";
+import { OrderDetail } from "../components/order-detail";
 
 export function OrderDetailScreen(): ReactNode {
-  return <Screen title="OrderDetail" />;
+  const [{ id }] = useParams("OrderDetail");
+  return <OrderDetail key={id} id={id} onDeleted={useGoBack()} />;
 }

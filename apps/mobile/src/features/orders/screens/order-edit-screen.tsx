@@ -1,6 +1,31 @@
+import { routes } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { Screen } from "@/components/ui";
+import { QueryScreen } from "@/components/ui";
+import { useApiQuery, useLookups } from "@/hooks/api";
+import { useTranslation } from "@/i18n";
+import { useParams } from "@/navigation";
+import { OrderEditor } from "../components/order-editor";
 
 export function OrderEditScreen(): ReactNode {
-  return <Screen title="OrderEdit" />;
+  const { t } = useTranslation();
+  const [{ id, copyOf }] = useParams("OrderEdit");
+  const sourceId = id ?? copyOf;
+  const source = useApiQuery(routes.orders.get, sourceId ? { id: sourceId } : null);
+  const lookups = useLookups();
+  const frame = { title: t(id ? "orders.edit" : "orders.new"), leading: "close", width: "form" } as const;
+
+  // The form starts on the only truck and driver, so it waits for them.
+  return (
+    <QueryScreen {...frame} query={{ ...lookups, data: lookups.ready || undefined, fetchStatus: "idle" }}>
+      {() =>
+        sourceId ? (
+          <QueryScreen {...frame} query={source}>
+            {(order) => (id ? <OrderEditor order={order} /> : <OrderEditor copyOf={order} />)}
+          </QueryScreen>
+        ) : (
+          <OrderEditor />
+        )
+      }
+    </QueryScreen>
+  );
 }

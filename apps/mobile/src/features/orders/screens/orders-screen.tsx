@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
-import { Screen } from "@/components/ui";
+import { useParams } from "@/navigation";
+import { OrderBrowser } from "../components/order-browser";
 
 export function OrdersScreen(): ReactNode {
-  return <Screen title="Orders" />;
+  const [params, setParams] = useParams("Orders");
+  return <OrderBrowser params={params} setParams={setParams} />;
 }

@@ -1,0 +1,28 @@
+import { spreadPayment, type PayableOrder } from "@waytally/shared";
+import { useCallback, useEffect, useMemo, useRef } from "react";
+import { useWatch } from "react-hook-form";
+import { toShares, type PaymentForm, type Shares } from "../payment-values";
+
+const differing = (a: Shares, b: Shares): string[] =>
+  Object.keys({ ...a, ...b }).filter((id) => (a[id] ?? 0) !== (b[id] ?? 0));
+
+/** Keeps the shares spread oldest first as the amount is typed, unless the user has set them otherwise. */
+export function useSpread(
+  { control, getValues, setValue }: PaymentForm,
+  orders: readonly PayableOrder[],
+): { shares: Shares; byHand: boolean; respread: () => void } {
+  const [amountCents, shares] = useWatch({ control, name: ["amountCents", "shares"] });
+  const oldestFirst = useMemo(() => toShares(spreadPayment(amountCents ?? 0, orders)), [amountCents, orders]);
+  const respread = useCallback(() => {
+    for (const id of differing(getValues("shares"), oldestFirst))
+      setValue(`shares.${id}`, oldestFirst[id] ?? null, { shouldDirty: true });
+  }, [getValues, setValue, oldestFirst]);
+
+  const before = useRef(oldestFirst);
+  useEffect(() => {
+    if (differing(getValues("shares"), before.current).length === 0) respread();
+    before.current = oldestFirst;
+  }, [getValues, oldestFirst, respread]);
+
+  return { shares, byHand: differing(shares, oldestFirst).length > 0, respread };
+}

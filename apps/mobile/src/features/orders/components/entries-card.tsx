@@ -1,0 +1,41 @@
+import { routes, type Order } from "@waytally/shared";
+import { useMemo, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Button, Card, QueryState, Spinner, Text } from "@/components/ui";
+import { LedgerRow } from "@/features/ledger";
+import { useLinesWithUnsent } from "@/features/sync";
+import { useApiPages } from "@/hooks/api";
+import { useTranslation } from "@/i18n";
+import { useNavigation } from "@/navigation";
+import { space } from "@/theme";
+
+type Props = { order: Order };
+
+export function EntriesCard({ order: { id: orderId } }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const filter = useMemo(() => ({ orderId }), [orderId]);
+  const ledger = useApiPages(routes.ledger.list, filter);
+  const lines = useLinesWithUnsent(ledger.items, filter);
+  return (
+    <Card flush title={t("orders.entries")}>
+      {lines.map((line) => (
+        <LedgerRow showDate key={line.id} line={line} orderId={orderId} />
+      ))}
+      <QueryState query={ledger} skeleton={<Spinner />}>
+        {() =>
+          lines.length === 0 && (
+            <Text variant="small" color="muted" style={styles.empty}>
+              {t("orders.noEntries")}
+            </Text>
+          )
+        }
+      </QueryState>
+      {ledger.hasNextPage && (
+        <Button variant="text" label={t("common.seeAll")} onPress={() => navigation.navigate("LedgerDrill", filter)} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ empty: { paddingHorizontal: space.lg, paddingVertical: space.md } });

@@ -1,0 +1,63 @@
+import { orderStatuses, routes, type OrderFilter } from "@waytally/shared";
+import type { ReactNode } from "react";
+import { ChipRow, ChoiceChips, PillButton } from "@/components/ui";
+import { useApiQuery, useLookups } from "@/hooks/api";
+import { useTranslation } from "@/i18n";
+
+type Props = { filter: OrderFilter; onChange: (changes: OrderFilter) => void };
+
+const choices = ["all", ...orderStatuses, "cancelled"] as const;
+
+/** A cancelled order keeps its status, but nobody looks for it among those that are loading. */
+function filterOf(choice: (typeof choices)[number]): OrderFilter {
+  if (choice === "all") return { status: undefined, cancelled: undefined };
+  return choice === "cancelled" ? { status: undefined, cancelled: true } : { status: choice, cancelled: false };
+}
+
+export function StatusFilter({ filter, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ChoiceChips
+      label={t("common.status")}
+      options={choices.map((value) => ({
+        value,
+        label: t(value === "all" ? "common.all" : `common.orderStatus.${value}`),
+      }))}
+      value={filter.cancelled ? "cancelled" : (filter.status ?? "all")}
+      onChange={(choice) => onChange(filterOf(choice))}
+    />
+  );
+}
+
+/** The filters that came with a link and have no control of their own. A tap takes one off. */
+export function RemovableFilters({ filter, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { vehicleById, memberById } = useLookups();
+  const { customerId, vehicleId, driverMemberId } = filter;
+  const customer = useApiQuery(routes.customers.get, customerId ? { id: customerId } : null).data;
+  const labels = {
+    customerId: customerId && (customer?.name ?? t("common.customer")),
+    vehicleId: vehicleId && (vehicleById.get(vehicleId)?.plate ?? t("common.vehicle")),
+    driverMemberId: driverMemberId && (memberById.get(driverMemberId)?.displayName ?? t("common.driver")),
+    unpaid: filter.unpaid && t("orders.filter.unpaid"),
+    overpaid: filter.overpaid && t("orders.overpaid"),
+    running: filter.running && t("orders.filter.running"),
+    cancelled: filter.cancelled === false && !filter.status && t("orders.filter.standing"),
+  } satisfies Partial<Record<keyof OrderFilter, unknown>>;
+  const chips = Object.entries(labels).flatMap(([name, label]) => (label ? [{ name, label }] : []));
+  if (chips.length === 0) return null;
+  return (
+    <ChipRow wrap>
+      {chips.map(({ name, label }) => (
+        <PillButton
+          key={name}
+          variant="secondary"
+          label={label}
+          aria-label={t("orders.filter.remove", { label })}
+          trailingIcon="close"
+          onPress={() => onChange({ [name]: undefined })}
+        />
+      ))}
+    </ChipRow>
+  );
+}
