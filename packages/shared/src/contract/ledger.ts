@@ -27,4 +27,13 @@ export const ledgerRoutes = defineRoutes({
     input: z.object({ ...ledgerFilters, ...shape.page }).check(rangeInOrder),
     output: pageOf(ledgerLineSchema).extend({ days: z.array(dayTotalSchema) }),
   },
+  totals: {
+    method: "GET",
+    path: "/ledger/totals",
+    summary: "Sum every line that matches a filter. With `orderId`, a joint payment counts as that order's share",
+    access: "records.read",
+    topics: ["books"],
+    input: z.object(ledgerFilters).check(rangeInOrder),
+    output: z.object({ incomeCents: z.number(), expenseCents: z.number(), transferCents: z.number() }),
+  },
 });

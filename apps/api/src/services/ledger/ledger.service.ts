@@ -1,13 +1,17 @@
 import {
+  flowOf,
   groupBy,
   sumOf,
+  type Day,
   type DayTotal,
-  type EntryType,
+  type FlowPart,
   type LedgerLine,
   type Page,
   type Routes,
 } from "@waytally/shared";
+import type { EntryRow } from "../../repositories/rows";
 import type { FleetRepos } from "../../repositories/store";
+import type { Where } from "../../repositories/table";
 import type { Services } from "../core/context";
 import { pageBy, type PageInput } from "../core/paging";
 import { presentEntry } from "./entry-writes";
@@ -28,21 +32,57 @@ export function ledgerPage(repos: FleetRepos, where: LedgerWhere, page: PageInpu
   });
 }
 
+/** In one order's list a joint payment counts as that order's share, and these parts take the rest of it off. */
+async function othersShares(
+  repos: FleetRepos,
+  where: Where<EntryRow>,
+  orderId: string | undefined,
+): Promise<(FlowPart & { day: Day })[]> {
+  const payments = orderId ? await repos.entries.find({ ...where, customerId: { not: null } }) : [];
+  return payments.map(({ day, type, amountCents, allocations }) => {
+    const own = sumOf(allocations, (share) => (share.orderId === orderId ? share.amountCents : 0));
+    return { day, type, cents: own - amountCents };
+  });
+}
+
 /** Whole days, however few of a day's lines are on the page. */
-async function dayTotals(repos: FleetRepos, { entries }: LedgerWhere, lines: LedgerLine[]): Promise<DayTotal[]> {
+async function dayTotals(
+  repos: FleetRepos,
+  { entries }: LedgerWhere,
+  lines: LedgerLine[],
+  orderId: string | undefined,
+): Promise<DayTotal[]> {
   const days = [...new Set(lines.map((line) => line.day))];
   const where = { ...entries, day: { from: days.at(-1), to: days[0] } };
-  const sums =
-    entries && days.length > 0 ? await repos.sums.entries({ where, by: ["day", "type"], of: ["cents"] }) : [];
-  const sumsOf = groupBy(sums, (sum) => sum.day + sum.type);
-  const total = (day: string, type: EntryType): number => sumOf(sumsOf.get(day + type) ?? [], (sum) => sum.cents);
-  return days.map((day) => ({ day, incomeCents: total(day, "income"), expenseCents: total(day, "expense") }));
+  const parts =
+    entries && days.length > 0
+      ? await Promise.all([
+          repos.sums.entries({ where, by: ["day", "type"], of: ["cents"] }),
+          othersShares(repos, where, orderId),
+        ])
+      : [];
+  const partsOf = groupBy(parts.flat(), (part) => part.day);
+  return days.map((day) => {
+    const { incomeCents, expenseCents } = flowOf(partsOf.get(day) ?? []);
+    return { day, incomeCents, expenseCents };
+  });
 }
 
 export const ledgerService: Services<Routes["ledger"]> = {
   async list({ repos }, { limit, cursor, ...filter }) {
     const where = await ledgerWhere(repos, filter);
     const page = await ledgerPage(repos, where, { limit, cursor });
-    return { ...page, days: await dayTotals(repos, where, page.items) };
+    return { ...page, days: await dayTotals(repos, where, page.items, filter.orderId) };
+  },
+
+  async totals({ repos }, filter) {
+    const { entries, transfers } = await ledgerWhere(repos, filter);
+    const [sums, shares, moved] = await Promise.all([
+      entries ? repos.sums.entries({ where: entries, by: ["type"], of: ["cents"] }) : [],
+      entries ? othersShares(repos, entries, filter.orderId) : [],
+      transfers ? repos.sums.transfers({ where: transfers, by: [], of: ["amountCents"] }) : [],
+    ]);
+    const { incomeCents, expenseCents } = flowOf([...sums, ...shares]);
+    return { incomeCents, expenseCents, transferCents: moved[0]?.amountCents ?? 0 };
   },
 };

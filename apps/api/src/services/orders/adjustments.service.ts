@@ -19,7 +19,14 @@ async function conclude(ctx: WriteContext, revision: Revision<AdjustmentRow>): P
   if (orders.some((order) => (order.freightCents ?? 0) + order.adjustmentCents < 0)) {
     throw new Refusal("freight_below_deductions", "amountCents");
   }
-  await recordChange(ctx, "adjustment", revision);
+  // The history must still name the order after it has gone.
+  const named = (row: AdjustmentRow) => ({ ...row, orderNo: orders.find(({ id }) => id === row.orderId)?.orderNo });
+  const { before, after } = revision;
+  await recordChange(
+    ctx,
+    "adjustment",
+    after ? { before: before && named(before), after: named(after) } : { before: named(before), after },
+  );
 }
 
 async function saveAdjustment(

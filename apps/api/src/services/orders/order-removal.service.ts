@@ -52,7 +52,10 @@ export const orderRemovalService: Pick<Services<Routes["orders"]>, "removalEffec
     }
     // An advance moved real cash to the driver, whatever becomes of the order.
     for (const id of await repos.transfers.ids({ orderId })) await transferService.update(ctx, { id, orderId: null });
-    for (const before of adjustments) await recordChange(ctx, "adjustment", { before, after: null });
+    for (const adjustment of adjustments) {
+      const before = { ...adjustment, orderNo: order.orderNo };
+      await recordChange(ctx, "adjustment", { before, after: null });
+    }
     await repos.adjustments.remove({ orderId });
     await repos.orders.remove({ id: orderId });
     await recordChange(ctx, "order", { before: order, after: null });
