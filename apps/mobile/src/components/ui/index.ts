@@ -37,4 +37,5 @@ export { Tap, type TapProps } from "./tap";
 export { Text } from "./text";
 export { toast } from "./toast";
 export { CheckRow, RadioRow, SwitchRow } from "./toggle-rows";
+export { useOutcomeToast } from "./use-outcome-toast";
 export { Wordmark } from "./wordmark";

@@ -5,7 +5,6 @@ import { defineScreen } from "@/navigation/define-screen";
 export const categoriesScreens = {
   Categories: defineScreen({
     path: "categories",
-    params: { type: z.enum(entryTypes).optional() },
     access: "books.write",
     tab: "More",
     load: async () => (await import("./screens/categories-screen")).CategoriesScreen,

@@ -1,10 +1,11 @@
-import { field } from "@waytally/shared";
+import { field, historyKinds } from "@waytally/shared";
+import * as z from "zod";
 import { defineScreen } from "@/navigation/define-screen";
 
 export const historyScreens = {
   History: defineScreen({
     path: "history",
-    params: { recordId: field.id.optional() },
+    params: { recordId: field.id.optional(), kind: z.enum(historyKinds).optional(), selected: field.id.optional() },
     access: "books.read",
     tab: "More",
     load: async () => (await import("./screens/history-screen")).HistoryScreen,

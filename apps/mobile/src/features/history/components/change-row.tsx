@@ -1,12 +1,11 @@
 import type { Change, HistoryAction } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 import { Icon, IconTile, Row, Stack, Tap, Text, type IconName, type Tone } from "@/components/ui";
 import { useFormat } from "@/hooks";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
 import { NO_VALUE } from "@/lib/format";
-import { space } from "@/theme";
+import { makeStyles, space } from "@/theme";
 import type { FieldChange } from "../change-fields";
 import { useChangeWords } from "../hooks/use-change-words";
 import { useWhoAndWhen } from "../hooks/use-who-and-when";
@@ -38,15 +37,17 @@ type Props = {
   inFeed?: boolean;
   /** Lists the fields of an edit only, and not all those of a record that came or went. */
   brief?: boolean;
+  selected?: boolean;
   onPress?: () => void;
 };
 
-export function ChangeRow({ change, inFeed, brief = inFeed, onPress }: Props): ReactNode {
+export function ChangeRow({ change, inFeed, brief = inFeed, selected, onPress }: Props): ReactNode {
+  const styles = useStyles();
   const format = useFormat();
   const { headline, subject, fields } = useChangeWords(change);
   const { who, when } = useWhoAndWhen()(change.memberId, change.at);
   return (
-    <Tap onPress={onPress} style={styles.row}>
+    <Tap onPress={onPress} aria-current={selected} style={[styles.row, selected && styles.selected]}>
       <IconTile {...looks[change.action]} />
       <Stack grow gap="none" style={styles.words}>
         <Row wrap gap="none" justify="space-between" style={styles.head}>
@@ -63,9 +64,10 @@ export function ChangeRow({ change, inFeed, brief = inFeed, onPress }: Props): R
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
+  selected: { backgroundColor: colors.hover },
   row: { flexDirection: "row", gap: 10, paddingHorizontal: space.lg, paddingVertical: space.sm },
   words: { gap: 2, justifyContent: "center" },
   head: { columnGap: space.sm },
   end: { width: 16, paddingTop: 2 },
-});
+}));

@@ -1,6 +1,10 @@
 import type { ReactNode } from "react";
-import { Screen } from "@/components/ui";
+import { useTranslation } from "@/i18n";
+import { useParams } from "@/navigation";
+import { LedgerView } from "../components/ledger-view";
 
 export function LedgerScreen(): ReactNode {
-  return <Screen title="Ledger" />;
+  const { t } = useTranslation();
+  const [filter, setFilter] = useParams("Ledger");
+  return <LedgerView isTab title={t("common.tabs.Ledger")} filter={filter} setFilter={setFilter} />;
 }

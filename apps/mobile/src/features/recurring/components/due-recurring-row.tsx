@@ -1,30 +1,27 @@
 import { monthOf, type RecurringExpense } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { Amount, categoryGlyphs, ListRow, PillButton, PlateChip, Text } from "@/components/ui";
+import { StyleSheet } from "react-native";
+import { Amount, OverflowMenu, PillButton, Text } from "@/components/ui";
 import { useFormat } from "@/hooks";
-import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
-import { useNavigation } from "@/navigation";
 import { useInstalment } from "../hooks/use-instalment";
+import { RecurringRow } from "./recurring-row";
 
 type Props = { expense: RecurringExpense };
 
+/** An instalment that is due, with the means to book it or pass over it. */
 export function DueRecurringRow({ expense }: Props): ReactNode {
-  const { id, title, dueDate } = expense;
+  const { title, dueDate } = expense;
   const { t } = useTranslation();
   const format = useFormat();
-  const navigation = useNavigation();
-  const { categoryById, vehicleById } = useLookups();
-  const { late, busy, book } = useInstalment(expense);
-  const plate = vehicleById.get(expense.vehicleId ?? "")?.plate;
+  const { late, busy, book, skip } = useInstalment(expense);
   const label = t(late ? "recurring.bookToday" : "recurring.book");
   return (
-    <ListRow
+    <RecurringRow
+      expense={expense}
+      trailing={null}
       tone="warning"
-      icon={categoryGlyphs[categoryById.get(expense.categoryId)?.icon ?? "other"]}
-      title={title}
-      tags={plate ? <PlateChip plate={plate} /> : null}
       subtitle={
         <>
           <Amount variant="label" cents={expense.amountCents} />
@@ -36,10 +33,18 @@ export function DueRecurringRow({ expense }: Props): ReactNode {
           </Text>
         </>
       }
-      onPress={() => navigation.navigate("RecurringEdit", { id })}
       action={
-        <PillButton variant="primary" label={label} aria-label={`${label}: ${title}`} loading={busy} onPress={book} />
+        <>
+          <PillButton variant="primary" label={label} aria-label={`${label}: ${title}`} loading={busy} onPress={book} />
+          <OverflowMenu
+            label={`${t("common.moreActions")}: ${title}`}
+            items={[{ icon: "play-skip-forward-outline", label: t("recurring.skipThis"), onPress: skip }]}
+          />
+        </>
       }
+      style={styles.row}
     />
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingRight: 0 } });

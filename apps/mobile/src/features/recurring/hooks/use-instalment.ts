@@ -1,6 +1,6 @@
 import { monthOf, routes, type RecurringExpense } from "@waytally/shared";
-import { confirm, toast } from "@/components/ui";
-import { useErrorText, useFormat } from "@/hooks";
+import { confirm, useOutcomeToast } from "@/components/ui";
+import { useFormat } from "@/hooks";
 import { useApiMutation, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 
@@ -16,16 +16,11 @@ type Instalment = {
 export function useInstalment({ id, title, dueDate }: RecurringExpense): Instalment {
   const { t } = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
+  const report = useOutcomeToast();
   const booking = useApiMutation(routes.recurring.book);
   const skipping = useApiMutation(routes.recurring.skip);
   const late = useLookups().closedMonths.has(monthOf(dueDate));
   const words = { title, day: format.day(dueDate) };
-  const report = (work: Promise<unknown>, done: string) =>
-    work.then(
-      () => toast.success(done),
-      (error: unknown) => toast.error(errorText(error)),
-    );
 
   return {
     late,

@@ -1,0 +1,85 @@
+import type { ReactNode } from "react";
+import { accountGlyphs, categoryGlyphs, ChipRow, FilterChip, PillButton, RangePicker } from "@/components/ui";
+import { useCategoryName } from "@/hooks";
+import { useLookups } from "@/hooks/api";
+import { useTranslation } from "@/i18n";
+import { dotted } from "@/lib/dotted";
+import { isFiltered, noFilter, type FilterProps } from "../filter";
+import { useFilterWords } from "../hooks/use-filter-words";
+
+const lineTypes = ["expense", "income", "transfer"] as const;
+/** Filters that only a link from another screen sets. */
+const linkedFilters = ["orderId", "driverMemberId", "costColumn", "hasVehicle", "outsideTrading"] as const;
+
+export function FilterChips({ filter, setFilter }: FilterProps): ReactNode {
+  const { t } = useTranslation();
+  const categoryName = useCategoryName();
+  const words = useFilterWords(filter);
+  const { categories, categoryById, accounts, vehicles } = useLookups();
+  const category = categoryById.get(filter.categoryId ?? "");
+  const ofTransfers = filter.type === "transfer";
+
+  const setType = (type: typeof filter.type) =>
+    setFilter({
+      type,
+      categoryId: !type || category?.type === type ? filter.categoryId : undefined,
+      vehicleId: type === "transfer" ? undefined : filter.vehicleId,
+    });
+
+  return (
+    <ChipRow>
+      {linkedFilters.map((name) => {
+        const label = words[name];
+        return label ? (
+          <PillButton
+            key={name}
+            variant="primary"
+            label={label}
+            aria-label={t("ledger.filter.remove", { name: label })}
+            trailingIcon="close"
+            onPress={() => setFilter({ [name]: undefined })}
+          />
+        ) : null;
+      })}
+      <FilterChip
+        label={t("common.type")}
+        options={lineTypes.map((type) => ({ value: type, label: t(`common.${type}`) }))}
+        value={filter.type}
+        onChange={setType}
+      />
+      {!ofTransfers && (
+        <FilterChip
+          label={t("common.category")}
+          options={categories
+            .filter(({ type }) => type === (filter.type ?? type))
+            .map((each) => ({
+              value: each.id,
+              label: categoryName(each),
+              icon: categoryGlyphs[each.icon],
+              detail: dotted(!filter.type && t(`common.${each.type}`), each.hidden && t("common.hidden")),
+            }))}
+          value={filter.categoryId}
+          onChange={(categoryId) => setFilter({ categoryId })}
+        />
+      )}
+      <FilterChip
+        label={t("common.account")}
+        options={accounts.map(({ id, name, kind }) => ({ value: id, label: name, icon: accountGlyphs[kind] }))}
+        value={filter.accountId}
+        onChange={(accountId) => setFilter({ accountId })}
+      />
+      {!ofTransfers && (
+        <FilterChip
+          label={t("common.vehicle")}
+          options={vehicles.map(({ id, plate, model }) => ({ value: id, label: plate, detail: model }))}
+          value={filter.vehicleId}
+          onChange={(vehicleId) => setFilter({ vehicleId, hasVehicle: undefined })}
+        />
+      )}
+      <RangePicker value={filter} onChange={setFilter} onClear={() => setFilter({ from: undefined, to: undefined })} />
+      {isFiltered(filter) && (
+        <PillButton variant="text" label={t("common.clearFilters")} onPress={() => setFilter(noFilter)} />
+      )}
+    </ChipRow>
+  );
+}

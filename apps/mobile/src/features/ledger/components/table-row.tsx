@@ -1,0 +1,113 @@
+import { monthOf } from "@waytally/shared";
+import type { ReactNode } from "react";
+import { Icon, IconButton, IconTile, PlateChip, Row, Tap, Text } from "@/components/ui";
+import { PhotoThumb } from "@/features/photos";
+import type { ShownLine } from "@/features/sync";
+import { useFormat } from "@/hooks";
+import { useLookups } from "@/hooks/api";
+import { useTranslation } from "@/i18n";
+import { layout, makeStyles, space } from "@/theme";
+import { useLineWords } from "../hooks/use-line-words";
+import { useMayOpen, useOpenLine } from "../hooks/use-open-line";
+import { LineFigure, LineMarks } from "./line-parts";
+import { Cells, type ColumnName } from "./table-columns";
+
+type Props = {
+  id: string;
+  /** Its place in the whole table, of which only a part is ever on the page. */
+  position: number;
+  line: ShownLine;
+  orderId: string | undefined;
+  columns: readonly ColumnName[];
+  tabStop: boolean;
+  selected: boolean;
+  onTick: ((line: ShownLine) => void) | undefined;
+};
+
+const words = (text: string | null | undefined, color?: "muted") =>
+  text ? (
+    <Text variant="small" color={color} numberOfLines={2}>
+      {text}
+    </Text>
+  ) : null;
+
+export function TableRow({ id, position, line, orderId, columns, tabStop, selected, onTick }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const open = useOpenLine();
+  const mayOpen = useMayOpen(line);
+  const closed = useLookups().closedMonths.has(monthOf(line.day));
+  const { icon, title, account, plate, driver, orders } = useLineWords()(line);
+
+  const cells: Record<ColumnName, ReactNode> = {
+    tick: onTick ? (
+      <IconButton
+        role="checkbox"
+        aria-checked={selected}
+        tabIndex={-1}
+        size={20}
+        icon={selected ? "checkbox" : "square-outline"}
+        color={selected ? "primary" : "muted"}
+        label={t("ledger.select.one", { title, amount: format.amount(line.amountCents) })}
+        onPress={() => onTick(line)}
+      />
+    ) : (
+      closed && (
+        <Row role="img" aria-label={t("ledger.select.closed")}>
+          <Icon name="lock-closed-outline" size={16} color="muted" />
+        </Row>
+      )
+    ),
+    time: words(format.time(line.occurredAt), "muted"),
+    category: (
+      <>
+        <IconTile icon={icon} size={28} />
+        <Row wrap grow style={styles.title}>
+          <Text variant="label">{title}</Text>
+          <LineMarks line={line} />
+        </Row>
+      </>
+    ),
+    vehicle: plate ? <PlateChip plate={plate} /> : null,
+    driver: words(driver),
+    order: words(orders),
+    account: words(account),
+    note: (
+      <>
+        <Row grow>{words(line.note, "muted")}</Row>
+        {line.type !== "transfer" && <PhotoThumb record={line} />}
+      </>
+    ),
+    amount: <LineFigure line={line} orderId={orderId} />,
+  };
+
+  return (
+    <Tap
+      id={id}
+      role="row"
+      aria-rowindex={position}
+      tabIndex={tabStop ? 0 : -1}
+      onPress={() => open(line)}
+      style={[styles.row, selected && styles.selected, !mayOpen && styles.still]}
+    >
+      <Cells columns={columns} role="cell">
+        {(column) => cells[column]}
+      </Cells>
+    </Tap>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  // A click with Shift would otherwise mark the text between two rows.
+  row: {
+    minHeight: layout.touch + 1,
+    flexDirection: "row",
+    borderTopWidth: 1,
+    borderColor: colors.band,
+    userSelect: "none",
+  },
+  selected: { backgroundColor: colors.infoSoft },
+  still: { cursor: "auto" },
+  title: { rowGap: 2, paddingVertical: space.xs },
+}));

@@ -1,0 +1,107 @@
+import { routes, type RecurringExpense } from "@waytally/shared";
+import type { ReactNode } from "react";
+import { AmountField, DayField, FormScreen, NumberField, SelectField, TextField, useApiForm } from "@/components/form";
+import { accountGlyphs, categoryGlyphs, Pair } from "@/components/ui";
+import { categoriesToOffer } from "@/features/entries";
+import { useCategoryName, useToday } from "@/hooks";
+import { useApiMutation, useLookups, useNewId } from "@/hooks/api";
+import { useTranslation } from "@/i18n";
+import { changesOf } from "@/lib/changes";
+import { useGoBack } from "@/navigation";
+
+type Props = { expense?: RecurringExpense };
+
+export function RecurringForm({ expense }: Props): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const categoryName = useCategoryName();
+  const { categories, accounts, vehicles, categoryById, accountById, vehicleById } = useLookups();
+  const id = useNewId();
+  const create = useApiMutation(routes.recurring.create);
+  const update = useApiMutation(routes.recurring.update);
+  const remove = useApiMutation(routes.recurring.remove);
+  const offered = categoriesToOffer(categories, "expense", true);
+  const shownAccounts = accounts.filter(({ hidden }) => !hidden);
+  const usualAccount = shownAccounts.find(({ kind }) => kind === "bank") ?? shownAccounts[0];
+
+  const form = useApiForm({
+    // On an existing expense, an end before the next instalment is how it is stopped.
+    check: routes.recurring.create.input.refine(
+      ({ dueDate, lastDate }) => expense || !lastDate || lastDate >= dueDate,
+      {
+        error: "end_before_start",
+        path: ["lastDate"],
+      },
+    ),
+    defaultValues: {
+      version: expense?.version,
+      title: expense?.title ?? "",
+      amountCents: expense?.amountCents ?? null,
+      categoryId: expense?.categoryId ?? offered.find(({ key }) => key === "loan")?.id ?? null,
+      accountId: expense?.accountId ?? usualAccount?.id ?? null,
+      vehicleId: expense?.vehicleId ?? null,
+      dueDate: expense?.dueDate ?? today,
+      repeatMonths: expense?.repeatMonths ?? 1,
+      lastDate: expense?.lastDate ?? null,
+    },
+    submit: (input, { version }) =>
+      expense
+        ? update.mutateAsync({ ...changesOf(expense, input), id: expense.id, version })
+        : create.mutateAsync({ ...input, id }),
+    onSaved: useGoBack(),
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(expense ? "recurring.edit" : "recurring.new")}
+      remove={
+        expense && {
+          title: t("recurring.deleteQuestion", { title: expense.title }),
+          message: t("recurring.deleteMessage"),
+          run: () => remove.mutateAsync({ id: expense.id }),
+        }
+      }
+    >
+      <TextField form={form} name="title" label={t("common.name")} placeholder={t("recurring.form.example")} />
+      <Pair min={200}>
+        <AmountField form={form} name="amountCents" label={t("common.amount")} />
+        <SelectField
+          form={form}
+          name="categoryId"
+          label={t("common.category")}
+          valueLabel={categoryName(categoryById.get(expense?.categoryId ?? ""))}
+          options={offered.map((each) => ({
+            value: each.id,
+            label: categoryName(each),
+            icon: categoryGlyphs[each.icon],
+          }))}
+        />
+      </Pair>
+      <Pair min={200}>
+        <SelectField
+          form={form}
+          name="accountId"
+          label={t("recurring.form.account")}
+          valueLabel={accountById.get(expense?.accountId ?? "")?.name}
+          options={shownAccounts.map((each) => ({ value: each.id, label: each.name, icon: accountGlyphs[each.kind] }))}
+        />
+        <SelectField
+          form={form}
+          name="vehicleId"
+          label={t("common.vehicle")}
+          noneLabel={t("common.none")}
+          valueLabel={vehicleById.get(expense?.vehicleId ?? "")?.plate}
+          options={vehicles
+            .filter(({ archived }) => !archived)
+            .map((each) => ({ value: each.id, label: each.plate, detail: each.model }))}
+        />
+      </Pair>
+      <Pair min={160}>
+        <DayField form={form} name="dueDate" label={t("recurring.form.next")} />
+        <NumberField form={form} name="repeatMonths" label={t("recurring.form.months")} />
+      </Pair>
+      <DayField form={form} name="lastDate" label={t("recurring.form.last")} hint={t("recurring.form.lastHint")} />
+    </FormScreen>
+  );
+}
