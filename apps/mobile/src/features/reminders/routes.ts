@@ -4,10 +4,11 @@ import { defineScreen } from "@/navigation/define-screen";
 export const remindersScreens = {
   Reminders: defineScreen({
     path: "reminders",
-    params: { vehicleId: field.id.optional() },
+    params: { vehicleId: field.id.optional(), done: field.flag.optional() },
     access: "vehicles.manage",
     tab: "Vehicles",
     load: async () => (await import("./screens/reminders-screen")).RemindersScreen,
+    companion: async () => (await import("./components/reminder-scheduler")).ReminderScheduler,
   }),
   ReminderEdit: defineScreen({
     path: "reminder-form",
