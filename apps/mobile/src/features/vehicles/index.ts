@@ -1,1 +1,1 @@
-export {};
+export { AddVehicleDialog } from "./components/add-vehicle-dialog";

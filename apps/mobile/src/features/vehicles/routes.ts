@@ -4,9 +4,10 @@ import { defineScreen } from "@/navigation/define-screen";
 export const vehiclesScreens = {
   Vehicles: defineScreen({
     path: "vehicles",
-    params: { selected: field.id.optional() },
+    params: { selected: field.id.optional(), q: field.search, archived: field.flag.optional() },
     access: "records.read",
     preload: true,
+    badge: async () => (await import("@/features/reminders")).useDueCount,
     load: async () => (await import("./screens/vehicles-screen")).VehiclesScreen,
   }),
   VehicleDetail: defineScreen({

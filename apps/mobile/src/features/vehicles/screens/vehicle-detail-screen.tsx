@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
-import { Screen } from "@/components/ui";
+import { useGoBack, useParams } from "@/navigation";
+import { VehicleDetail } from "../components/vehicle-detail";
 
 export function VehicleDetailScreen(): ReactNode {
-  return <Screen title="VehicleDetail" />;
+  const [{ id }] = useParams("VehicleDetail");
+  return <VehicleDetail id={id} onRemoved={useGoBack()} />;
 }

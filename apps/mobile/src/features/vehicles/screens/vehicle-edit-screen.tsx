@@ -1,6 +1,41 @@
+import { routes, type Vehicle } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { Screen } from "@/components/ui";
+import { DistanceField, FormScreen, NumberField, TextField } from "@/components/form";
+import { Card, Pair, QueryScreen, Text } from "@/components/ui";
+import { useApiQuery } from "@/hooks/api";
+import { useTranslation } from "@/i18n";
+import { useGoBack, useParams } from "@/navigation";
+import { VehicleFields } from "../components/vehicle-fields";
+import { useVehicleForm } from "../hooks/use-vehicle-form";
+
+function VehicleForm({ vehicle }: { vehicle?: Vehicle }): ReactNode {
+  const { t } = useTranslation();
+  const form = useVehicleForm({ vehicle, onSaved: useGoBack() });
+  return (
+    <FormScreen form={form} title={t(vehicle ? "vehicles.edit" : "vehicles.new")}>
+      <VehicleFields form={form} isNew={!vehicle} />
+      <Card title={t("vehicles.plan.title")}>
+        <Pair>
+          <DistanceField form={form} name="maintIntervalKm" label={t("vehicles.plan.distance")} />
+          <NumberField form={form} name="maintIntervalDays" label={t("vehicles.plan.days")} />
+        </Pair>
+        <Text variant="caption" color="muted">
+          {t("vehicles.plan.hint")}
+        </Text>
+      </Card>
+      <TextField multiline form={form} name="note" label={t("common.note")} />
+    </FormScreen>
+  );
+}
 
 export function VehicleEditScreen(): ReactNode {
-  return <Screen title="VehicleEdit" />;
+  const { t } = useTranslation();
+  const [{ id }] = useParams("VehicleEdit");
+  const query = useApiQuery(routes.vehicles.get, id ? { id } : null);
+  if (!id) return <VehicleForm />;
+  return (
+    <QueryScreen query={query} title={t("vehicles.edit")} leading="close" width="form">
+      {(vehicle) => <VehicleForm vehicle={vehicle} />}
+    </QueryScreen>
+  );
 }

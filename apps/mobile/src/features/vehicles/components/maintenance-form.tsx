@@ -1,0 +1,146 @@
+import { maintenanceKinds, routes, type MaintenanceRecord, type Vehicle } from "@waytally/shared";
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import {
+  AmountField,
+  ChipsField,
+  DayField,
+  DistanceField,
+  FormScreen,
+  SelectField,
+  SwitchField,
+  TextField,
+  useApiForm,
+} from "@/components/form";
+import { accountGlyphs, confirm, OverflowMenu, Pair, toast } from "@/components/ui";
+import { useErrorText, useToday } from "@/hooks";
+import { useApiMutation, useLookups, useNewId } from "@/hooks/api";
+import { useTranslation } from "@/i18n";
+import { changesOf } from "@/lib/changes";
+import { useGoBack } from "@/navigation";
+import { useOdometerCheck } from "../hooks/use-odometer-check";
+
+type Props = { vehicle: Vehicle; record?: MaintenanceRecord };
+
+function RemoveMenu({ record, onRemoved }: { record: MaintenanceRecord; onRemoved: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const remove = useApiMutation(routes.maintenance.remove);
+  const item = (label: string, expense: "keep" | "delete") => ({
+    label,
+    icon: "trash-outline" as const,
+    danger: true,
+    async onPress() {
+      if (
+        !(await confirm({
+          title: t("vehicles.records.deleteQuestion"),
+          message: label,
+          confirmLabel: t("common.delete"),
+          danger: true,
+        }))
+      )
+        return;
+      await remove
+        .mutateAsync({ id: record.id, expense })
+        .then(onRemoved, (error: unknown) => toast.error(errorText(error)));
+    },
+  });
+  const linked = [item(t("vehicles.records.deleteBoth"), "delete"), item(t("vehicles.records.deleteKeeping"), "keep")];
+  return <OverflowMenu items={record.entryId ? linked : [item(t("vehicles.records.delete"), "keep")]} />;
+}
+
+export function MaintenanceForm({ vehicle, record }: Props): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const goBack = useGoBack();
+  const checkOdometer = useOdometerCheck();
+  const { accounts, accountById } = useLookups();
+  const id = useNewId();
+  const create = useApiMutation(routes.maintenance.create);
+  const update = useApiMutation(routes.maintenance.update);
+  const usable = accounts.filter((account) => !account.hidden);
+  const usualAccount = usable.find((account) => account.kind === "bank") ?? usable[0];
+  const blank = {
+    vehicleId: vehicle.id,
+    kind: "maintenance" as const,
+    date: today,
+    odometerKm: vehicle.odometerKm,
+    items: "",
+    costCents: null,
+    version: undefined,
+  };
+
+  const form = useApiForm({
+    check: routes.maintenance.create,
+    defaultValues: {
+      ...(record ?? blank),
+      note: record?.note ?? "",
+      book: !record || record.entryId !== null || record.costCents === 0,
+      expenseAccountId: record?.expenseAccountId ?? usualAccount?.id ?? null,
+    },
+    prepare: (values) => ({
+      ...values,
+      costCents: values.costCents ?? 0,
+      expenseAccountId: values.book ? values.expenseAccountId : null,
+    }),
+    async submit(input, { version }) {
+      // A correction of the vehicle's latest reading has nothing sound to be held against.
+      const isNewFigure = input.odometerKm !== record?.odometerKm && vehicle.odometerKm !== record?.odometerKm;
+      if (isNewFigure) await checkOdometer(vehicle, { day: input.date, odometerKm: input.odometerKm });
+      return record
+        ? update.mutateAsync({ ...changesOf(record, input), id: record.id, version })
+        : create.mutateAsync({ ...input, id });
+    },
+    fieldOf: { month_closed: "date" },
+    onSaved: goBack,
+  });
+  const [kind, book] = useWatch({ control: form.control, name: ["kind", "book"] });
+  const leave = () => {
+    form.release();
+    goBack();
+  };
+
+  return (
+    <FormScreen
+      form={form}
+      title={t("vehicles.records.one")}
+      subtitle={vehicle.plate}
+      actions={record && <RemoveMenu record={record} onRemoved={leave} />}
+    >
+      <ChipsField
+        segmented
+        form={form}
+        name="kind"
+        label={t("common.type")}
+        hint={t(`vehicles.records.kindHint.${kind}`)}
+        options={maintenanceKinds.map((value) => ({ value, label: t(`vehicles.records.kind.${value}`) }))}
+      />
+      <Pair>
+        <DayField form={form} name="date" label={t("common.date")} />
+        <DistanceField form={form} name="odometerKm" label={t("common.odometer")} />
+      </Pair>
+      <TextField
+        form={form}
+        name="items"
+        label={t("vehicles.records.items")}
+        placeholder={t("vehicles.records.itemsExample")}
+      />
+      <AmountField form={form} name="costCents" label={t("vehicles.economy.cost")} />
+      <SwitchField form={form} name="book" label={t("vehicles.records.book")} hint={t("vehicles.records.bookHint")} />
+      {book && (
+        <SelectField
+          form={form}
+          name="expenseAccountId"
+          label={t("vehicles.records.paidFrom")}
+          valueLabel={accountById.get(record?.expenseAccountId ?? "")?.name}
+          options={usable.map((account) => ({
+            value: account.id,
+            label: account.name,
+            icon: accountGlyphs[account.kind],
+          }))}
+        />
+      )}
+      <TextField multiline form={form} name="note" label={t("common.note")} />
+    </FormScreen>
+  );
+}

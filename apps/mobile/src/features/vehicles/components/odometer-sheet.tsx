@@ -1,0 +1,58 @@
+import { routes, type OdometerReading, type Vehicle } from "@waytally/shared";
+import type { ReactNode } from "react";
+import { DistanceField, FormSheet, useApiForm } from "@/components/form";
+import { Button, toast } from "@/components/ui";
+import { useErrorText, useFormat } from "@/hooks";
+import { useApiMutation, useNewId } from "@/hooks/api";
+import { useTranslation } from "@/i18n";
+import { useOdometerCheck } from "../hooks/use-odometer-check";
+
+type Props = {
+  vehicle: Vehicle;
+  /** A reading to correct, in place of adding today's. */
+  reading?: OdometerReading;
+  onClose: () => void;
+};
+
+export function OdometerSheet({ vehicle, reading, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const errorText = useErrorText();
+  const check = useOdometerCheck();
+  const id = useNewId();
+  const create = useApiMutation(routes.odometer.create);
+  const update = useApiMutation(routes.odometer.update);
+  const remove = useApiMutation(routes.odometer.remove);
+  const form = useApiForm({
+    check: routes.odometer.create,
+    defaultValues: { vehicleId: vehicle.id, odometerKm: reading?.odometerKm ?? null, version: reading?.version },
+    async submit(input, { version }) {
+      if (reading) return update.mutateAsync({ ...input, id: reading.id, version });
+      await check(vehicle, { odometerKm: input.odometerKm, day: format.today });
+      return create.mutateAsync({ ...input, id });
+    },
+    onSaved: onClose,
+  });
+  const last = { distance: format.distance(vehicle.odometerKm), day: format.day(vehicle.odometerDay) };
+  return (
+    <FormSheet form={form} title={vehicle.plate} onClose={onClose}>
+      <DistanceField
+        autoFocus
+        form={form}
+        name="odometerKm"
+        label={t("common.odometer")}
+        hint={reading ? format.fullDay(reading.day) : t("vehicles.odometer.last", last)}
+      />
+      {reading?.source === "manual" && (
+        <Button
+          variant="danger"
+          label={t("vehicles.odometer.delete")}
+          loading={remove.isPending}
+          onPress={() =>
+            void remove.mutateAsync({ id: reading.id }).then(onClose, (error: unknown) => toast.error(errorText(error)))
+          }
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,24 @@
+import { odometerDoubt, type Reading, type Vehicle } from "@waytally/shared";
+import { SaveDeclined } from "@/components/form";
+import { confirm } from "@/components/ui";
+import { useFormat } from "@/hooks";
+import { useTranslation } from "@/i18n";
+
+/** For a form's `submit`: questions a reading that runs backwards or leaps, and stops the save on a no. */
+export function useOdometerCheck(): (vehicle: Vehicle, typed: Reading) => Promise<void> {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return async ({ odometerKm, odometerDay }, typed) => {
+    const doubt = odometerDoubt(typed, { odometerKm, day: odometerDay });
+    if (!doubt) return;
+    const sure = await confirm({
+      title: t("vehicles.odometer.doubtTitle", { distance: format.distance(typed.odometerKm) }),
+      message: t("vehicles.odometer.doubtMessage", {
+        distance: format.distance(odometerKm),
+        day: format.day(odometerDay),
+      }),
+      confirmLabel: t("vehicles.odometer.itIsRight"),
+    });
+    if (!sure) throw new SaveDeclined();
+  };
+}
