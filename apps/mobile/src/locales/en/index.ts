@@ -18,6 +18,7 @@ import reminders from "./reminders.json";
 import reports from "./reports.json";
 import settings from "./settings.json";
 import settlements from "./settlements.json";
+import start from "./start.json";
 import sync from "./sync.json";
 import vehicles from "./vehicles.json";
 
@@ -42,6 +43,7 @@ export const strings = {
   reports,
   settings,
   settlements,
+  start,
   sync,
   vehicles,
 };
