@@ -1,3 +1,6 @@
+// A zone with daylight saving, whatever the machine has. A test cannot set it from inside its sandbox.
+process.env.TZ = "America/New_York";
+
 const untranspiled = [
   "(jest-)?react-native",
   "@react-native",

@@ -36,6 +36,7 @@ export function MonthTotals({ month }: Props): ReactNode {
                   {
                     key: "driver",
                     title: t("common.driver"),
+                    total: t("common.total"),
                     value: (row) => memberById.get(row.driverMemberId)?.displayName ?? "",
                   },
                   {

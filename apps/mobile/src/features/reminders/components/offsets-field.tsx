@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
-import { routes } from "@waytally/shared";
+import { routes, shiftDay, type Day } from "@waytally/shared";
 import * as z from "zod";
 import { FormSheet, NumberField, useApiForm, useField, type FieldProps } from "@/components/form";
 import { Chip, ChipRow, FieldFrame, PillButton } from "@/components/ui";
+import { useFormat } from "@/hooks";
 import { useTranslation } from "@/i18n";
+import { dotted } from "@/lib/dotted";
 
 const USUAL_OFFSETS = [30, 14, 7, 3, 1, 0];
 const otherOffset = z.object({ days: routes.reminders.create.input.shape.offsetsDays.element });
@@ -25,12 +27,20 @@ function OtherOffsetSheet({ onAdd, onClose }: { onAdd: (days: number) => void; o
 }
 
 /** The days ahead on which a reminder speaks up. */
-export function OffsetsField<Values extends FieldValues>({ form, name, label, hint }: FieldProps<Values>): ReactNode {
+export function OffsetsField<Values extends FieldValues>({
+  form,
+  name,
+  label,
+  dueDate,
+}: FieldProps<Values> & { dueDate: Day | null }): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   const { value, onChange, error } = useField<number[], Values>(form, name);
   const [adding, setAdding] = useState(false);
   const furthestFirst = (days: number[]) => [...new Set(days)].sort((a, b) => b - a);
   const add = (days: number) => onChange(furthestFirst([...value, days]));
+  const warnedOn = dueDate && dotted(...furthestFirst(value).map((days) => format.day(shiftDay(dueDate, -days))));
+  const hint = warnedOn ? t("reminders.form.warnHint", { days: warnedOn }) : undefined;
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <ChipRow wrap>

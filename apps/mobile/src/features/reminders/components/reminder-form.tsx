@@ -67,7 +67,10 @@ export function ReminderForm({ reminder, vehicleId: startVehicleId }: Props): Re
       void askForNotifications();
     },
   });
-  const [kind, repeat, vehicleId] = useWatch({ control: form.control, name: ["kind", "repeat", "vehicleId"] });
+  const [kind, repeat, vehicleId, dueDate] = useWatch({
+    control: form.control,
+    name: ["kind", "repeat", "vehicleId", "dueDate"],
+  });
   const vehicle = vehicleById.get(vehicleId ?? "");
 
   return (
@@ -127,12 +130,7 @@ export function ReminderForm({ reminder, vehicleId: startVehicleId }: Props): Re
           />
         </Pair>
       )}
-      <OffsetsField
-        form={form}
-        name="offsetsDays"
-        label={t("reminders.form.warn")}
-        hint={t("reminders.form.warnHint")}
-      />
+      <OffsetsField form={form} name="offsetsDays" label={t("reminders.form.warn")} dueDate={dueDate} />
       {reminder?.done && <SwitchField form={form} name="done" label={t("common.done")} />}
     </FormScreen>
   );

@@ -31,8 +31,12 @@ export function useDueWords(): DueWords {
           ? day
           : t("reminders.dayOrDistance", { day, distance: format.distance(dueOdometerKm) });
       },
-      howFar: ({ daysLeft, kmLeft }) =>
-        dotted(daysLeft !== null && days(daysLeft), kmLeft !== null && distance(kmLeft)),
+      howFar({ daysLeft, kmLeft }) {
+        // Once one limit is passed, what is left of the other no longer matters.
+        const passed = Math.min(daysLeft ?? 0, kmLeft ?? 0) < 0;
+        const told = (left: number | null): left is number => left !== null && left < 0 === passed;
+        return dotted(told(daysLeft) && days(daysLeft), told(kmLeft) && distance(kmLeft));
+      },
     };
   }, [t, format]);
 }
