@@ -5,6 +5,7 @@ import { useLookups, useOnline } from "@/hooks/api";
 import { callApi, callWithToken, changeServerAddress } from "@/services/api";
 import { outbox, useOutbox } from "@/store/outbox-store";
 import { signOut, startSession, useSession } from "@/store/session-store";
+import { storeMe } from "@/store/stored-me";
 import { meAs, newId, record, Refused, testPlatform } from "../support/test-platform";
 import { fuelDraft, renderWithData, signOutAfterEach } from "./with-data";
 
@@ -27,9 +28,7 @@ test("a 401 ends the session that it was meant for, and no other", async () => {
 test("signing out leaves nothing of the fleet in memory, on disk or in the notifications", async () => {
   const { platform, requests } = testPlatform(meAs("admin"), { "GET /accounts": { items: [bank], nextCursor: null } });
   const { result } = await renderWithData(platform, useLookups);
-  await waitFor(async () => expect(await AsyncStorage.getItem("waytally.cache")).toContain(bank.name), {
-    timeout: 10_000,
-  });
+  await waitFor(async () => expect(await AsyncStorage.getItem("waytally.cache")).toContain(bank.name));
 
   await act(signOut);
 
@@ -64,6 +63,16 @@ test("an unsent entry waits for its own user, and is never sent as another", asy
     await outbox().send();
   });
   expect([useOutbox.getState().items, posts()]).toEqual([[], ["driver's"]]);
+});
+
+test("a stored user is not believed beside a token that they did not come with", async () => {
+  const [earlier, owner] = [meAs("driver"), meAs("admin")];
+  await storeMe("an earlier token", earlier);
+  const users = new Set();
+  const stop = useSession.subscribe(({ me }) => users.add(me?.user.id));
+  await renderWithData(testPlatform(owner).platform, () => null);
+  stop();
+  expect([...users]).toEqual([owner.user.id]);
 });
 
 test("a Wi-Fi sign-in page is taken neither for a success nor for a refusal", async () => {

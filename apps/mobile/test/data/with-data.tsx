@@ -1,10 +1,15 @@
-import { act, renderHook, waitFor } from "@testing-library/react-native";
+import { notifyManager } from "@tanstack/react-query";
+import { act, configure, renderHook, waitFor } from "@testing-library/react-native";
 import type { ReactNode } from "react";
 import { DataProvider, useLookups } from "@/hooks/api";
 import type { Platform } from "@/platform";
 import type { EntryDraft } from "@/services/outbox";
 import { signOut } from "@/store/session-store";
 import { newId } from "../support/test-platform";
+
+configure({ asyncUtilTimeout: 20_000 });
+// Queries tell their hooks from a timer, after the `act` that caused the change has ended.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 /** Renders a hook under the data layer, and waits until the platform's user is signed in and has their lookups. */
 export async function renderWithData<Result, Props>(

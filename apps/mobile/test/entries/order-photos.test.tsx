@@ -1,22 +1,13 @@
-import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { OrderPhotos } from "@/features/photos";
-import { Providers } from "@/providers";
-import { useOutbox } from "@/store/outbox-store";
-import { signOutAfterEach } from "../data/with-data";
-import { meAs, newId, testPlatform } from "../support/test-platform";
-
-signOutAfterEach();
+import { renderPart } from "../support/render";
+import { meAs, newId } from "../support/test-platform";
 
 async function openPicker() {
   const order = { id: newId(), orderNo: "2606-0042", photoPaths: ["/api/v1/orders/1/photos/a"] };
-  const world = testPlatform(meAs("driver"), { [`POST /orders/${order.id}/photos`]: order });
-  render(
-    <Providers platform={world.platform}>
-      <OrderPhotos order={order} />
-    </Providers>,
-  );
-  await waitFor(() => expect(useOutbox.getState().loaded).toBe(true));
+  const answers = { [`POST /orders/${order.id}/photos`]: order };
+  const world = await renderPart(<OrderPhotos order={order} />, { me: meAs("driver"), answers });
   fireEvent.press(screen.getByRole("button", { name: "Add a photo, 1/6" }));
   return { ...world, order };
 }

@@ -1,6 +1,14 @@
 import type { InfiniteData, Query } from "@tanstack/react-query";
-import { routes, type Category, type Entry, type LedgerLine, type Order, type Page } from "@waytally/shared";
-import type { Route, Vehicle } from "@waytally/shared";
+import {
+  routes,
+  type Category,
+  type Entry,
+  type LedgerLine,
+  type Order,
+  type Page,
+  type Route,
+  type Vehicle,
+} from "@waytally/shared";
 import { entryMatches, newestFirst } from "../ledger-lines";
 import type { Delivery } from "../outbox";
 import { inputOf, isPaged, keyOf, queryClient } from "./query-client";

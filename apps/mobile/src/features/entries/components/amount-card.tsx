@@ -1,8 +1,7 @@
 import { centsToDecimal } from "@waytally/shared";
 import type { ReactNode, RefObject } from "react";
 import { Platform, TextInput, View } from "react-native";
-import { ErrorLine, Icon, Row, Tap, Text, type IconName } from "@/components/ui";
-import type { TapProps } from "@/components/ui/tap";
+import { ErrorLine, Icon, Row, Tap, Text, type IconName, type TapProps } from "@/components/ui";
 import { useFormat } from "@/hooks";
 import { useTranslation } from "@/i18n";
 import { useFleet } from "@/store/session-store";

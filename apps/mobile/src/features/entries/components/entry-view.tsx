@@ -11,6 +11,7 @@ import {
   Text,
   type IconName,
 } from "@/components/ui";
+import { RecordHistory } from "@/features/history";
 import { EntryPhotos } from "@/features/photos";
 import { useCategoryName, useFormat } from "@/hooks";
 import { useLookups } from "@/hooks/api";
@@ -71,6 +72,7 @@ export function EntryView({ entry, own }: Props): ReactNode {
       ) : null}
       <AllocationsCard entry={entry} />
       <EntryPhotos entry={entry} mayAdd={own} />
+      <RecordHistory recordId={entry.id} />
     </Screen>
   );
 }

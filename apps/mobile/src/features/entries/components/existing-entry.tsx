@@ -1,6 +1,7 @@
 import { dayIn, monthOf, routes } from "@waytally/shared";
 import { useMemo, useState, type ReactNode } from "react";
 import { Banner, QueryScreen } from "@/components/ui";
+import { RecordHistory } from "@/features/history";
 import { useRecordPhotos } from "@/features/photos";
 import { intoOpenMonth, useUnsentEntry } from "@/features/sync";
 import { useFormat } from "@/hooks";
@@ -50,6 +51,7 @@ function EntryEditor({ id, source }: { id: string; source: Source }): ReactNode 
       onDelete={remove}
     >
       {entry && <AllocationsCard entry={entry} />}
+      {entry && <RecordHistory recordId={id} />}
     </EntryLayout>
   );
 }

@@ -1,5 +1,5 @@
 import { field } from "@waytally/shared";
-import { useEffect, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import * as z from "zod";
 import { DateTimeField, FormSheet, useApiForm } from "@/components/form";
 import { accountGlyphs, Amount, PickerSheet, type Option } from "@/components/ui";
@@ -24,14 +24,9 @@ function WhenSheet({ values: { occurredAt }, onChange, onClose }: Props): ReactN
     submit: async (when) => onChange(when),
     onSaved: onClose,
   });
-  const { setFocus } = form;
-  const wide = useWide();
-  useEffect(() => {
-    if (wide) setFocus("occurredAt", { shouldSelect: true });
-  }, [wide, setFocus]);
   return (
     <FormSheet form={form} title={t("entries.part.when")} saveLabel={t("common.done")} onClose={onClose}>
-      <DateTimeField form={form} name="occurredAt" label={t("common.date")} />
+      <DateTimeField autoFocus={useWide()} form={form} name="occurredAt" label={t("common.date")} />
     </FormSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { centsToDecimal, readTypedAmount } from "@waytally/shared";
 import { useRef } from "react";
 import type { RefCallBack } from "react-hook-form";
-import { useTypedField } from "@/components/form/use-field";
+import { useTypedField } from "@/components/form";
 import { useFormat } from "@/hooks";
 import type { EntryForm, EntryValues } from "../entry-values";
 import { afterKey, ERASE } from "../keypad-text";
