@@ -1,3 +1,3 @@
-export { categoriesToOffer } from "./choices";
+export { categoriesToOffer, currentOrder } from "./choices";
 export { OrderPicker } from "./components/order-picker";
 export { useFuelText } from "./hooks/use-fuel-text";
