@@ -326,8 +326,9 @@ CREATE TABLE "account_sums" (
 	"day" date NOT NULL,
 	"lines" integer NOT NULL,
 	"account_id" uuid NOT NULL,
+	"type" text NOT NULL,
 	"cents" bigint NOT NULL,
-	CONSTRAINT "account_sums_pkey" PRIMARY KEY("fleet_id","span","account_id","day")
+	CONSTRAINT "account_sums_pkey" PRIMARY KEY("fleet_id","span","account_id","day","type")
 );
 --> statement-breakpoint
 CREATE TABLE "category_sums" (
@@ -360,6 +361,17 @@ CREATE TABLE "order_sums" (
 	"overpaid_cents" bigint NOT NULL,
 	"expense_cents" bigint NOT NULL,
 	CONSTRAINT "order_sums_pkey" PRIMARY KEY("fleet_id","party","party_id","span","day","status","cancelled","owed_sign")
+);
+--> statement-breakpoint
+CREATE TABLE "transfer_sums" (
+	"fleet_id" uuid NOT NULL,
+	"span" text NOT NULL,
+	"day" date NOT NULL,
+	"lines" integer NOT NULL,
+	"from_account_id" uuid NOT NULL,
+	"to_account_id" uuid NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	CONSTRAINT "transfer_sums_pkey" PRIMARY KEY("fleet_id","span","day","from_account_id","to_account_id")
 );
 --> statement-breakpoint
 CREATE TABLE "vehicle_sums" (
@@ -523,6 +535,7 @@ ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "account_sums" ADD CONSTRAINT "account_sums_fleet_id_fleets_id_fk" FOREIGN KEY ("fleet_id") REFERENCES "public"."fleets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "category_sums" ADD CONSTRAINT "category_sums_fleet_id_fleets_id_fk" FOREIGN KEY ("fleet_id") REFERENCES "public"."fleets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_sums" ADD CONSTRAINT "order_sums_fleet_id_fleets_id_fk" FOREIGN KEY ("fleet_id") REFERENCES "public"."fleets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfer_sums" ADD CONSTRAINT "transfer_sums_fleet_id_fleets_id_fk" FOREIGN KEY ("fleet_id") REFERENCES "public"."fleets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicle_sums" ADD CONSTRAINT "vehicle_sums_fleet_id_fleets_id_fk" FOREIGN KEY ("fleet_id") REFERENCES "public"."fleets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closed_months" ADD CONSTRAINT "closed_months_fleet_id_fleets_id_fk" FOREIGN KEY ("fleet_id") REFERENCES "public"."fleets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_entries" ADD CONSTRAINT "deleted_entries_fleet_id_fleets_id_fk" FOREIGN KEY ("fleet_id") REFERENCES "public"."fleets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -550,6 +563,10 @@ CREATE INDEX "entries_by_day" ON "entries" USING btree ("fleet_id","day","occurr
 CREATE INDEX "entries_by_category" ON "entries" USING btree ("fleet_id","category_id","day","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "entries_by_account" ON "entries" USING btree ("fleet_id","account_id","day","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "entries_by_vehicle" ON "entries" USING btree ("fleet_id","vehicle_id","day","occurred_at","id");--> statement-breakpoint
+CREATE INDEX "entries_by_vehicle_and_category" ON "entries" USING btree ("fleet_id","vehicle_id","category_id","day","occurred_at","id");--> statement-breakpoint
+CREATE INDEX "entries_without_vehicle" ON "entries" USING btree ("fleet_id","category_id","day","occurred_at","id") WHERE vehicle_id is null;--> statement-breakpoint
+CREATE INDEX "entries_of_income" ON "entries" USING btree ("fleet_id","day") WHERE type = 'income';--> statement-breakpoint
+CREATE INDEX "entries_with_credit" ON "entries" USING btree ("fleet_id","customer_id") WHERE credit_cents <> 0;--> statement-breakpoint
 CREATE INDEX "entries_by_author" ON "entries" USING btree ("fleet_id","created_by","day","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "entries_by_driver" ON "entries" USING btree ("fleet_id","driver_member_id","day","occurred_at","id") WHERE driver_member_id is not null;--> statement-breakpoint
 CREATE INDEX "entries_by_order" ON "entries" USING btree ("fleet_id","order_id") WHERE order_id is not null;--> statement-breakpoint
@@ -573,11 +590,14 @@ CREATE INDEX "orders_by_status" ON "orders" USING btree ("fleet_id","status","da
 CREATE INDEX "orders_by_customer" ON "orders" USING btree ("fleet_id","customer_id","day","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_by_vehicle" ON "orders" USING btree ("fleet_id","vehicle_id","day","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_by_driver" ON "orders" USING btree ("fleet_id","driver_member_id","day","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_by_driver_and_status" ON "orders" USING btree ("fleet_id","driver_member_id","status","day","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_by_debt" ON "orders" USING btree ("fleet_id","owed_sign","day","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_by_debtor" ON "orders" USING btree ("fleet_id","customer_id","owed_sign","day","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_cancelled" ON "orders" USING btree ("fleet_id","day","created_at","id") WHERE cancelled;--> statement-breakpoint
 CREATE INDEX "orders_search" ON "orders" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=64);--> statement-breakpoint
 CREATE INDEX "leave_requests_by_start" ON "leave_requests" USING btree ("fleet_id","start","id");--> statement-breakpoint
+CREATE INDEX "leave_requests_by_driver" ON "leave_requests" USING btree ("fleet_id","driver_member_id","start","id");--> statement-breakpoint
+CREATE INDEX "leave_requests_by_status" ON "leave_requests" USING btree ("fleet_id","status","start","id");--> statement-breakpoint
 CREATE INDEX "deleted_entries_by_time" ON "deleted_entries" USING btree ("fleet_id","deleted_at","id");--> statement-breakpoint
 CREATE INDEX "history_by_time" ON "history" USING btree ("fleet_id","at","id");--> statement-breakpoint
 CREATE INDEX "history_by_record" ON "history" USING btree ("fleet_id","record_id");--> statement-breakpoint

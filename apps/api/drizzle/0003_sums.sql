@@ -9,14 +9,14 @@ CREATE FUNCTION periods(day date, spans text[]) RETURNS TABLE (span text, first_
 $$;
 --> statement-breakpoint
 
-CREATE TYPE account_change AS (fleet_id uuid, account_id uuid, day date, sign int, cents bigint);
+CREATE TYPE account_change AS (fleet_id uuid, account_id uuid, day date, sign int, type text, cents bigint);
 --> statement-breakpoint
 CREATE FUNCTION add_to_accounts(changes account_change[]) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN
-  INSERT INTO account_sums AS s (fleet_id, span, account_id, day, lines, cents)
-  SELECT fleet_id, span, account_id, first_day, sum(sign), sum(sign * cents)
+  INSERT INTO account_sums AS s (fleet_id, span, account_id, day, type, lines, cents)
+  SELECT fleet_id, span, account_id, first_day, type, sum(sign), sum(sign * cents)
   FROM unnest(changes), periods(day, '{year,day}')
-  GROUP BY 1, 2, 3, 4 HAVING (sum(sign), sum(sign * cents)) <> (0, 0)
+  GROUP BY 1, 2, 3, 4, 5 HAVING (sum(sign), sum(sign * cents)) <> (0, 0)
   ON CONFLICT ON CONSTRAINT account_sums_pkey DO UPDATE SET lines = s.lines + excluded.lines, cents = s.cents + excluded.cents;
 END $$;
 --> statement-breakpoint
@@ -42,7 +42,7 @@ BEGIN
     sum(cents * (kind = 'other')::int)
   FROM (
     SELECT fleet_id, span, first_day, vehicle_id, kind, sum(sign) AS lines, sum(sign * cents)::bigint AS cents
-    FROM unnest(changes), periods(day, '{month}')
+    FROM unnest(changes), periods(day, '{month,day}')
     GROUP BY 1, 2, 3, 4, 5
   ) net
   WHERE (lines, cents) <> (0, 0)
@@ -78,7 +78,7 @@ BEGIN
   ON CONFLICT ON CONSTRAINT category_sums_pkey DO UPDATE SET lines = s.lines + excluded.lines, cents = s.cents + excluded.cents;
 
   PERFORM add_to_accounts(ARRAY(
-    SELECT (fleet_id, account_id, day, signs[ordinality], signed_cents(amount_cents, (type = 'income') = refund))::account_change
+    SELECT (fleet_id, account_id, day, signs[ordinality], type, signed_cents(amount_cents, (type = 'income') = refund))::account_change
     FROM unnest(changes) WITH ORDINALITY
   ));
 
@@ -101,8 +101,15 @@ END $$;
 
 CREATE FUNCTION roll_up(changes transfers[], signs int[]) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN
+  INSERT INTO transfer_sums AS s (fleet_id, span, day, from_account_id, to_account_id, lines, amount_cents)
+  SELECT fleet_id, span, first_day, from_account_id, to_account_id, sum(signs[ordinality]), sum(signs[ordinality] * amount_cents)
+  FROM unnest(changes) WITH ORDINALITY, periods(day, '{year}')
+  GROUP BY 1, 2, 3, 4, 5
+  ON CONFLICT ON CONSTRAINT transfer_sums_pkey DO UPDATE
+  SET lines = s.lines + excluded.lines, amount_cents = s.amount_cents + excluded.amount_cents;
+
   PERFORM add_to_accounts(ARRAY(
-    SELECT (fleet_id, account_id, day, signs[ordinality], cents)::account_change
+    SELECT (fleet_id, account_id, day, signs[ordinality], 'transfer', cents)::account_change
     FROM unnest(changes) WITH ORDINALITY,
       LATERAL (VALUES (to_account_id, amount_cents), (from_account_id, -amount_cents)) side (account_id, cents)
   ));
@@ -155,7 +162,9 @@ BEGIN
     FROM (SELECT *, signs[ordinality] AS sign FROM unnest(changes) WITH ORDINALITY) o,
       LATERAL (VALUES
         ('fleet', '00000000-0000-0000-0000-000000000000'::uuid, '{year,day}'::text[]),
-        ('customer', customer_id, '{month}')
+        ('customer', customer_id, '{month}'),
+        ('vehicle', vehicle_id, '{year}'),
+        ('driverMember', driver_member_id, '{year}')
       ) parties (party, party_id, spans),
       periods(day, spans)
     GROUP BY 1, 2, 3, 4, 5, 6, 7, 8
@@ -231,6 +240,23 @@ END $$;
 CREATE TRIGGER move_costs AFTER UPDATE ON categories FOR EACH ROW
   WHEN ((OLD.cost_column, OLD.outside_trading) <> (NEW.cost_column, NEW.outside_trading))
   EXECUTE FUNCTION move_category_costs();
+--> statement-breakpoint
+
+-- A statement is planned once for all values. Where nearly every row has the same value, such as the bank as the source
+-- of transfers, the planner would think the column's index useless and read the whole table to find another.
+ALTER TABLE entries
+  ALTER category_id SET (n_distinct = 10), ALTER account_id SET (n_distinct = 30), ALTER vehicle_id SET (n_distinct = 100),
+  ALTER driver_member_id SET (n_distinct = 100), ALTER created_by SET (n_distinct = 100);
+--> statement-breakpoint
+ALTER TABLE transfers ALTER from_account_id SET (n_distinct = 30), ALTER to_account_id SET (n_distinct = 30);
+--> statement-breakpoint
+ALTER TABLE orders
+  ALTER status SET (n_distinct = 10), ALTER owed_sign SET (n_distinct = 30), ALTER customer_id SET (n_distinct = 100),
+  ALTER vehicle_id SET (n_distinct = 100), ALTER driver_member_id SET (n_distinct = 100);
+--> statement-breakpoint
+ALTER TABLE leave_requests ALTER status SET (n_distinct = 10);
+--> statement-breakpoint
+ALTER TABLE history ALTER kind SET (n_distinct = 10);
 --> statement-breakpoint
 
 -- Called from src/db/planner.ts.

@@ -102,6 +102,16 @@ export const entries = pgTable(
     index("entries_by_category").on(t.fleetId, t.categoryId, ...position(t)),
     index("entries_by_account").on(t.fleetId, t.accountId, ...position(t)),
     index("entries_by_vehicle").on(t.fleetId, t.vehicleId, ...position(t)),
+    index("entries_by_vehicle_and_category").on(t.fleetId, t.vehicleId, t.categoryId, ...position(t)),
+    index("entries_without_vehicle")
+      .on(t.fleetId, t.categoryId, ...position(t))
+      .where(sql`vehicle_id is null`),
+    index("entries_of_income")
+      .on(t.fleetId, t.day)
+      .where(sql`type = 'income'`),
+    index("entries_with_credit")
+      .on(t.fleetId, t.customerId)
+      .where(sql`credit_cents <> 0`),
     index("entries_by_author").on(t.fleetId, t.createdBy, ...position(t)),
     index("entries_by_driver")
       .on(t.fleetId, t.driverMemberId, ...position(t))

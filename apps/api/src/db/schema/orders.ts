@@ -58,6 +58,7 @@ export const orders = pgTable(
     index("orders_by_customer").on(t.fleetId, t.customerId, t.day, t.createdAt, t.id),
     index("orders_by_vehicle").on(t.fleetId, t.vehicleId, t.day, t.createdAt, t.id),
     index("orders_by_driver").on(t.fleetId, t.driverMemberId, t.day, t.createdAt, t.id),
+    index("orders_by_driver_and_status").on(t.fleetId, t.driverMemberId, t.status, t.day, t.createdAt, t.id),
     index("orders_by_debt").on(t.fleetId, t.owedSign, t.day, t.createdAt, t.id),
     index("orders_by_debtor").on(t.fleetId, t.customerId, t.owedSign, t.day, t.createdAt, t.id),
     index("orders_cancelled")

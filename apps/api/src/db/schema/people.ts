@@ -49,6 +49,8 @@ export const leave = pgTable(
     sameFleet(t, t.driverMemberId, members),
     check("leave_requests_in_order", sql`"start" <= "end"`),
     index("leave_requests_by_start").on(t.fleetId, t.start, t.id),
+    index("leave_requests_by_driver").on(t.fleetId, t.driverMemberId, t.start, t.id),
+    index("leave_requests_by_status").on(t.fleetId, t.status, t.start, t.id),
   ],
 );
 

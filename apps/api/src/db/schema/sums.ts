@@ -37,8 +37,14 @@ export const categorySums = pgTable(
 
 export const accountSums = pgTable(
   "account_sums",
-  { ...period, accountId: uuid().notNull(), cents: cents().notNull() },
-  (t) => keyedBy(t, t.span, t.accountId, t.day),
+  { ...period, accountId: uuid().notNull(), type: text().notNull(), cents: cents().notNull() },
+  (t) => keyedBy(t, t.span, t.accountId, t.day, t.type),
+);
+
+export const transferSums = pgTable(
+  "transfer_sums",
+  { ...period, fromAccountId: uuid().notNull(), toAccountId: uuid().notNull(), amountCents: cents().notNull() },
+  (t) => keyedBy(t, t.span, t.day, t.fromAccountId, t.toAccountId),
 );
 
 export const vehicleSums = pgTable(
@@ -63,7 +69,7 @@ export const orderSums = pgTable(
   {
     ...period,
     /** Whose orders these are. The whole fleet has the nil UUID as its `partyId`. */
-    party: text().$type<"fleet" | "customer">().notNull(),
+    party: text().$type<"fleet" | "customer" | "vehicle" | "driverMember">().notNull(),
     partyId: uuid().notNull(),
     status: text().notNull(),
     cancelled: boolean().notNull(),

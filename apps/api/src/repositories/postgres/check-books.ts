@@ -29,7 +29,7 @@ type Check = {
   actual(parameters: Parameters): string;
 };
 
-function rollupChecks({ from, fields, rollups }: Fact): Check[] {
+function rollupChecks([factName, { from, fields, rollups }]: [string, Fact]): Check[] {
   return rollups.flatMap((rollup) =>
     rollup.spans.map((span): Check => {
       const { keys, measures, only } = rollup;
@@ -41,12 +41,12 @@ function rollupChecks({ from, fields, rollups }: Fact): Check[] {
       ].join();
       const stored = selectList(rollup.fields, ["fleetId", "day", ...keys, "lines", ...measures]);
       return {
-        name: `${rollup.from} by ${[only?.party, span].filter(Boolean).join(" and ")}`,
+        name: `${factName} by ${[span, ...keys].join(", ")} (${rollup.from})`,
         keys: ["day", ...keys],
         figures: ["lines", ...measures],
         expected: `select ${groups}, count(*), ${measures.map((name) => `sum(${sqlOf(name)})`).join()} from ${from} group by ${groups}`,
         actual: (parameters) =>
-          `select ${stored} from ${rollup.from} where ${whereSql(rollup.fields, clausesOf({ ...only, span } as Where<unknown>), parameters)}`,
+          `select ${stored} from ${rollup.from} where ${whereSql(rollup, clausesOf({ ...only, span } as Where<unknown>), parameters)}`,
       };
     }),
   );
@@ -131,7 +131,7 @@ function discrepanciesOf({ figures }: Check, { unequal }: Comparison): Discrepan
 export function checkBooks(pool: Pool, fleetId?: string): Promise<CheckedTotals[]> {
   return inTransaction(pool, [{ text: "begin isolation level repeatable read read only" }], async (db) => {
     const results: CheckedTotals[] = [];
-    for (const check of [...copyChecks, ...Object.values<Fact>(facts).flatMap(rollupChecks)]) {
+    for (const check of [...copyChecks, ...Object.entries<Fact>(facts).flatMap(rollupChecks)]) {
       const { rows } = await db.query<Comparison>(statement((parameters) => comparisonSql(check, fleetId, parameters)));
       results.push(
         ...rows.map((found) => ({ name: check.name, rows: found.rows, discrepancies: discrepanciesOf(check, found) })),

@@ -3,7 +3,7 @@ import type { Where } from "../table";
 
 export type Test = { field: string; is: "=" | "<>" | ">=" | "<=" | "in" | "contains"; value: unknown };
 /** `either` holds when all clauses of one of its branches do. With no branch it never holds. */
-export type Clause = Test | { either: Clause[][] };
+export type Clause = Test | { either: Clause[][] } | { unless: Clause[] };
 
 /** More branches than this cost more to set up than they save. */
 const MAX_BRANCHES = 12;
@@ -11,7 +11,7 @@ const MAX_BRANCHES = 12;
 export const neverHolds = (clauses: Clause[]): boolean =>
   clauses.some((clause) => "either" in clause && clause.either.length === 0);
 
-function either(branches: Clause[][]): Clause[] {
+export function either(branches: Clause[][]): Clause[] {
   const possible = branches.filter((branch) => !neverHolds(branch));
   return possible.length === 1 ? possible.flat() : [{ either: possible }];
 }
@@ -45,11 +45,15 @@ export function clausesOf({ any, all = [], ...conditions }: Where<unknown>): Cla
 }
 
 export const fieldsIn = (clauses: Clause[]): string[] =>
-  clauses.flatMap((clause) => ("either" in clause ? clause.either.flatMap(fieldsIn) : clause.field));
+  clauses.flatMap((clause) =>
+    "field" in clause ? clause.field : fieldsIn("either" in clause ? clause.either.flat() : clause.unless),
+  );
 
 function alternativesOf(clause: Clause): Clause[][] {
   if ("either" in clause) return clause.either;
-  return clause.is === "in" && Array.isArray(clause.value) ? equalsEach(clause.field, clause.value) : [[clause]];
+  return "field" in clause && clause.is === "in" && Array.isArray(clause.value)
+    ? equalsEach(clause.field, clause.value)
+    : [[clause]];
 }
 
 /** Multiplies the alternatives out, as far as that stays small, so that each branch can be read from one index. */

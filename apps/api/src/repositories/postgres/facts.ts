@@ -5,10 +5,8 @@ import type { PgTable } from "drizzle-orm/pg-core";
 import { NIL } from "uuid";
 import { entries, transfers } from "../../db/schema/ledger";
 import { orders } from "../../db/schema/orders";
-import { accountSums, categorySums, orderSums, vehicleSums, type Span } from "../../db/schema/sums";
-import { columnName, fieldNamed, fieldsOf, type Fields } from "./fields";
-
-export type Source = { from: string; fields: Fields };
+import { accountSums, categorySums, orderSums, transferSums, vehicleSums, type Span } from "../../db/schema/sums";
+import { columnName, fieldNamed, fieldsOf, type Source } from "./fields";
 
 /** The `measures` of a fact, summed for each fleet, period and combination of `keys`. */
 export type Rollup = Source & {
@@ -17,7 +15,7 @@ export type Rollup = Source & {
   keys: string[];
   measures: string[];
   /** Picks out its rows, where it shares a table. */
-  only?: Record<string, string | undefined>;
+  only?: Record<string, unknown>;
 };
 
 /** The first rollup that can answer a sum does. */
@@ -72,17 +70,40 @@ const vehicleMeasures = {
 };
 export const vehicleMeasureNames = Object.keys(vehicleMeasures);
 
+const byAccount: Omit<Rollup, keyof Source> = {
+  spans: ["year", "day"],
+  keys: ["accountId", "type"],
+  measures: ["cents"],
+};
+
 export const facts = {
   entries: {
-    ...rowsOf(entries, { month: "to_char(day, 'YYYY-MM')", cents: signedCents }),
-    rollups: [{ ...rowsOf(categorySums), spans: ["month", "day"], keys: ["categoryId", "type"], measures: ["cents"] }],
+    ...rowsOf(entries, { cents: signedCents }),
+    rollups: [
+      { ...rowsOf(categorySums), spans: ["month", "day"], keys: ["categoryId", "type"], measures: ["cents"] },
+      {
+        ...rowsOf(accountSums, { cents: "case when type = 'income' then cents else -cents end" }),
+        ...byAccount,
+        only: { type: { not: "transfer" } },
+      },
+    ],
   },
 
-  transfers: { ...rowsOf(transfers), rollups: [] },
+  transfers: {
+    ...rowsOf(transfers),
+    rollups: [
+      { ...rowsOf(transferSums), spans: ["year"], keys: ["fromAccountId", "toAccountId"], measures: ["amountCents"] },
+    ],
+  },
 
   orders: {
     ...rowsOf(orders, orderMeasures),
-    rollups: [ordersOfEach("fleet", ["year", "day"]), ordersOfEach("customer", ["month"])],
+    rollups: [
+      ordersOfEach("fleet", ["year", "day"]),
+      ordersOfEach("customer", ["month"]),
+      ordersOfEach("vehicle", ["year"]),
+      ordersOfEach("driverMember", ["year"]),
+    ],
   },
 
   moves: {
@@ -94,18 +115,21 @@ export const facts = {
         occurredAt: "timestamptz",
         orderId: "uuid",
         accountId: "uuid",
+        type: "text",
         cents: "bigint",
       },
       [
-        "account_id, case when (type = 'income') = refund then -amount_cents else amount_cents end from entries",
-        "to_account_id, amount_cents from transfers",
-        "from_account_id, -amount_cents from transfers",
+        "account_id, type, case when (type = 'income') = refund then -amount_cents else amount_cents end from entries",
+        "to_account_id, 'transfer', amount_cents from transfers",
+        "from_account_id, 'transfer', -amount_cents from transfers",
       ].map((side) => `select fleet_id, id, day, occurred_at, order_id, ${side}`),
     ),
-    rollups: [{ ...rowsOf(accountSums), spans: ["year", "day"], keys: ["accountId"], measures: ["cents"] }],
+    rollups: [{ ...rowsOf(accountSums), ...byAccount }],
   },
 
+  // Whether to start from the customer's orders or from the period's payments depends on which there are fewer of.
   charges: {
+    decisive: ["customerId", "day"],
     ...unionOf({ fleetId: "uuid", kind: "text", id: "uuid", day: "date", customerId: "uuid", cents: "bigint" }, [
       "select fleet_id, 'order', id, day, customer_id, coalesce(freight_cents, 0) from orders where not cancelled",
       `select a.fleet_id, 'adjustment', a.id, a.day, o.customer_id, a.amount_cents from ${adjustmentsThatCount}`,
@@ -128,6 +152,6 @@ export const facts = {
       ],
       vehicleMeasures,
     ),
-    rollups: [{ ...rowsOf(vehicleSums), spans: ["month"], keys: ["vehicleId"], measures: vehicleMeasureNames }],
+    rollups: [{ ...rowsOf(vehicleSums), spans: ["month", "day"], keys: ["vehicleId"], measures: vehicleMeasureNames }],
   },
 } satisfies Record<string, Fact>;

@@ -6,6 +6,13 @@ import type { PgTable } from "drizzle-orm/pg-core";
 export type Field = { sql: string; type?: string };
 export type Fields = Record<string, Field>;
 
+export type Source = {
+  from: string;
+  fields: Fields;
+  /** The fields on whose values the best plan depends. */
+  decisive?: string[];
+};
+
 export const columnName = (field: string): string => `"${toSnakeCase(field)}"`;
 
 /** A table's columns, and what is worked out beside them. */

@@ -1,16 +1,17 @@
 import type { FindOptions } from "../table";
 import { branchesOf, type Clause } from "./clauses";
-import { fieldNamed, type Fields } from "./fields";
+import { fieldNamed, type Source } from "./fields";
 import type { Parameters } from "./statement";
 import { whereSql } from "./where-sql";
 
 export type Selection = FindOptions<Record<string, unknown>> & { list: string; clauses: Clause[] };
 
 export function selectSql(
-  { name, fields }: { name: string; fields: Fields },
+  table: Source,
   { list, clauses, sort, after, limit }: Selection,
   parameters: Parameters,
 ): string {
+  const { from: name, fields } = table;
   const keys = sort?.by.map((field) => fieldNamed(fields, field)) ?? [];
   const position = keys.map((key) => key.sql).join(", ");
   const start = after && keys.map((key, at) => parameters.value(after[at], key.type)).join(", ");
@@ -19,7 +20,7 @@ export function selectSql(
   const order = sort ? `order by ${keys.map((key) => key.sql + (sort.descending ? " desc" : "")).join(", ")}` : "";
   const first = limit === undefined ? order : `${order} limit ${parameters.value(limit, "integer")}`;
   const scan = (branch: Clause[]): string =>
-    `from ${name} where ${whereSql(fields, branch, parameters)} ${behind} ${first}`;
+    `from ${name} where ${whereSql(table, branch, parameters)} ${behind} ${first}`;
 
   // No index holds "this or that" in order, so a page of it is merged from the first page of each alternative.
   const branches = limit !== undefined && sort?.by.includes("id") ? branchesOf(clauses) : [];

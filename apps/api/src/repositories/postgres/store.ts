@@ -1,7 +1,6 @@
 import pLimit from "p-limit";
 import { RateLimiterPostgres } from "rate-limiter-flexible";
 import { pooledConnection } from "../../db/connection";
-import { tunePlanner } from "../../db/planner";
 import { POOL_SIZE, type Pool } from "../../db/pool";
 import { inTransaction } from "../../db/transaction";
 import { limitByKey } from "../../utils/limit-by-key";
@@ -10,7 +9,6 @@ import { postgresFleet } from "./fleet.repository";
 import { postgresLogins } from "./logins.repository";
 
 export function createPostgresStore(pool: Pool): Store {
-  tunePlanner(pool);
   const pooled = pooledConnection(pool);
   const limiters = new Map<string, RateLimiterPostgres>();
   // Writers that wait for their fleet's lock, and slow downloads, would otherwise hold the whole pool.

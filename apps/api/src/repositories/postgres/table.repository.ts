@@ -6,7 +6,7 @@ import type { Connection } from "../../db/connection";
 import { noteGrowth } from "../../db/planner";
 import type { FindOptions, Table, Where } from "../table";
 import { clausesOf, neverHolds, type Clause } from "./clauses";
-import { columnName, fieldsOf, selectList, type Fields } from "./fields";
+import { columnName, fieldsOf, selectList, type Source } from "./fields";
 import { selectSql } from "./select-sql";
 import { statement, type Parameters } from "./statement";
 import { whereSql } from "./where-sql";
@@ -26,7 +26,7 @@ export type TableOptions = {
   kept?: readonly string[];
 };
 
-type Layout = { name: string; fields: Fields; wholeRow: string; writable: [field: string, column: PgColumn][] };
+type Layout = Source & { wholeRow: string; writable: [field: string, column: PgColumn][] };
 type Values = Record<string, unknown>;
 
 const layouts = new Map<PgTable, Layout>();
@@ -35,13 +35,18 @@ function newLayout(table: PgTable, { derived, kept = [] }: TableOptions): Layout
   const fields = fieldsOf(table, derived);
   const { fleetId, ...readable } = fields;
   const writable = Object.entries(getTableColumns(table)).filter(([field]) => !kept.includes(field));
-  const layout = { name: getTableName(table), fields, wholeRow: selectList(fields, Object.keys(readable)), writable };
+  const layout = { from: getTableName(table), fields, wholeRow: selectList(fields, Object.keys(readable)), writable };
   layouts.set(table, layout);
   return layout;
 }
 
 /** The rows travel as one JSON value, so one statement serves any number of them. */
-function insertSql({ name, writable }: Layout, rows: readonly object[], fixed: Values, parameters: Parameters): string {
+function insertSql(
+  { from: name, writable }: Layout,
+  rows: readonly object[],
+  fixed: Values,
+  parameters: Parameters,
+): string {
   const columns = writable.map(([, column]) => columnName(column.name));
   const values = writable.map(([field]) => (field in fixed ? parameters.value(fixed[field]) : `"${field}"`));
   const types = writable.map(([field, column]) => `"${field}" ${column.getSQLType()}`);
@@ -67,7 +72,7 @@ export function postgresTable<Row extends { id: string }, Read extends Row>(
   const layout = layouts.get(table) ?? newLayout(table, options);
   const inReach = (where: Where<unknown>): Clause[] => [fixed, reach, where].flatMap(clausesOf);
   const matching = (where: Where<unknown>, parameters: Parameters): string =>
-    whereSql(layout.fields, inReach(where), parameters);
+    whereSql(layout, inReach(where), parameters);
 
   async function select(list: string, where: Where<unknown>, find: FindOptions<Read> = {}): Promise<Read[]> {
     const clauses = inReach(where);
@@ -98,11 +103,11 @@ export function postgresTable<Row extends { id: string }, Read extends Row>(
       db.send(
         statement((parameters) => {
           const assignments = assignmentsSql(layout, { ...changes, ...fixed }, parameters);
-          return `update ${layout.name} set ${assignments} where ${matching(where, parameters)}`;
+          return `update ${layout.from} set ${assignments} where ${matching(where, parameters)}`;
         }),
       ),
     async remove(where) {
-      const removal = statement((parameters) => `delete from ${layout.name} where ${matching(where, parameters)}`);
+      const removal = statement((parameters) => `delete from ${layout.from} where ${matching(where, parameters)}`);
       return (await db.query(removal)).rowCount ?? 0;
     },
   };

@@ -1,26 +1,43 @@
 import type { Clause, Test } from "./clauses";
-import { fieldNamed, type Field, type Fields } from "./fields";
+import { fieldNamed, type Source } from "./fields";
 import type { Parameters } from "./statement";
 
 /** A plan that cannot see a list takes it for about ten values. */
 const LONG_LIST = 30;
+const storedInLowerCase = ["nameKey", "plateKey", "searchText"];
+const withSearchIndex = ["note", "searchText"];
 
-function testSql({ sql, type }: Field, { is, value }: Test, parameters: Parameters): string {
-  if (is === "contains") return `${sql} ilike ${parameters.decisive(`%${String(value).replace(/[\\%_]/g, "\\$&")}%`)}`;
+function searchSql(sql: string, { field, value }: Test, beside: Clause[], parameters: Parameters): string {
+  const pattern = `%${String(value).replace(/[\\%_]/g, "\\$&")}%`;
+  const [like, sought] = storedInLowerCase.includes(field) ? ["like", pattern.toLowerCase()] : ["ilike", pattern];
+  const inOneDay = beside.some((clause) => "field" in clause && clause.field === "day" && clause.is === "=");
+  // A rare word is best found by the index, and a common one by reading the newest rows.
+  if (withSearchIndex.includes(field) && !inOneDay) return `${sql} ${like} ${parameters.decisive(sought)}`;
+  // Adding '' hides the index, which would gather a common word's rows from all years to filter one day's.
+  return `${sql} || '' ${like} ${parameters.value(sought, "text")}`;
+}
+
+function testSql({ fields, decisive }: Source, test: Test, beside: Clause[], parameters: Parameters): string {
+  const { field, is, value } = test;
+  const { sql, type } = fieldNamed(fields, field);
+  if (is === "contains") return searchSql(sql, test, beside, parameters);
   if (is === "in" && Array.isArray(value)) {
     const list = value.length > LONG_LIST ? parameters.decisive(value) : parameters.value(value, type && `${type}[]`);
     return `${sql} = any(${list})`;
   }
   if (value === null) return `${sql} is ${is === "=" ? "null" : "not null"}`;
   // A partial index serves only a condition that is spelled out.
-  return `${sql} ${is} ${typeof value === "boolean" ? value : parameters.value(value, type)}`;
+  if (typeof value === "boolean" || value === 0) return `${sql} ${is} ${value}`;
+  return `${sql} ${is} ${decisive?.includes(field) ? parameters.decisive(value) : parameters.value(value, type)}`;
 }
 
-export function whereSql(fields: Fields, clauses: Clause[], parameters: Parameters): string {
-  const parts = clauses.map((clause) =>
-    "either" in clause
-      ? `(${clause.either.map((branch) => whereSql(fields, branch, parameters)).join(" or ") || "false"})`
-      : testSql(fieldNamed(fields, clause.field), clause, parameters),
-  );
+export function whereSql(source: Source, clauses: Clause[], parameters: Parameters, outermost = clauses): string {
+  const nested = (inner: Clause[]): string => whereSql(source, inner, parameters, outermost);
+  const parts = clauses.map((clause) => {
+    if ("either" in clause) return `(${clause.either.map(nested).join(" or ") || "false"})`;
+    return "unless" in clause
+      ? `(${nested(clause.unless)}) is not true`
+      : testSql(source, clause, outermost, parameters);
+  });
   return parts.join(" and ") || "true";
 }

@@ -41,10 +41,8 @@ async function admit(deps: Dependencies, { access }: Route, request: Request): P
   return inFleet;
 }
 
-/** Passing the result through the route's schema drops every field that the contract does not name. */
-async function call({ route, service }: Binding, ctx: Context, input: Record<string, unknown>): Promise<unknown> {
-  const result = await service(ctx, input);
-  return route.output === "file" ? result : route.output.parse(result ?? null);
+async function call({ service, replyOf }: Binding, ctx: Context, input: Record<string, unknown>): Promise<unknown> {
+  return replyOf(await service(ctx, input));
 }
 
 /** An admin who was removed while their request waited for the lock must not leave with a fresh invite. */

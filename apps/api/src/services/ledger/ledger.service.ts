@@ -1,6 +1,7 @@
 import {
   flowOf,
   groupBy,
+  signedCents,
   sumOf,
   type Day,
   type DayTotal,
@@ -45,20 +46,27 @@ async function othersShares(
   });
 }
 
-/** Whole days, however few of a day's lines are on the page. */
+/** Whole days, however few of a day's lines are on the page. Only the `cutDays` have lines on other pages too. */
 async function dayTotals(
   repos: FleetRepos,
   { entries }: LedgerWhere,
-  lines: LedgerLine[],
+  { lines, cutDays }: { lines: LedgerLine[]; cutDays: Day[] },
   orderId: string | undefined,
 ): Promise<DayTotal[]> {
   const days = [...new Set(lines.map((line) => line.day))];
-  const where = { ...entries, day: { from: days.at(-1), to: days[0] } };
+  const onPage = lines.flatMap((line) =>
+    line.type === "transfer" || cutDays.includes(line.day)
+      ? []
+      : { day: line.day, type: line.type, cents: signedCents(line) },
+  );
   const parts =
     entries && days.length > 0
       ? await Promise.all([
-          repos.sums.entries({ where, by: ["day", "type"], of: ["cents"] }),
-          othersShares(repos, where, orderId),
+          onPage,
+          othersShares(repos, { ...entries, day: { from: days.at(-1), to: days[0] } }, orderId),
+          ...cutDays.map((day) =>
+            repos.sums.entries({ where: { ...entries, day }, by: ["day", "type"], of: ["cents"] }),
+          ),
         ])
       : [];
   const partsOf = groupBy(parts.flat(), (part) => part.day);
@@ -72,7 +80,9 @@ export const ledgerService: Services<Routes["ledger"]> = {
   async list({ repos }, { limit, cursor, ...filter }) {
     const where = await ledgerWhere(repos, filter);
     const page = await ledgerPage(repos, where, { limit, cursor });
-    return { ...page, days: await dayTotals(repos, where, page.items, filter.orderId) };
+    const ends = [cursor && page.items[0], page.nextCursor && page.items.at(-1)];
+    const cutDays = [...new Set(ends.flatMap((line) => (line ? line.day : [])))];
+    return { ...page, days: await dayTotals(repos, where, { lines: page.items, cutDays }, filter.orderId) };
   },
 
   async totals({ repos }, filter) {

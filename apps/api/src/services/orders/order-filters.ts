@@ -20,7 +20,7 @@ export async function ordersWhere(ctx: FleetContext, filter: OrderFilter): Promi
   }
   if (filter.overpaid) {
     demand(ctx, "books.read", "overpaid");
-    all.push({ owedCents: { to: -1 } });
+    all.push({ owedSign: -1 });
   }
   if (q) {
     const text = { contains: nameKey(q) };

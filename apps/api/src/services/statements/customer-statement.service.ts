@@ -4,8 +4,11 @@ import {
   signedCents,
   sumOf,
   type CustomerStatement,
+  type Day,
   type Routes,
 } from "@waytally/shared";
+import type { Charge } from "../../repositories/rows";
+import type { FleetRepos } from "../../repositories/store";
 import { Refusal } from "../../utils/refusal";
 import type { Service } from "../core/context";
 import { oldestFirst } from "../core/paging";
@@ -15,43 +18,52 @@ import { oldestOrdersFirst } from "../orders/order-filters";
 
 type Line = Omit<CustomerStatement["lines"][number], "balanceCents">;
 
+/** Worked back from today's debt, so that a recent statement costs the same however old the customer is. */
+async function debtAfter({ sums }: FleetRepos, customerId: string, day: Day): Promise<number> {
+  const [orders, credit, later] = await Promise.all([
+    sums.orders({ where: { customerId }, by: [], of: ["earnedCents", "receivedCents"] }),
+    sums.entries({ where: { customerId, creditCents: { not: 0 } }, by: [], of: ["creditCents"] }),
+    sums.charges({
+      where: { customerId, all: [{ day: { from: day } }, { day: { not: day } }] },
+      by: [],
+      of: ["cents"],
+    }),
+  ]);
+  const today = sumOf(orders, (sum) => sum.earnedCents - sum.receivedCents) - sumOf(credit, (sum) => sum.creditCents);
+  return today - sumOf(later, (sum) => sum.cents);
+}
+
 export const customerStatement: Service<Routes["statements"]["customer"]> = (
   { store, scope },
   { id: customerId, from, to },
 ) =>
   store.snapshot(scope, async (repos) => {
-    const [customer, orderIds] = await Promise.all([
+    const [customer, charges, closingCents] = await Promise.all([
       existing(repos.customers, customerId),
-      repos.orders.ids({ customerId }),
+      repos.sums.charges({ where: { customerId, day: { from, to } }, by: ["kind", "id"], of: [] }),
+      debtAfter(repos, customerId, to),
     ]);
-    const paid = { type: "income", any: [{ customerId }, { orderId: { in: orderIds } }] } as const;
-    const day = { from, to };
-    const limit = MAX_STATEMENT_LINES + 1;
-    const [orders, payments, everAdjusted, billed, received] = await Promise.all([
-      repos.orders.find({ customerId, day, cancelled: false }, { sort: oldestOrdersFirst, limit }),
-      repos.entries.find({ ...paid, day }, { sort: oldestLinesFirst, limit }),
-      repos.adjustments.find({ orderId: { in: orderIds }, day: { to } }, { sort: oldestFirst }),
-      repos.sums.orders({ where: { customerId, day: { to } }, by: [], of: ["orderTotalCents"] }),
-      repos.sums.entries({ where: { ...paid, day: { to } }, by: [], of: ["cents"] }),
-    ]);
-    const standing = await repos.orders.find({
-      id: { in: everAdjusted.map(({ orderId }) => orderId) },
-      cancelled: false,
+    if (charges.length > MAX_STATEMENT_LINES) throw new Refusal("statement_too_long", "from");
+    const charged = (kind: Charge["kind"]): { id: { in: string[] } } => ({
+      id: { in: charges.flatMap((charge) => (charge.kind === kind ? charge.id : [])) },
     });
-    const numberOf = new Map(standing.map((order) => [order.id, order.orderNo]));
-    const adjustments = everAdjusted.filter(({ orderId }) => numberOf.has(orderId));
+    const [orders, payments, adjustments] = await Promise.all([
+      repos.orders.find(charged("order"), { sort: oldestOrdersFirst }),
+      repos.entries.find(charged("payment"), { sort: oldestLinesFirst }),
+      repos.adjustments.find(charged("adjustment"), { sort: oldestFirst }),
+    ]);
+    const adjusted = await repos.orders.find({ id: { in: adjustments.map(({ orderId }) => orderId) } });
+    const numberOf = new Map(adjusted.map((order) => [order.id, order.orderNo]));
 
     const lines = [
       ...orders.map(({ id, day, orderNo, stops, freightCents }): Line => {
         const source = { orderId: id, entryId: null, reference: orderNo };
         return { day, kind: "order", ...source, detail: routeLabel(stops), amountCents: freightCents ?? 0 };
       }),
-      ...adjustments
-        .filter((adjustment) => adjustment.day >= from)
-        .map(({ day, reason, orderId, amountCents }): Line => {
-          const source = { orderId, entryId: null, reference: numberOf.get(orderId) ?? "" };
-          return { day, kind: reason, ...source, detail: "", amountCents };
-        }),
+      ...adjustments.map(({ day, reason, orderId, amountCents }): Line => {
+        const source = { orderId, entryId: null, reference: numberOf.get(orderId) ?? "" };
+        return { day, kind: reason, ...source, detail: "", amountCents };
+      }),
       // The office's own notes stay off a paper that goes to the customer.
       ...payments.map((payment): Line => {
         const reference = payment.orderNo ?? payment.allocations.map((share) => share.orderNo).join(", ");
@@ -60,12 +72,7 @@ export const customerStatement: Service<Routes["statements"]["customer"]> = (
         return { day: payment.day, kind, ...source, detail: "", amountCents: -signedCents(payment) };
       }),
     ].sort((a, b) => a.day.localeCompare(b.day));
-    if (lines.length > MAX_STATEMENT_LINES) throw new Refusal("statement_too_long", "from");
 
-    const closingCents =
-      sumOf(billed, (sum) => sum.orderTotalCents) +
-      sumOf(adjustments, (adjustment) => adjustment.amountCents) -
-      sumOf(received, (sum) => sum.cents);
     const openingCents = closingCents - sumOf(lines, (line) => line.amountCents);
     let balanceCents = openingCents;
     const stated = lines.map((line) => ({ ...line, balanceCents: (balanceCents += line.amountCents) }));
