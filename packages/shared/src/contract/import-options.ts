@@ -39,6 +39,16 @@ export const nameLists = [
 ] as const;
 export type NameList = (typeof nameLists)[number];
 
+/** The lists to which an import can add. */
+export const creatableLists: readonly NameList[] = [
+  "account",
+  "expenseCategory",
+  "incomeCategory",
+  "customer",
+  "vehicle",
+  "driver",
+];
+
 /** What a word in a type column can mean. "neither" leaves its rows out. */
 export const importedTypes = ["expense", "income", "refund", "transfer", "neither"] as const;
 export type ImportedType = (typeof importedTypes)[number];
@@ -79,7 +89,7 @@ export const importOptionsSchema = z
     /** What a positive amount is on a row that has neither a type nor a known category. */
     positive: z.enum(["expense", "income"]),
     /** A name or id for the rows that have none. */
-    defaults: z.partialRecord(z.enum(nameLists), word),
+    defaults: z.partialRecord(z.enum(nameLists), field.text(120)),
     /** For a word that the fleet does not know: an id from its list, "create" or "none". */
     names: z.array(z.strictObject({ list: z.enum(nameLists), value: word, choice: field.text(40) })).max(2000),
     /** The same, for every unknown word that `names` leaves open. */

@@ -74,7 +74,7 @@ const importRowSchema = z.discriminatedUnion("type", [
     volumeMl: z.number().nullable(),
     odometerKm: z.number().nullable(),
     /** What the books already hold for the same day and amount. */
-    resembles: z.object({ note: z.string().nullable(), createdBy: z.string().nullable() }).nullable(),
+    resembles: z.object({ note: z.string().nullable(), createdBy: z.string() }).nullable(),
   }),
   z.object({
     ...rowShape,

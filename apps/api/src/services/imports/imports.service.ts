@@ -1,5 +1,4 @@
 import type { ImportKind, Routes } from "@waytally/shared";
-import pLimit from "p-limit";
 import type { FleetRepos } from "../../repositories/store";
 import { Refusal } from "../../utils/refusal";
 import { todayOf, type Services } from "../core/context";
@@ -22,11 +21,6 @@ const importers: Record<ImportKind, Importer<Pick<Draft, "row">, Draft>> = {
   vehicles: vehicleImporter,
 };
 
-/** Large files take their turns, so that the server's memory holds one at a time. Small ones do not wait for them. */
-const LARGE_FILE_BYTES = 500_000;
-const largeFiles = pLimit(1);
-const smallFiles = pLimit(4);
-
 async function* recordIdsOf(repos: FleetRepos, importId: string): AsyncGenerator<string[]> {
   for await (const rows of inBatches(repos.imports.rows, { importId }, ["id"])) yield rows.map(({ id }) => id);
 }
@@ -35,8 +29,7 @@ export const importService: Services<Routes["imports"]> = {
   run(ctx, input) {
     const [upload] = ctx.files;
     if (!upload?.bytes.length) throw new Refusal("file_empty", "file");
-    const inTurn = upload.bytes.length > LARGE_FILE_BYTES ? largeFiles : smallFiles;
-    return inTurn(() => runImport(ctx, importers[input.kind], { ...input, upload }));
+    return runImport(ctx, importers[input.kind], { ...input, upload });
   },
 
   list: ({ repos }, page) =>

@@ -1,4 +1,13 @@
-import { nameKey, nameLists, plateKey, type FileName, type ImportOptions, type NameList } from "@waytally/shared";
+import {
+  creatableLists,
+  field,
+  nameKey,
+  nameLists,
+  plateKey,
+  type FileName,
+  type ImportOptions,
+  type NameList,
+} from "@waytally/shared";
 import { newId } from "../core/records";
 import type { TableRow } from "./reading/read-table";
 
@@ -23,17 +32,8 @@ export type KnownName = {
   retired?: boolean;
 };
 
-const CREATABLE: readonly NameList[] = [
-  "account",
-  "expenseCategory",
-  "incomeCategory",
-  "customer",
-  "vehicle",
-  "driver",
-];
-
 const keyIn = (list: NameList, text: string): string =>
-  `${list} ${list === "vehicle" ? plateKey(text) : nameKey(text).replaceAll(" ", "")}`;
+  `${list} ${list === "vehicle" ? plateKey(text) : nameKey(text).replace(/ |\.$/g, "")}`;
 
 /** Looks the file's words up in the fleet's lists and in the user's choices. */
 export class NameBook {
@@ -96,11 +96,13 @@ export class NameBook {
   private fill(list: NameList): Name {
     const fallback = this.options.defaults?.[list];
     const found = fallback ? this.find(list, fallback) : undefined;
-    const filledBy = found?.id ? found : undefined;
+    // A remembered id whose record has gone is no new name.
+    const filledBy = found?.known || !field.id.safeParse(fallback).success ? found : undefined;
     const choice = filledBy?.choice ?? (this.optional.includes(list) ? "none" : null);
     const { id = null, label = null } = filledBy ?? {};
     const name = { list, value: "", count: 0, known: false, choice, id, label, filledBy };
-    this.names.set(list, name);
+    // No one order is that of all the rows without one, so this gap is not offered.
+    if (list !== "order") this.names.set(list, name);
     return name;
   }
 
@@ -115,7 +117,7 @@ export class NameBook {
 
   private chosen(list: NameList, key: string, value: string): Pick<Name, "choice" | "id" | "label"> {
     const choice = this.choices.get(key) ?? this.options.otherNames?.[list];
-    if (choice === "create" && CREATABLE.includes(list)) return { choice, id: newId(), label: value };
+    if (choice === "create" && creatableLists.includes(list)) return { choice, id: newId(), label: value };
     if (choice === "none" && this.optional.includes(list)) return { choice, id: null, label: null };
     const record = this.byId.get(`${list} ${choice}`);
     return { choice: record?.id ?? null, id: record?.id ?? null, label: record?.name ?? value };

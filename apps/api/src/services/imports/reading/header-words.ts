@@ -1,7 +1,7 @@
 import type { ImportField } from "@waytally/shared";
 
 const reference =
-  "reference|transaction id|transaction no|transaction number|ref|ref no|reference no|reference number|receipt no|" +
+  "reference|transaction id|toll transaction id|transaction no|transaction number|ref|ref no|reference no|reference number|receipt no|" +
   "invoice|invoice no|invoice number|check no|id|交易单号|交易订单号|交易流水号|流水号|交易号|凭证号|参考号|referencia|" +
   "no de operación|número de operación|folio|factura";
 const order =

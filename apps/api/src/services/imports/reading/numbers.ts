@@ -74,8 +74,8 @@ export function splitNumber(cell: Cell): WrittenNumber | null {
   return { body, negative, unit: unitKey(units[0]), side, sign, rounded: false };
 }
 
-/** Whether a cell says "no amount": empty, a dash, or the "$ -" of an accounting format. */
-export const isBlankNumber = (cell: Cell | undefined): boolean => /^[\p{Sc}\s-]*$/u.test(valueOf(cell));
+/** Whether a cell says "no amount": empty, a dash, "n/a", or the "$ -" of an accounting format. */
+export const isBlankNumber = (cell: Cell | undefined): boolean => /^([\p{Sc}\s-]*|n\/a)$/iu.test(valueOf(cell));
 
 /**
  * The number's size in units of 10^-`decimals`, rounded half up, and whether that lost any digit. `columnSign` decides
