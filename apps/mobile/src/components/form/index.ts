@@ -5,4 +5,4 @@ export { AmountField, DistanceField, NumberField } from "./number-fields";
 export { PasswordField, TextField } from "./text-fields";
 export { SaveDeclined, useApiForm, type ApiForm } from "./use-api-form";
 export { useField, useTypedField, type FieldProps } from "./use-field";
-export { useLeaveGuard } from "./use-leave-guard";
+export { mayLeave, useLeaveGuard } from "./use-leave-guard";

@@ -1,0 +1,54 @@
+import { importedTypes, orderStatuses, routes, type EntryType, type ImportKind, type NameList } from "@waytally/shared";
+import { accountGlyphs, categoryGlyphs, type PickerChoices } from "@/components/ui";
+import { useCategoryName } from "@/hooks";
+import { useApiList, useLookups } from "@/hooks/api";
+import { useTranslation } from "@/i18n";
+import { useNavigation } from "@/navigation";
+
+/** What a word of the file can stand for, in each of the fleet's lists. */
+export function useNameChoices(kind: ImportKind): Record<NameList, PickerChoices<string>> {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const categoryName = useCategoryName();
+  const { accounts, categories, vehicles, members } = useLookups();
+  const customers = useApiList(routes.customers.list, {}, { enabled: kind === "orders" }).data ?? [];
+
+  const none = kind === "entries" ? [{ value: "none", label: t("common.none") }] : [];
+  const account = {
+    options: accounts
+      .filter(({ hidden }) => !hidden)
+      .map((each) => ({ value: each.id, label: each.name, icon: accountGlyphs[each.kind] })),
+    add: { label: t("files.details.newAccount"), onPress: () => navigation.navigate("AccountEdit", {}) },
+  };
+  const category = (type: EntryType) => ({
+    options: categories
+      .filter((each) => each.type === type && !each.hidden)
+      .map((each) => ({ value: each.id, label: categoryName(each), icon: categoryGlyphs[each.icon] })),
+    add: { label: t("files.details.newCategory"), onPress: () => navigation.navigate("CategoryEdit", { type }) },
+  });
+  const plates = vehicles.filter(({ archived }) => !archived).map(({ id, plate }) => ({ value: id, label: plate }));
+  const people = members
+    .filter(({ active }) => active)
+    .map(({ id, displayName }) => ({ value: id, label: displayName }));
+  const types = importedTypes.map((value) => ({
+    value,
+    label: t(value === "neither" ? "files.details.neither" : `common.${value}`),
+  }));
+  const statuses = ([...orderStatuses, "cancelled"] as const).map((value) => ({
+    value,
+    label: t(`common.orderStatus.${value}`),
+  }));
+
+  return {
+    account,
+    toAccount: account,
+    expenseCategory: category("expense"),
+    incomeCategory: category("income"),
+    vehicle: { options: [...none, ...plates] },
+    driver: { options: [...none, ...people] },
+    order: { options: none },
+    customer: { options: customers.map(({ id, name }) => ({ value: id, label: name })) },
+    type: { options: types },
+    status: { options: statuses },
+  };
+}
