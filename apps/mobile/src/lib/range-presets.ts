@@ -7,6 +7,7 @@ export const presetNames = [
   "lastMonth",
   "thisQuarter",
   "thisYear",
+  "last12Months",
   "lastYear",
 ] as const;
 export type PresetName = (typeof presetNames)[number];
@@ -23,6 +24,7 @@ export function rangePresets(today: Day): Record<PresetName, DayRange> {
     thisMonth: monthRange(month),
     lastMonth: monthRange(shiftMonth(month, -1)),
     thisQuarter: { from: monthRange(quarterStart).from, to: monthRange(shiftMonth(quarterStart, 2)).to },
+    last12Months: { from: monthRange(shiftMonth(month, -11)).from, to: monthRange(month).to },
     thisYear: yearRange(year),
     lastYear: yearRange(year - 1),
   };

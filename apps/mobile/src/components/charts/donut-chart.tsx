@@ -2,17 +2,27 @@ import { wholePercentages } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Amount, Tap, Text } from "@/components/ui";
-import { layout, makeStyles, radius, space, useTheme, type ColorName } from "@/theme";
+import { layout, makeStyles, radius, space, useTheme, useWide, type ColorName } from "@/theme";
 import { Canvas, Ring } from "./canvas";
 
 export type Slice = { key: string; label: string; cents: number; color?: ColorName; onPress?: () => void };
 
-const SIZE = 104;
+type Props = {
+  slices: readonly Slice[];
+  highlight?: string;
+  /** How many slices the legend names. The ring and the percentages always take in all of them. */
+  listed?: number;
+};
+
+const PHONE_RING = 104;
+const DESK_RING = 136;
 
 /** A ring beside its legend. A slice that is not above zero stays in the legend, at 0%. */
-export function DonutChart({ slices, highlight }: { slices: readonly Slice[]; highlight?: string }): ReactNode {
+export function DonutChart({ slices, highlight, listed }: Props): ReactNode {
   const styles = useStyles();
   const { colors, series } = useTheme();
+  const wide = useWide();
+  const size = wide ? DESK_RING : PHONE_RING;
   const percents = wholePercentages(slices.map((slice) => slice.cents));
   const painted = slices.map((slice, index) => ({
     ...slice,
@@ -21,14 +31,14 @@ export function DonutChart({ slices, highlight }: { slices: readonly Slice[]; hi
   const drawn = painted.filter((slice) => slice.cents > 0);
 
   return (
-    <View style={styles.chart}>
-      <Canvas height={SIZE} style={styles.ring}>
+    <View style={[styles.chart, wide && styles.apart]}>
+      <Canvas height={size} style={{ width: size }}>
         {() =>
           drawn.length === 0 ? (
             <View style={styles.hollow} />
           ) : (
             <Ring
-              size={SIZE}
+              size={size}
               slices={drawn.map(({ cents, paint }) => ({ value: cents, color: paint }))}
               highlighted={drawn.findIndex(({ key }) => key === highlight)}
             />
@@ -36,7 +46,7 @@ export function DonutChart({ slices, highlight }: { slices: readonly Slice[]; hi
         }
       </Canvas>
       <View style={styles.legend}>
-        {painted.map(({ key, label, cents, paint, onPress }, index) => {
+        {painted.slice(0, listed).map(({ key, label, cents, paint, onPress }, index) => {
           const variant = key === highlight ? "label" : "small";
           return (
             <Tap
@@ -58,7 +68,7 @@ export function DonutChart({ slices, highlight }: { slices: readonly Slice[]; hi
 
 const useStyles = makeStyles(({ colors }) => ({
   chart: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "center", gap: space.sm },
-  ring: { width: SIZE },
+  apart: { columnGap: space.xl },
   hollow: {
     flex: 1,
     margin: 5,

@@ -2,9 +2,10 @@ import { sumOf } from "@waytally/shared";
 import { useState, type ReactNode } from "react";
 import { Animated, Platform, useWindowDimensions, View, type ViewStyle } from "react-native";
 import { useFormat } from "@/hooks";
-import { layout, makeStyles, radius, space } from "@/theme";
+import { layout, makeStyles, radius, space, useWide } from "@/theme";
 import { CellContent, type Column } from "./table-cell";
-import { CELL_PADDING, columnWidth, sortRows, type Sort } from "./table-layout";
+import { cellPadding, columnWidth, sortRows, type Sort } from "./table-layout";
+import { PAGE_ROWS, TablePager } from "./table-pager";
 import { Tap } from "./tap";
 import { Text } from "./text";
 
@@ -14,6 +15,8 @@ type Props<Row> = {
   rows: readonly Row[];
   keyOf: (row: Row) => string;
   initialSort?: Sort;
+  /** For a screen that keeps the order itself, in place of `initialSort`. */
+  sorting?: [sort: Sort, setSort: (sort: Sort) => void];
   /** False where the order of the rows is their meaning, as with a running balance. */
   sortable?: boolean;
   onPressRow?: (row: Row) => void;
@@ -24,27 +27,44 @@ type Cell = { content: ReactNode; onPress?: () => void; sorted?: "ascending" | "
 const END_PADDING = 6;
 const inBrowser = Platform.OS === "web";
 
-/** A table whose first column stays put while the others scroll sideways. */
+/** A table whose first column stays put while the others scroll sideways. A long one comes in pages. */
 export function DataTable<Row>({
   label,
   columns,
   rows,
   keyOf,
   initialSort,
+  sorting,
   sortable = true,
   onPressRow,
 }: Props<Row>): ReactNode {
   const styles = useStyles();
   const format = useFormat();
   const window = useWindowDimensions();
-  const [sort, setSort] = useState(initialSort);
+  const wide = useWide();
+  const ownSorting = useState(initialSort);
+  const [sort, setSort] = sorting ?? ownSorting;
+  const [room, setRoom] = useState(Infinity);
+  const [turnedTo, turnTo] = useState(0);
   const [scrolled] = useState(() => new Animated.Value(0));
 
+  const start = turnedTo < rows.length ? turnedTo : 0;
+  const page = sortRows(rows, columns, sort).slice(start, start + PAGE_ROWS);
+  const sortBy = (next: Sort) => {
+    setSort(next);
+    turnTo(0);
+  };
+
   const last = columns.length - 1;
-  const widths = columns.map((column, index) => {
-    const width = columnWidth(column, rows, format) * Math.min(window.fontScale, 2) + (index % last ? 0 : END_PADDING);
-    return index === 0 ? Math.min(width, window.width * 0.4) : width;
-  });
+  const widthsIf = (tight: boolean) =>
+    columns.map((column, index) => {
+      const width =
+        columnWidth(column, rows, format, tight) * Math.min(window.fontScale, 2) + (index % last ? 0 : END_PADDING);
+      return index === 0 ? Math.min(width, window.width * 0.4) : width;
+    });
+  const dense = !wide || sumOf(widthsIf(false), Number) > room;
+  const widths = widthsIf(dense);
+  const padding = (atEnd: boolean) => cellPadding(dense) + (atEnd ? END_PADDING : 0);
   // A phone has no sticky positioning, so there the column is moved along with the scroll.
   const pinned = inBrowser ? styles.sticky : { transform: [{ translateX: scrolled }] };
   const follow = inBrowser
@@ -64,7 +84,11 @@ export function DataTable<Row>({
         >
           <Tap
             onPress={onPress}
-            style={[styles.cell, figure && styles.figure, index === 0 && styles.first, index === last && styles.last]}
+            style={[
+              styles.cell,
+              figure && styles.figure,
+              { paddingLeft: padding(index === 0), paddingRight: padding(index === last) },
+            ]}
           >
             {content}
           </Tap>
@@ -83,26 +107,28 @@ export function DataTable<Row>({
         </Text>
       ),
       sorted: active && (active.descending ? "descending" : "ascending"),
-      onPress: sortable ? () => setSort({ key, descending: active ? !active.descending : kind !== "text" }) : undefined,
+      onPress: sortable ? () => sortBy({ key, descending: active ? !active.descending : kind !== "text" }) : undefined,
     };
   };
   const cellIn =
     (row: Row) =>
     ({ kind, value, text, render, onPress }: Column<Row>): Cell => ({
-      content: render ? render(row) : <CellContent kind={kind} value={text?.(row) ?? value(row)} />,
+      content: render ? render(row) : <CellContent dense={dense} kind={kind} value={text?.(row) ?? value(row)} />,
       onPress: onPress && (() => onPress(row)),
     });
   const sum = ({ kind, total, onPressTotal }: Column<Row>): Cell => ({
-    content: total !== undefined && <CellContent strong kind={kind} value={total} />,
+    content: total !== undefined && <CellContent dense={dense} strong kind={kind} value={total} />,
     onPress: onPressTotal,
   });
 
   return (
     <View style={styles.frame}>
+      <TablePager start={start} count={rows.length} onTurn={turnTo} />
       <Animated.ScrollView
         horizontal
         tabIndex={sortable ? undefined : 0}
         bounces={false}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || room)}
         onScroll={follow}
         scrollEventThrottle={1}
         contentContainerStyle={styles.fill}
@@ -111,7 +137,7 @@ export function DataTable<Row>({
           <View role="row" style={[styles.row, styles.band]}>
             {cells("columnheader", styles.band, heading)}
           </View>
-          {sortRows(rows, columns, sort).map((row) => {
+          {page.map((row) => {
             const line = {
               role: "row",
               style: styles.ruled,
@@ -156,10 +182,7 @@ const useStyles = makeStyles(({ colors }) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: 6,
-    paddingHorizontal: CELL_PADDING,
     paddingVertical: space.xs,
   },
   figure: { justifyContent: "flex-end" },
-  first: { paddingLeft: CELL_PADDING + END_PADDING },
-  last: { paddingRight: CELL_PADDING + END_PADDING },
 }));

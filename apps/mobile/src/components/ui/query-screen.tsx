@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { errorCode } from "@/hooks";
+import { useLookups } from "@/hooks/api";
 import { QueryState, type QueryLike } from "./query-state";
 import { Screen, type ScreenProps } from "./screen";
 
@@ -16,4 +17,10 @@ export function QueryScreen<Data>({ query, children, ...screen }: Props<Data>): 
       <QueryState query={query}>{children}</QueryState>
     </Screen>
   );
+}
+
+/** For a form that takes its first values from the fleet's accounts, vehicles or members. */
+export function LookupsScreen(props: Omit<Props<true>, "query">): ReactNode {
+  const { ready, error, refetch } = useLookups();
+  return <QueryScreen {...props} query={{ data: ready || undefined, error, refetch, fetchStatus: "idle" }} />;
 }

@@ -30,11 +30,14 @@ export function cellText(value: CellValue, kind: Kind, format: Format): string {
   return kind === "amount" || kind === "balance" ? format.amount(value) : format.number(value);
 }
 
-export function CellContent({ value, kind, strong }: { value: CellValue; kind: Kind; strong?: boolean }): ReactNode {
+type Props = { value: CellValue; kind: Kind; dense: boolean; strong?: boolean };
+
+export function CellContent({ value, kind, dense, strong }: Props): ReactNode {
   const format = useFormat();
-  if (kind === "balance" && typeof value === "number") return <Amount kind="balance" cents={value} />;
+  const [plain, bold] = dense ? (["small", "label"] as const) : (["body", "strong"] as const);
+  if (kind === "balance" && typeof value === "number") return <Amount kind="balance" variant={bold} cents={value} />;
   return (
-    <Text tabular={typeof value === "number"} variant={strong ? "strong" : "body"} color={value ? "text" : "muted"}>
+    <Text tabular={typeof value === "number"} variant={strong ? bold : plain} color={value ? "text" : "muted"}>
       {cellText(value, kind, format)}
     </Text>
   );

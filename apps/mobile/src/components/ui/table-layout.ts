@@ -3,7 +3,8 @@ import { cellText, type Column } from "./table-cell";
 
 export type Sort = { key: string; descending: boolean };
 
-export const CELL_PADDING = 10;
+/** A table that is short of room is dense: it gets tighter cells and smaller type. */
+export const cellPadding = (dense: boolean): number => (dense ? 6 : 10);
 const WIDEST_TEXT = 200;
 
 /** About how many ems a text takes in bold Inter. A Chinese character is a full square, and punctuation is narrow. */
@@ -15,13 +16,17 @@ export function columnWidth<Row>(
   { title, kind, value, text, render, total, width }: Column<Row>,
   rows: readonly Row[],
   format: Format,
+  dense: boolean,
 ): number {
   if (width) return width;
   const texts = [...rows.map((row) => text?.(row) ?? value(row)), total ?? ""].map((cell) =>
     cellText(cell, kind, format),
   );
-  const widest = Math.max(ems(`${title} ↓`) * 11, ...texts.map((cell) => ems(cell) * 15 + (render ? 4 : 0)));
-  return Math.ceil(Math.min(widest, WIDEST_TEXT)) + 2 * CELL_PADDING;
+  const widest = Math.max(
+    ems(`${title} ↓`) * 11,
+    ...texts.map((cell) => ems(cell) * (dense && !render ? 13 : 15) + (render ? 4 : 0)),
+  );
+  return Math.ceil(Math.min(widest, WIDEST_TEXT)) + 2 * cellPadding(dense);
 }
 
 /** Rows without a value come last, whichever way the sort runs. */
