@@ -40,3 +40,7 @@ export function cashEffectCents(entry: Booked & { type: "income" | "expense" }):
 export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + valueOf(item), 0);
 }
+
+export function totalBalance(accounts: readonly { balanceCents: number }[]): number {
+  return sumOf(accounts, (account) => account.balanceCents);
+}

@@ -4,6 +4,7 @@ import { defineScreen } from "@/navigation/define-screen";
 export const accountsScreens = {
   Accounts: defineScreen({
     path: "accounts",
+    params: { selected: field.id.optional(), ...shape.optionalRange },
     access: "records.read",
     tab: "More",
     load: async () => (await import("./screens/accounts-screen")).AccountsScreen,

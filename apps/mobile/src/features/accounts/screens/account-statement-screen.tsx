@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
-import { Screen } from "@/components/ui";
+import { useParams } from "@/navigation";
+import { AccountStatement } from "../components/account-statement";
 
 export function AccountStatementScreen(): ReactNode {
-  return <Screen title="AccountStatement" />;
+  const [{ id, from, to }, setParams] = useParams("AccountStatement");
+  return <AccountStatement id={id} range={{ from, to }} onRange={setParams} />;
 }
