@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
-import { Screen } from "@/components/ui";
+import { useGoBack, useParams } from "@/navigation";
+import { SettlementDetail } from "../components/settlement-detail";
 
 export function SettlementDetailScreen(): ReactNode {
-  return <Screen title="SettlementDetail" />;
+  const [{ id }] = useParams("SettlementDetail");
+  return <SettlementDetail id={id} onUndone={useGoBack()} />;
 }

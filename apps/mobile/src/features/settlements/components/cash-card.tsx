@@ -1,0 +1,44 @@
+import { cashAccountsOf, type DayRange, type DriverCash } from "@waytally/shared";
+import type { ReactNode } from "react";
+import { Amount, Card, DetailRow, Divider, PillButton } from "@/components/ui";
+import { useLookups } from "@/hooks/api";
+import { useTranslation } from "@/i18n";
+import { useNavigation } from "@/navigation";
+
+type Props = { driverMemberId: string; period: DayRange; cash: DriverCash; children?: ReactNode };
+
+/** The driver's cash from the start of the period to its end. `children` carry the sum on. */
+export function CashCard({ driverMemberId, period: { from, to }, cash, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const [account, ...others] = cashAccountsOf(driverMemberId, useLookups().accounts);
+  const open = () =>
+    account && others.length === 0 ? navigate("AccountStatement", { id: account.id, from, to }) : navigate("Accounts");
+  const moves = [
+    ["advanced", cash.advancedCents],
+    ["collected", cash.collectedCents],
+    ["spent", 0 - cash.spentCents],
+    ["returned", 0 - cash.returnedCents],
+  ] as const;
+  return (
+    <Card
+      flush
+      title={t("settlements.cash.title")}
+      aside={<PillButton variant="text" label={t("settlements.cash.lines")} onPress={open} />}
+    >
+      <DetailRow label={t("settlements.cash.opening")}>
+        <Amount cents={cash.openingCents} />
+      </DetailRow>
+      {moves.map(([name, cents]) => (
+        <DetailRow key={name} label={t(`settlements.cash.${name}`)}>
+          <Amount kind="flow" variant="body" cents={cents} />
+        </DetailRow>
+      ))}
+      <Divider />
+      <DetailRow label={t("settlements.cash.held")}>
+        <Amount cents={cash.heldCents} />
+      </DetailRow>
+      {children}
+    </Card>
+  );
+}
