@@ -54,5 +54,6 @@ export * from "./domain/payments";
 export * from "./domain/percentages";
 export * from "./domain/receivables";
 export * from "./domain/repeats";
+export * from "./domain/spreadsheet-text";
 export * from "./domain/stops";
 export * from "./rbac/permissions";

@@ -1,4 +1,4 @@
-import { shape } from "@waytally/shared";
+import { costTableColumns, field, shape } from "@waytally/shared";
 import * as z from "zod";
 import { defineScreen } from "@/navigation/define-screen";
 
@@ -12,7 +12,12 @@ export const reportsScreens = {
   }),
   VehicleCosts: defineScreen({
     path: "vehicle-costs",
-    params: shape.optionalRange,
+    params: {
+      ...shape.optionalRange,
+      sort: z.enum(costTableColumns).optional(),
+      descending: field.flag.optional(),
+      q: field.search,
+    },
     access: "books.read",
     tab: "Vehicles",
     load: async () => (await import("./screens/vehicle-costs-screen")).VehicleCostsScreen,

@@ -1,0 +1,1 @@
+export { FlowHero } from "./components/flow-hero";
