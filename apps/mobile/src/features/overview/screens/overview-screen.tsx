@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
-import { Screen } from "@/components/ui";
+import { useCan } from "@/store/session-store";
+import { DriverOverview } from "../components/driver-overview";
+import { FleetOverview } from "../components/fleet-overview";
 
 export function OverviewScreen(): ReactNode {
-  return <Screen title="Overview" />;
+  return useCan()("books.read") ? <FleetOverview /> : <DriverOverview />;
 }

@@ -1,0 +1,1 @@
+export { leaveLooks, statusTones } from "./leave-looks";

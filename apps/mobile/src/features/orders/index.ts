@@ -1,0 +1,2 @@
+export { OrderCard } from "./components/order-card";
+export { useOrderActions } from "./hooks/use-order-actions";

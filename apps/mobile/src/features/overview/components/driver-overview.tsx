@@ -1,0 +1,60 @@
+import { cashAccountsOf, routes, totalBalance } from "@waytally/shared";
+import type { ReactNode } from "react";
+import { Banner, Columns, HeroCard, LookupsScreen, Screen } from "@/components/ui";
+import { SyncBanner } from "@/features/sync";
+import { useToday } from "@/hooks";
+import { useApiQuery, useLookups } from "@/hooks/api";
+import { useTranslation } from "@/i18n";
+import { rangePresets } from "@/lib/range-presets";
+import { useNavigation } from "@/navigation";
+import { useMember } from "@/store/session-store";
+import { OwnLeaveCard } from "./own-leave-card";
+import { RunningOrder } from "./running-order";
+import { SpendingCard } from "./spending-card";
+
+export function DriverOverview(): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { accounts, refetch } = useLookups();
+  const cash = cashAccountsOf(useMember().id, accounts);
+  const cashCents = totalBalance(cash);
+  const spending = { ...rangePresets(useToday()).thisMonth, type: "expense" } as const;
+  const spent = useApiQuery(routes.ledger.totals, spending, { essential: true });
+  const [only, ...others] = cash;
+  const openCash = () =>
+    only && others.length === 0 ? navigate("LedgerDrill", { accountId: only.id }) : navigate("Accounts");
+
+  const frame = { title: t("common.tabs.Overview"), width: "full" } as const;
+  return (
+    <LookupsScreen {...frame}>
+      {() => (
+        <Screen {...frame} onRefresh={refetch}>
+          <SyncBanner />
+          <Columns>
+            <>
+              <HeroCard
+                label={t(cashCents < 0 ? "overview.driver.owed" : "overview.driver.cash")}
+                cents={only && Math.abs(cashCents)}
+                accent={cashCents < 0}
+                onPress={openCash}
+                side={[
+                  {
+                    label: t("overview.driver.spent"),
+                    cents: spent.data?.expenseCents,
+                    onPress: () => navigate("LedgerDrill", spending),
+                  },
+                ]}
+              />
+              {accounts.every(({ hidden }) => hidden) && <Banner tone="info" text={t("accounts.empty.driver")} />}
+              <RunningOrder />
+            </>
+            <>
+              <SpendingCard filter={spending} />
+              <OwnLeaveCard />
+            </>
+          </Columns>
+        </Screen>
+      )}
+    </LookupsScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import type { Order } from "@waytally/shared";
+import type { ReactNode } from "react";
+import { Button, Card, ListRow, Pair } from "@/components/ui";
+import { currentOrder } from "@/features/entries";
+import { OrderCard, useOrderActions } from "@/features/orders";
+import { statusWithUnsent } from "@/features/sync";
+import { useLookups } from "@/hooks/api";
+import { useTranslation } from "@/i18n";
+import { useNavigation } from "@/navigation";
+import { useOutbox } from "@/store/outbox-store";
+
+function NextStatusButton({ order }: { order: Order }): ReactNode {
+  const { advance, moving } = useOrderActions(order);
+  return advance && <Button variant="secondary" label={advance.label} loading={moving} onPress={advance.onPress} />;
+}
+
+/** The trip that the driver is on, and the two things that they do on the road. */
+export function RunningOrder(): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { runningOrders, accounts } = useLookups();
+  const outbox = useOutbox((state) => state.items);
+  const order = currentOrder(runningOrders.map((each) => ({ ...each, status: statusWithUnsent(each, outbox) })));
+  const book = accounts.some(({ hidden }) => !hidden) && (
+    <Button label={t("overview.driver.book")} onPress={() => navigate("EntryEdit", order && { orderId: order.id })} />
+  );
+
+  if (!order) {
+    return (
+      <>
+        <Card flush>
+          <ListRow icon="truck-outline" title={t("overview.driver.idle")} subtitle={t("orders.empty.driverHint")} />
+        </Card>
+        {book}
+      </>
+    );
+  }
+  return (
+    <>
+      <OrderCard order={order} selected={false} onPress={() => navigate("OrderDetail", { id: order.id })} />
+      <Pair min={150}>
+        <NextStatusButton order={order} />
+        {book}
+      </Pair>
+    </>
+  );
+}
