@@ -31,6 +31,7 @@ const customers = resourceRoutes({
 export const customerRoutes = defineRoutes({
   ...customers,
   get: { ...customers.get, output: customerDetailSchema },
+  update: { ...customers.update, output: customerDetailSchema },
   merge: {
     ...customers.create,
     path: "/customers/:id/merge",

@@ -65,7 +65,8 @@ export const customerService: Services<Routes["customers"]> = {
 
   async update(ctx, input) {
     const before = await existing(ctx.repos.customers, input.id);
-    return saveCustomer(ctx, before, revised(before, { ...input, nameKey: nameKey(input.name ?? before.name) }));
+    await saveCustomer(ctx, before, revised(before, { ...input, nameKey: nameKey(input.name ?? before.name) }));
+    return customerService.get(ctx, before);
   },
 
   async remove(ctx, { id }) {
