@@ -30,6 +30,22 @@ export function valuesOf(order: Order): OrderValues {
   };
 }
 
+const savedFields = [
+  "customer",
+  "vehicleId",
+  "driverMemberId",
+  "stops",
+  "freightCents",
+  "day",
+  "orderNo",
+  "note",
+] as const;
+type SavedField = (typeof savedFields)[number];
+
+export function fieldsThatDiffer(a: Partial<Record<SavedField, unknown>>, b: OrderValues): SavedField[] {
+  return savedFields.filter((name) => JSON.stringify(a[name]) !== JSON.stringify(b[name]));
+}
+
 const idOfOnly = (records: readonly { id: string }[]): string | null =>
   (records.length === 1 && records[0]?.id) || null;
 

@@ -19,7 +19,7 @@ export function AgeingCard({ owed }: Props): ReactNode {
   const { t } = useTranslation();
   const open = useOpenOwed();
   return (
-    <Card flush>
+    <Card flush grow>
       <Row wrap gap="none" style={styles.bands}>
         {ageBands.map((band) => (
           <Tap key={band} style={styles.band} onPress={owed[band] > 0 ? () => open(band) : undefined}>

@@ -1,7 +1,6 @@
 import { routes, type CustomerDetail } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { Amount, Button, Card, Pair, Text, toast } from "@/components/ui";
-import { useErrorText } from "@/hooks";
+import { Amount, Button, Card, Pair, Text, useOutcomeToast } from "@/components/ui";
 import { useApiMutation } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useNavigation } from "@/navigation";
@@ -10,14 +9,10 @@ type Props = { customer: CustomerDetail };
 
 export function CreditCard({ customer: { id, creditCents, openOrders } }: Props): ReactNode {
   const { t } = useTranslation();
-  const errorText = useErrorText();
+  const withToast = useOutcomeToast();
   const navigation = useNavigation();
   const apply = useApiMutation(routes.customers.applyCredit);
-  const putOnOrders = () =>
-    apply.mutateAsync({ id }).then(
-      () => toast.success(t("customers.credit.used")),
-      (error: unknown) => toast.error(errorText(error)),
-    );
+  const putOnOrders = () => withToast(apply.mutateAsync({ id }), t("customers.credit.used"));
   return (
     <Card title={t("customers.credit.title")} aside={<Amount cents={creditCents} />}>
       <Text variant="small" color="muted">

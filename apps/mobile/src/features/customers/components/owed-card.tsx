@@ -8,9 +8,10 @@ import { useOpenOwed } from "../hooks/use-open-owed";
 type Props = {
   owed: Pick<Owed, "unreceivedCents" | "creditCents" | "overpaidCents"> & { orderCount?: number };
   customerId?: string;
+  grow?: boolean;
 };
 
-export function OwedCard({ owed, customerId }: Props): ReactNode {
+export function OwedCard({ owed, customerId, grow }: Props): ReactNode {
   const { t } = useTranslation();
   const open = useOpenOwed();
   const side = [
@@ -19,6 +20,7 @@ export function OwedCard({ owed, customerId }: Props): ReactNode {
   ];
   return (
     <HeroCard
+      grow={grow}
       label={dotted(
         t("common.unreceived"),
         owed.orderCount !== undefined && t("orders.count", { count: owed.orderCount }),

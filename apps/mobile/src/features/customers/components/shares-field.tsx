@@ -104,7 +104,7 @@ export function Remainder({ form, orders }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   again: { marginVertical: -3, marginRight: -space.md },
-  row: { minHeight: 52 },
+  row: { minHeight: 58 },
   order: { flexGrow: 8, flexShrink: 1, flexBasis: 100 },
   share: { flexGrow: 1, flexBasis: 128 },
   figure: { paddingRight: space.md, textAlign: "right" },

@@ -4,6 +4,7 @@ import { useApiForm } from "@/components/form";
 import { toast } from "@/components/ui";
 import { useApiMutation, useLookups, useNewId } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
+import { changesOf } from "@/lib/changes";
 import { useGoBack } from "@/navigation";
 import { fromShares, newValues, valuesOf, type PaymentForm } from "../payment-values";
 
@@ -31,7 +32,9 @@ export function usePaymentForm({ customer, payment, refund, orders }: Options): 
       allocations: fromShares(shares, orders),
     }),
     submit: (input, { version }) =>
-      payment ? update.mutateAsync({ ...input, id: payment.id, version }) : create.mutateAsync({ ...input, id: newId }),
+      payment
+        ? update.mutateAsync({ ...changesOf(payment, input), id: payment.id, version })
+        : create.mutateAsync({ ...input, id: newId }),
     onSaved: () => {
       toast.success(t("common.saved"));
       goBack();

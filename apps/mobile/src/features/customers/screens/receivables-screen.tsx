@@ -3,6 +3,7 @@ import {
   Button,
   CardSlice,
   ChoiceChips,
+  Columns,
   EmptyState,
   PagedList,
   QueryState,
@@ -11,6 +12,7 @@ import {
   SearchField,
   Stack,
 } from "@/components/ui";
+import { ExportButton } from "@/features/files";
 import { SyncBanner } from "@/features/sync";
 import { useTranslation } from "@/i18n";
 import { useNavigation, useParams } from "@/navigation";
@@ -61,7 +63,13 @@ export function ReceivablesScreen(): ReactNode {
       action={newOrder}
     />
   );
-  const frame = { title: t("customers.title") };
+  const summary = totals && rows.length > 0 && (
+    <Columns weights={[2, 3]}>
+      <OwedCard grow owed={totals} />
+      {totals.unreceivedCents > 0 && <AgeingCard owed={totals} />}
+    </Columns>
+  );
+  const frame = { title: t("customers.title"), actions: <ExportButton kind="receivables" /> };
 
   if (wide) {
     return (
@@ -77,7 +85,7 @@ export function ReceivablesScreen(): ReactNode {
         }
       >
         <SyncBanner />
-        {totals && rows.length > 0 && <OwedCard owed={totals} />}
+        {summary}
         <QueryState query={query}>
           {() => (rows.length > 0 ? <ReceivablesTable rows={rows} totals={totals} /> : empty)}
         </QueryState>
@@ -111,8 +119,7 @@ export function ReceivablesScreen(): ReactNode {
         header={
           <>
             <SyncBanner />
-            {totals && rows.length > 0 && <OwedCard owed={totals} />}
-            {totals && totals.unreceivedCents > 0 && <AgeingCard owed={totals} />}
+            {summary}
           </>
         }
         renderItem={(row, index) => (

@@ -15,6 +15,7 @@ import { RecordHistory } from "@/features/history";
 import { useFormat } from "@/hooks";
 import { useApiMutation, useLookups, useNewId } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
+import { changesOf } from "@/lib/changes";
 import { dotted } from "@/lib/dotted";
 import { useGoBack } from "@/navigation";
 import { owedCents } from "../shown-order";
@@ -46,7 +47,7 @@ export function AdjustmentEditor({ order, adjustment }: Props): ReactNode {
     submit: (typed, { version }) => {
       const input = { ...typed, orderId: order.id, amountCents: typed.amountCents * adjustmentSigns[typed.reason] };
       return adjustment
-        ? update.mutateAsync({ ...input, id: adjustment.id, version })
+        ? update.mutateAsync({ ...changesOf(adjustment, input), id: adjustment.id, version })
         : create.mutateAsync({ ...input, id: newId });
     },
     onSaved: useGoBack(),

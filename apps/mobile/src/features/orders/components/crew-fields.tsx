@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { SelectField, SwitchField } from "@/components/form";
 import { AddDriverDialog } from "@/features/members";
+import { AddVehicleDialog } from "@/features/vehicles";
 import { useApiQuery, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
@@ -28,6 +29,7 @@ export function VehicleField({ form, disabled }: Props & { disabled?: boolean })
   const { vehicles, vehicleById } = useLookups();
   const busyNote = useBusyNote("vehicleId");
   const chosenId = useWatch({ control: form.control, name: "vehicleId" });
+  const [newPlate, setNewPlate] = useState<string>();
   const options = vehicles
     .filter((vehicle) => !vehicle.archived)
     .map(({ id, plate, model }) => ({ value: id, label: plate, detail: dotted(model, busyNote(id)) }));
@@ -40,6 +42,13 @@ export function VehicleField({ form, disabled }: Props & { disabled?: boolean })
         options={options}
         valueLabel={vehicleById.get(chosenId ?? "")?.plate}
         disabled={disabled}
+        add={{ label: t("vehicles.add"), onPress: setNewPlate }}
+      />
+      <AddVehicleDialog
+        visible={newPlate !== undefined}
+        initialPlate={newPlate}
+        onClose={() => setNewPlate(undefined)}
+        onAdded={({ id }) => form.setValue("vehicleId", id, byUser)}
       />
     </>
   );

@@ -1,16 +1,16 @@
 import { routes } from "@waytally/shared";
 import { useState, type ReactNode } from "react";
-import { EmptyState, IconButton, PagedList, RangePicker, Screen, SearchField, SplitView } from "@/components/ui";
+import { EmptyState, PagedList, SplitView } from "@/components/ui";
 import { SyncBanner } from "@/features/sync";
 import { useApiPages } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useNavigation, type ParamsOf } from "@/navigation";
-import { useCan } from "@/store/session-store";
 import { useSplit } from "@/theme";
+import { ListFrame } from "./list-frame";
 import { NoOrders } from "./no-orders";
 import { OrderCard } from "./order-card";
 import { OrderDetail } from "./order-detail";
-import { RemovableFilters, StatusFilter } from "./order-filters";
+import { RemovableFilters } from "./order-filters";
 import { TotalsCard } from "./totals-card";
 
 type Params = ParamsOf<"Orders">;
@@ -25,51 +25,32 @@ type Props = {
 export function OrderBrowser({ params: { selected, ...filter }, setParams, behindTotal }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const can = useCan();
   const split = useSplit();
   const orders = useApiPages(routes.orders.list, filter);
   const totals = orders.data?.pages[0]?.totals;
+  const [top] = orders.items;
+  const settled = orders.data !== undefined && !orders.isPlaceholderData;
 
-  // Until one is chosen, the first order shows. It stays when a colleague adds a newer one, or a tap could land on that.
-  const [first, setFirst] = useState<string>();
-  if (first !== orders.items[0]?.id && !orders.items.some(({ id }) => id === first)) setFirst(orders.items[0]?.id);
-  const shown = split ? (selected ?? first) : undefined;
+  // Until one is chosen, a filter's first order shows. It stays as the list changes, or a click could land on another.
+  const filterKey = JSON.stringify(filter);
+  const [first, setFirst] = useState<{ filterKey?: string; id?: string }>({});
+  if (first.filterKey !== filterKey && settled) setFirst({ filterKey, id: top?.id });
+  const shown = split ? (selected ?? first.id) : undefined;
 
   const open = (id: string) => (split ? setParams({ selected: id }) : navigation.navigate("OrderDetail", { id }));
+  const closePane = () => {
+    setFirst({ filterKey });
+    setParams({ selected: undefined });
+  };
   const filtered = Object.keys(filter);
-  const clear = () => setParams(Object.fromEntries(filtered.map((name) => [name, undefined])));
+  const blank = settled && !top && filtered.length === 0;
+  const clear = {
+    label: t("common.clearFilters"),
+    onPress: () => setParams(Object.fromEntries(filtered.map((name) => [name, undefined]))),
+  };
 
   const list = (
-    <Screen
-      title={t("common.tabs.Orders")}
-      scroll={false}
-      fab={
-        !behindTotal &&
-        can("orders.write") && { label: t("orders.new"), onPress: () => navigation.navigate("OrderEdit") }
-      }
-      actions={
-        <>
-          <RangePicker
-            value={filter}
-            onChange={setParams}
-            onClear={() => setParams({ from: undefined, to: undefined })}
-          />
-          {!behindTotal && can("books.read") && (
-            <IconButton
-              icon="people-outline"
-              label={t("customers.title")}
-              onPress={() => navigation.navigate("Receivables")}
-            />
-          )}
-        </>
-      }
-      toolbar={
-        <>
-          <SearchField value={filter.q} onChange={(q) => setParams({ q })} placeholder={t("orders.search")} />
-          <StatusFilter filter={filter} onChange={setParams} />
-        </>
-      }
-    >
+    <ListFrame filter={filter} onChange={setParams} behindTotal={behindTotal} blank={blank}>
       <PagedList
         query={orders}
         items={orders.items}
@@ -78,7 +59,7 @@ export function OrderBrowser({ params: { selected, ...filter }, setParams, behin
           <>
             <SyncBanner />
             <RemovableFilters filter={filter} onChange={setParams} />
-            {totals && orders.items.length > 0 && (
+            {totals && top && (
               <TotalsCard totals={totals} itemized={behindTotal} onShowUnpaid={() => setParams({ unpaid: true })} />
             )}
           </>
@@ -86,20 +67,16 @@ export function OrderBrowser({ params: { selected, ...filter }, setParams, behin
         renderItem={(order) => <OrderCard order={order} selected={order.id === shown} onPress={() => open(order.id)} />}
         empty={
           filtered.length > 0 ? (
-            <EmptyState
-              icon="search-outline"
-              title={t("orders.empty.noMatch")}
-              action={{ label: t("common.clearFilters"), onPress: clear }}
-            />
+            <EmptyState icon="search-outline" title={t("orders.empty.noMatch")} action={clear} />
           ) : (
-            <NoOrders />
+            blank && <NoOrders />
           )
         }
       />
-    </Screen>
+    </ListFrame>
   );
   const detail = shown ? (
-    <OrderDetail inPane key={shown} id={shown} onDeleted={() => setParams({ selected: undefined })} />
+    <OrderDetail inPane key={shown} id={shown} onDeleted={closePane} />
   ) : (
     <EmptyState icon="document-text-outline" title={t("orders.empty.pane")} message={t("orders.empty.paneHint")} />
   );

@@ -9,7 +9,7 @@ import { dotted } from "@/lib/dotted";
 import { useFleet } from "@/store/session-store";
 import { balancesOf } from "../balances";
 
-type Props = { order: Order; selected: boolean; onPress: () => void };
+type Props = { order: Order; selected?: boolean; onPress: () => void };
 
 export function OrderCard({ order, selected, onPress }: Props): ReactNode {
   const { t } = useTranslation();

@@ -68,7 +68,7 @@ function LoadedOrder({ order, inPane, onDeleted }: Omit<Props, "id"> & { order: 
   return (
     <Screen
       title={order.orderNo}
-      subtitle={format.fullDay(order.day)}
+      subtitle={format.dayHeading(order.day)}
       width={inPane ? "page" : "full"}
       onRefresh={() => refreshTopics(routes.orders.get.topics)}
       actions={
@@ -83,7 +83,7 @@ function LoadedOrder({ order, inPane, onDeleted }: Omit<Props, "id"> & { order: 
         (actions.addEntry || main) && (
           <Pair>
             {actions.addEntry && <Button variant="secondary" {...actions.addEntry} />}
-            {main && <Button label={main.label} loading={actions.moving} onPress={main.onPress} />}
+            {main && <Button label={main.label} disabled={actions.moving} onPress={main.onPress} />}
           </Pair>
         )
       }
@@ -105,12 +105,12 @@ function LoadedOrder({ order, inPane, onDeleted }: Omit<Props, "id"> & { order: 
           )}
           <StopsCard order={order} />
           <PettyCashCard order={order} />
-          <FactsCard order={order} />
+          <AdjustmentsCard order={order} />
         </>
         <>
-          <AdjustmentsCard order={order} />
           <EntriesCard order={order} />
           <OrderPhotos order={order} />
+          <FactsCard order={order} />
           <RecordHistory recordId={order.id} />
         </>
       </Body>

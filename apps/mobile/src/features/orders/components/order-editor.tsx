@@ -1,13 +1,10 @@
-import { monthOf, routes, type Order } from "@waytally/shared";
+import { monthOf, type Order } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { AmountField, DayField, FormScreen, TextField, useApiForm } from "@/components/form";
-import { Banner, Pair, toast } from "@/components/ui";
-import { useToday } from "@/hooks";
-import { useApiMutation, useLookups, useNewId } from "@/hooks/api";
+import { AmountField, DayField, FormScreen, TextField } from "@/components/form";
+import { Banner, Pair } from "@/components/ui";
+import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
-import { useGoBack, useNavigation, useOpenTab } from "@/navigation";
-import { useSplit } from "@/theme";
-import { newValues, valuesOf } from "../order-values";
+import { useOrderForm } from "../hooks/use-order-form";
 import { DriverField, MoveEntriesField, VehicleField } from "./crew-fields";
 import { CustomerField } from "./customer-field";
 import { StopsField } from "./stops-field";
@@ -16,32 +13,9 @@ type Props = { order?: Order; copyOf?: Order };
 
 export function OrderEditor({ order, copyOf }: Props): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const openTab = useOpenTab();
-  const goBack = useGoBack();
-  const split = useSplit();
-  const today = useToday();
-  const lookups = useLookups();
-  const newId = useNewId();
-  const create = useApiMutation(routes.orders.create);
-  const update = useApiMutation(routes.orders.update);
-
-  const showNew = ({ id, orderNo }: Order) => {
-    // A slow save can finish after the form was left.
-    if (!navigation.isFocused()) toast.success(t("orders.form.created", { orderNo }));
-    else if (split) openTab("Orders", { selected: id });
-    else navigation.replace("OrderDetail", { id });
-  };
-  const form = useApiForm({
-    check: routes.orders.create,
-    defaultValues: order ? valuesOf(order) : newValues(lookups, today, copyOf),
-    submit: (input, { version, moveEntries }) =>
-      order
-        ? update.mutateAsync({ ...input, id: order.id, version, moveEntries })
-        : create.mutateAsync({ ...input, id: newId }),
-    onSaved: order ? goBack : showNew,
-  });
-  const closed = order && lookups.closedMonths.has(monthOf(order.day));
+  const { closedMonths } = useLookups();
+  const form = useOrderForm(order, copyOf);
+  const closed = order && closedMonths.has(monthOf(order.day));
 
   return (
     <FormScreen

@@ -1,29 +1,34 @@
 import { orderStatuses, routes, type OrderFilter } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { ChipRow, ChoiceChips, PillButton } from "@/components/ui";
+import { ChipRow, ChoiceChips, FilterChip, PillButton } from "@/components/ui";
 import { useApiQuery, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 
 type Props = { filter: OrderFilter; onChange: (changes: OrderFilter) => void };
 
-const choices = ["all", ...orderStatuses, "cancelled"] as const;
+const choices = [...orderStatuses, "cancelled"] as const;
 
 /** A cancelled order keeps its status, but nobody looks for it among those that are loading. */
-function filterOf(choice: (typeof choices)[number]): OrderFilter {
+function filterOf(choice: (typeof choices)[number] | "all" = "all"): OrderFilter {
   if (choice === "all") return { status: undefined, cancelled: undefined };
   return choice === "cancelled" ? { status: undefined, cancelled: true } : { status: choice, cancelled: false };
 }
 
-export function StatusFilter({ filter, onChange }: Props): ReactNode {
+/** A chip for each status, or when `folded` one chip that opens them. */
+export function StatusFilter({ filter, onChange, folded }: Props & { folded: boolean }): ReactNode {
   const { t } = useTranslation();
+  const label = t("common.status");
+  const options = choices.map((value) => ({ value, label: t(`common.orderStatus.${value}`) }));
+  const chosen = filter.cancelled ? "cancelled" : filter.status;
+  if (folded)
+    return (
+      <FilterChip label={label} options={options} value={chosen} onChange={(choice) => onChange(filterOf(choice))} />
+    );
   return (
     <ChoiceChips
-      label={t("common.status")}
-      options={choices.map((value) => ({
-        value,
-        label: t(value === "all" ? "common.all" : `common.orderStatus.${value}`),
-      }))}
-      value={filter.cancelled ? "cancelled" : (filter.status ?? "all")}
+      label={label}
+      options={[{ value: "all", label: t("common.all") }, ...options]}
+      value={chosen ?? "all"}
       onChange={(choice) => onChange(filterOf(choice))}
     />
   );

@@ -1,0 +1,80 @@
+import type { OrderFilter } from "@waytally/shared";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { ChipRow, IconButton, PillButton, RangePicker, Screen, SearchField } from "@/components/ui";
+import { ExportButton } from "@/features/files";
+import { useTranslation } from "@/i18n";
+import { useNavigation } from "@/navigation";
+import { useCan } from "@/store/session-store";
+import { space, useWide } from "@/theme";
+import { StatusFilter } from "./order-filters";
+
+type Props = {
+  filter: OrderFilter;
+  onChange: (changes: OrderFilter) => void;
+  behindTotal?: boolean;
+  /** There is no order at all, and so nothing to search. */
+  blank: boolean;
+  children: ReactNode;
+};
+
+/** The screen around a list of orders: its search, filters and buttons. */
+export function ListFrame({ filter, onChange, behindTotal, blank, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const can = useCan();
+  const wide = useWide();
+
+  const add = !behindTotal &&
+    can("orders.write") && { label: t("orders.new"), onPress: () => navigation.navigate("OrderEdit") };
+  const customers = !behindTotal &&
+    can("books.read") && { label: t("customers.title"), onPress: () => navigation.navigate("Receivables") };
+  const dates = (
+    <RangePicker value={filter} onChange={onChange} onClear={() => onChange({ from: undefined, to: undefined })} />
+  );
+  const status = <StatusFilter filter={filter} onChange={onChange} folded={wide} />;
+  const exportButton = can("books.read") && <ExportButton kind="orders" filter={filter} />;
+
+  const deskActions = (
+    <>
+      {customers && <PillButton icon="people-outline" {...customers} />}
+      {add && <PillButton variant="primary" icon="add" {...add} />}
+    </>
+  );
+  const phoneActions = (
+    <>
+      {!blank && dates}
+      {behindTotal && exportButton}
+      {customers && <IconButton icon="people-outline" style={styles.last} {...customers} />}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t("common.tabs.Orders")}
+      scroll={false}
+      fab={!wide && add}
+      actions={wide ? deskActions : phoneActions}
+      toolbar={
+        !blank && (
+          <>
+            <SearchField value={filter.q} onChange={(q) => onChange({ q })} placeholder={t("orders.search")} />
+            {wide ? (
+              <ChipRow>
+                {status}
+                {dates}
+                {exportButton}
+              </ChipRow>
+            ) : (
+              status
+            )}
+          </>
+        )
+      }
+    >
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ last: { marginRight: -space.md } });
