@@ -1,5 +1,6 @@
 import { getActionFromState, getStateFromPath, type LinkingOptions } from "@react-navigation/native";
 import { createURL } from "expo-linking";
+import { useSession } from "@/store/session-store";
 import { tabNames } from "./define-screen";
 import type { StackParams } from "./params";
 import { screens, stackScreens } from "./screens";
@@ -20,6 +21,10 @@ export const linking: LinkingOptions<StackParams> = {
     if (/^\/?(\?|$)/.test(path)) return undefined;
     const state = getStateFromPath(path, options);
     const screen = stackScreens.find(({ name }) => name === state?.routes[0]?.name);
+    const { me } = useSession.getState();
+    // An invite link leads to Sign up, which someone who lacks only a fleet is already past.
+    if (screen?.name === "SignUp" && me && !me.fleet)
+      return { routes: [{ name: "Onboarding", params: state?.routes[0]?.params }] };
     if (!state || !screen || screen.access === "signedOut" || screen.access === "noFleet") return state;
     return {
       index: 1,
