@@ -28,7 +28,9 @@ function leadingWith(value: string, options: Option[]): Option[] {
 }
 
 export function timeZoneOptions(current: string): Option[] {
-  const zones = rawTimeZones.map(({ name, alternativeName, countryName, countryCode, mainCities }) => {
+  const home = getCountryCode(current);
+  const homeFirst = [...rawTimeZones].sort((a, b) => Number(b.countryCode === home) - Number(a.countryCode === home));
+  const zones = homeFirst.map(({ name, alternativeName, countryName, countryCode, mainCities }) => {
     const country = new Set([countryName, countryByCode.get(countryCode)?.native ?? countryName]);
     const detail = [alternativeName, ...country, mainCities.join(", ")].join(" · ");
     return { value: name, label: name.replaceAll("_", " "), detail };

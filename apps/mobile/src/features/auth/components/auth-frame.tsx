@@ -57,7 +57,7 @@ export function AuthFrame({ title, lead, children }: FrameProps): ReactNode {
         contentContainerStyle={styles.grow}
       >
         {!wide && <BrandHeader />}
-        <View style={[styles.page, !wide && styles.sheet, { paddingBottom: bottom + space.sm }]}>
+        <View style={[styles.page, { paddingBottom: bottom + space.sm }]}>
           <Stack gap="lg" justify={wide ? "center" : undefined} style={styles.column}>
             <Stack gap="xs">
               <Text role="heading" aria-level={1} variant="title">
@@ -85,7 +85,6 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingTop: space.xl,
     backgroundColor: colors.page,
   },
-  sheet: { marginTop: -space.sm, borderTopLeftRadius: space.sm, borderTopRightRadius: space.sm },
   column: { flexGrow: 1, width: "100%", maxWidth: 420, alignSelf: "center" },
   language: { minHeight: layout.touch, justifyContent: "center", paddingHorizontal: space.md, borderRadius: radius.md },
 }));

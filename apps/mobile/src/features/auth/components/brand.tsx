@@ -56,7 +56,7 @@ export function BrandPanel(): ReactNode {
 const useStyles = makeStyles(({ colors }) => ({
   navy: { overflow: "hidden", backgroundColor: colors.hero },
   // The drawing's upper left is empty sky, which the words may share.
-  headerWords: { zIndex: 1, marginBottom: -space.xl, paddingHorizontal: space.edge, paddingTop: space.xl },
+  headerWords: { zIndex: 1, marginBottom: -space.md, paddingHorizontal: space.edge, paddingTop: space.xl },
   panelWords: { flexGrow: 1, padding: space.xxl + space.lg },
   pitch: { marginVertical: "auto" },
   stroke: { width: 3, borderRadius: radius.pill, backgroundColor: colors.accent },

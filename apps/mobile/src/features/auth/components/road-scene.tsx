@@ -4,7 +4,7 @@ import { useTheme, type ColorName } from "@/theme";
 
 type Shape = [left: number, top: number, width: number, height: number, color: ColorName, more?: ViewStyle];
 
-export const SCENE = { width: 390, height: 132 };
+const SCENE = { width: 390, height: 124 };
 const ROAD = 104;
 
 const round = { borderRadius: 99 };

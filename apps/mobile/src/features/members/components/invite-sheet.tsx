@@ -1,8 +1,7 @@
 import { routes, type Invite, type Member, type Role } from "@waytally/shared";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { SaveBar, SelectField, useApiForm } from "@/components/form";
-import { RadioField } from "@/components/form/radio-field";
+import { RadioField, SaveBar, SelectField, useApiForm } from "@/components/form";
 import { Banner, Button, confirm, Sheet, Text } from "@/components/ui";
 import { useErrorText } from "@/hooks";
 import { useApiMutation, useLookups, useNewId } from "@/hooks/api";

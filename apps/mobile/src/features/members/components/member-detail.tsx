@@ -1,7 +1,7 @@
 import { routes, type Member } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { Linking } from "react-native";
-import { Banner, Card, EmptyState, ListRow, PillButton, QueryScreen, Screen, toast } from "@/components/ui";
+import { Banner, Card, EmptyState, ListRow, PillButton, QueryScreen, Screen, Skeleton, toast } from "@/components/ui";
 import { useApiList, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
@@ -33,7 +33,7 @@ function Profile({ member }: { member: Member }): ReactNode {
       actions={
         manages && (
           <PillButton
-            icon="pencil-outline"
+            icon="create-outline"
             label={t("common.edit")}
             onPress={() => navigation.navigate("MemberEdit", { id })}
           />
@@ -68,7 +68,11 @@ export function MemberDetail({ id }: { id: string }): ReactNode {
         if (member) return <Profile member={member} />;
         return (
           <Screen title={t("members.member")}>
-            <EmptyState icon="search-outline" title={t("common.gone")} message={t("common.errors.not_found")} />
+            {members.isFetching ? (
+              <Skeleton hero />
+            ) : (
+              <EmptyState icon="search-outline" title={t("common.gone")} message={t("common.errors.not_found")} />
+            )}
           </Screen>
         );
       }}

@@ -1,8 +1,7 @@
 import { routes, type Member } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { FormScreen, SaveDeclined, useApiForm } from "@/components/form";
-import { RadioField } from "@/components/form/radio-field";
+import { FormScreen, RadioField, SaveDeclined, useApiForm } from "@/components/form";
 import { confirm, QueryScreen, Text } from "@/components/ui";
 import { useApiMutation, useApiQuery } from "@/hooks/api";
 import { useTranslation } from "@/i18n";

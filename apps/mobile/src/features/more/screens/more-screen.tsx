@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Badge, Card, Columns, ListRow, Screen, Text } from "@/components/ui";
 import { ConfirmAddressSheet, useMayConfirmAddress, useSignOut } from "@/features/auth";
 import { PersonCard } from "@/features/members";
+import { useDueCount } from "@/features/reminders";
 import { SyncBanner, useUnsentCount } from "@/features/sync";
 import { useDisclosure } from "@/hooks";
 import { useLookups } from "@/hooks/api";
@@ -32,6 +33,7 @@ export function MoreScreen(): ReactNode {
     count > 0 && <Badge tone="warning" label={t(`more.${kind}`, { number: count })} />;
   const notes = {
     Recurring: counted("due", waiting.recurring),
+    Reminders: counted("due", useDueCount()),
     Leave: counted("toDecide", waiting.leave),
     Outbox: counted("unsent", useUnsentCount()),
     Language: languageNames[useLanguage()],

@@ -1,6 +1,7 @@
 import { nameKey } from "@waytally/shared";
 import { useState, type ReactNode } from "react";
 import { Button, Card, CheckRow, Input, Text } from "@/components/ui";
+import { FleetArchiveButton } from "@/features/files";
 import { useTranslation } from "@/i18n";
 import { useFleet } from "@/store/session-store";
 import { useDeleteAccount } from "../hooks/use-delete-account";
@@ -15,6 +16,7 @@ export function DeleteFleet(): ReactNode {
     <>
       <Card title={t("settings.deletion.copyFirst")}>
         <Text color="muted">{t("settings.deletion.copyFirstMessage")}</Text>
+        <FleetArchiveButton />
       </Card>
       <Input
         label={t("settings.deletion.typeName")}

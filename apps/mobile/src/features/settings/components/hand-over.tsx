@@ -1,6 +1,6 @@
 import type { Member } from "@waytally/shared";
 import { useState, type ReactNode } from "react";
-import { RadioCard } from "@/components/form/radio-field";
+import { RadioCard } from "@/components/form";
 import { Button, EmptyState, FieldFrame } from "@/components/ui";
 import { useTranslation } from "@/i18n";
 import { useNavigation } from "@/navigation";

@@ -1,6 +1,6 @@
 import { routes, type Member } from "@waytally/shared";
 import { useState, type ReactNode } from "react";
-import { RadioCard } from "@/components/form/radio-field";
+import { RadioCard } from "@/components/form";
 import { Banner, Button, Card, ListRow, QueryState, Screen, Stack } from "@/components/ui";
 import { useUnsentCount } from "@/features/sync";
 import { useApiList } from "@/hooks/api";

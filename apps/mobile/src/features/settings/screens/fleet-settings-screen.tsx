@@ -1,7 +1,6 @@
 import { balanceBases, routes } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { FormScreen, useApiForm } from "@/components/form";
-import { RadioField } from "@/components/form/radio-field";
+import { FormScreen, RadioField, useApiForm } from "@/components/form";
 import { toast } from "@/components/ui";
 import { useApiMutation } from "@/hooks/api";
 import { useTranslation } from "@/i18n";

@@ -1,6 +1,6 @@
 import { languages, type Language } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { RadioCard } from "@/components/form/radio-field";
+import { RadioCard } from "@/components/form";
 import { Screen, Text, type Option } from "@/components/ui";
 import { languageNames, useLanguageChoice, useTranslation } from "@/i18n";
 import { switchLanguage } from "../switch-language";
