@@ -37,6 +37,13 @@ test("a bookkeeper reaches a driver's money, and not their access", async () => 
   expect(screen.queryByRole("button", { name: /Edit|Invite|Deactivate|Remove/ })).toBeNull();
 });
 
+test("the list marks a driver who has the app and no account to book on", async () => {
+  const joined = { ...driver, ...record(), userId: record().id, displayName: "Elena Ruiz" };
+  await openApp("/members", { answers: { "GET /members": pageOf(driver, joined) } });
+  await screen.findByText("Needs petty cash");
+  expect(screen.getByRole("button", { name: /Elena Ruiz/ })).toHaveTextContent(/Needs petty cash/);
+});
+
 test("an invite goes to the share sheet with its link, the server and the code", async () => {
   const invite = {
     ...record(),

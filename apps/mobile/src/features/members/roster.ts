@@ -41,5 +41,10 @@ export function pettyCashOf(memberId: string, accounts: readonly Account[]): num
   return own.length > 0 ? own.reduce((sum, { balanceCents }) => sum + balanceCents, 0) : null;
 }
 
+/** A driver books expenses only on an account that is authorized to them. */
+export function hasAccount(memberId: string, accounts: readonly Account[]): boolean {
+  return accounts.some(({ authorizedDriverId, hidden }) => authorizedDriverId === memberId && !hidden);
+}
+
 /** In groups of five, to be read aloud. The server ignores the hyphen. */
 export const spokenCode = (code: string): string => code.replace(/(.{5})(?=.)/g, "$1-");

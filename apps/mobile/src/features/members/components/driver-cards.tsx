@@ -4,7 +4,7 @@ import { accountGlyphs, Amount, Badge, Banner, Button, Card, HeroCard, ListRow, 
 import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useNavigation, useOpenTab } from "@/navigation";
-import { pettyCashOf } from "../roster";
+import { hasAccount, pettyCashOf } from "../roster";
 
 type Props = { member: Member };
 
@@ -13,17 +13,19 @@ export function DriverMoney({ member: { id: driverMemberId, active } }: Props): 
   const { navigate } = useNavigation();
   const { accounts, ready } = useLookups();
   const own = accounts.filter(({ authorizedDriverId }) => authorizedDriverId === driverMemberId);
-  const mayBook = own.some(({ hidden }) => !hidden);
+  const mayBook = hasAccount(driverMemberId, accounts);
   const [float, ...moreFloats] = own.filter(({ kind }) => kind === "petty_cash");
   const cents = pettyCashOf(driverMemberId, accounts);
 
   return (
     <>
-      <HeroCard
-        label={cents !== null && cents < 0 ? t("members.driver.owed") : t("members.driver.holds")}
-        cents={cents}
-        onPress={float && moreFloats.length === 0 ? () => navigate("AccountStatement", { id: float.id }) : undefined}
-      />
+      {cents !== null && (
+        <HeroCard
+          label={cents < 0 ? t("members.driver.owed") : t("members.driver.holds")}
+          cents={Math.abs(cents)}
+          onPress={float && moreFloats.length === 0 ? () => navigate("AccountStatement", { id: float.id }) : undefined}
+        />
+      )}
       {ready && active && !mayBook && (
         <Banner
           text={t("members.driver.noAccount")}

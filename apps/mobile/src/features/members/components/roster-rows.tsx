@@ -6,7 +6,7 @@ import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
 import { useMember } from "@/store/session-store";
-import { pettyCashOf } from "../roster";
+import { hasAccount, pettyCashOf } from "../roster";
 import { Avatar } from "./avatar";
 
 type Props = { member: Member; selected: boolean; onPress: () => void };
@@ -14,13 +14,21 @@ type Props = { member: Member; selected: boolean; onPress: () => void };
 export function MemberRow({ member, ...row }: Props): ReactNode {
   const { t } = useTranslation();
   const me = useMember();
-  const cents = pettyCashOf(member.id, useLookups().accounts);
+  const { accounts, ready } = useLookups();
+  const cents = pettyCashOf(member.id, accounts);
+  const usesApp = member.role === "driver" && member.active && member.userId !== null;
+  const stuck = ready && usesApp && !hasAccount(member.id, accounts);
   return (
     <ListRow
       chevron
       leading={<Avatar name={member.displayName} />}
       title={member.displayName}
-      tags={member.id === me.id && <Badge tone="info" label={t("members.you")} />}
+      tags={
+        <>
+          {member.id === me.id && <Badge tone="info" label={t("members.you")} />}
+          {stuck && <Badge tone="warning" label={t("members.needsAccount")} />}
+        </>
+      }
       subtitle={dotted(t(`common.role.${member.role}`), !member.userId && t("members.noLogin"))}
       trailing={
         cents !== null && (

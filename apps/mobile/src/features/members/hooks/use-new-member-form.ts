@@ -2,11 +2,9 @@ import { routes, type Member, type Role } from "@waytally/shared";
 import { useApiForm, type ApiForm } from "@/components/form";
 import { useApiMutation, useNewId } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
+import { pettyCashName } from "@/lib/petty-cash-name";
 
 export type MemberValues = { version?: number; displayName: string; phone: string; role: Role; pettyCash?: boolean };
-
-/** Leaves room for the words that an account's name adds, even where each letter takes two code units. */
-const MOST_LETTERS_IN_ACCOUNT_NAME = 50;
 
 /** Adds a member with no login and, for a driver, the petty-cash account without which they can book nothing. */
 export function useNewMemberForm(onSaved: (member: Member) => void, displayName = ""): ApiForm<MemberValues> {
@@ -25,8 +23,7 @@ export function useNewMemberForm(onSaved: (member: Member) => void, displayName 
       // If only the account failed last time, the member exists, and takes whatever has been typed since.
       const member = await (create.isSuccess ? update : create).mutateAsync({ ...input, id });
       if (pettyCash && member.role === "driver") {
-        const owner = [...member.displayName].slice(0, MOST_LETTERS_IN_ACCOUNT_NAME).join("");
-        const name = t("members.pettyCashName", { name: owner });
+        const name = pettyCashName(t, member.displayName);
         await openAccount.mutateAsync({ id: accountId, name, kind: "petty_cash", authorizedDriverId: id });
       }
       return member;

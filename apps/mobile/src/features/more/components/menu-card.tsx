@@ -26,12 +26,12 @@ export function MenuCard({ group, notes, children }: Props): ReactNode {
 
   return (
     <Card flush title={t(`more.groups.${group}`)}>
-      {rows.map(([name, icon]) => (
+      {rows.map(([name, title, icon]) => (
         <ListRow
           key={name}
           chevron
           icon={icon}
-          title={t(`more.rows.${name}`)}
+          title={t(title)}
           trailing={notes[name]}
           onPress={() => navigation.navigate(name)}
         />
