@@ -9,11 +9,12 @@ import { photoFolder } from "../core/photo-keys";
 import { existing } from "../core/records";
 import { changeEntry, deleteEntry } from "../ledger/entry-writes";
 import { entriesOfOrder } from "../ledger/line-filters";
+import { oldestLinesFirst } from "../ledger/lines";
 import { transferService } from "../ledger/transfers.service";
 import { dropIfUnused } from "./customers.service";
 
 const linkedEntries = async (repos: FleetRepos, orderId: string): Promise<StoredEntry[]> =>
-  repos.entries.find(await entriesOfOrder(repos, orderId));
+  repos.entries.find(await entriesOfOrder(repos, orderId), { sort: oldestLinesFirst });
 
 /** A payment that holds money for anything besides the one order is never deleted with it. */
 const coversMore = (entry: StoredEntry): boolean => entry.allocations.length > 1 || entry.creditCents !== 0;
