@@ -6,7 +6,7 @@ import type { PublicContext } from "../core/context";
 import { newId } from "../core/records";
 import { isEmail } from "./identifiers";
 import { hashSecret, newDigitCode, newSpokenCode, readCode, secretMatches } from "./secrets";
-import { spend } from "./tries";
+import { giveBack, spend } from "./tries";
 
 type Purpose = CodeRow["purpose"];
 
@@ -50,6 +50,9 @@ export async function sendCode(ctx: PublicContext, identifier: string, language:
   try {
     await sender.send({ to: identifier, ...messages[language](code, LIFETIME_MINUTES.sent) });
   } catch (cause) {
+    // Nobody got this code, so it is not left to be guessed at, and asking again costs the address nothing.
+    await ctx.store.logins.codes.remove({ identifier, purpose: "sent" });
+    await giveBack(ctx, "codesToAccount", identifier);
     throw new Refusal("code_not_sent", [], { cause });
   }
 }

@@ -27,6 +27,10 @@ export async function spend(ctx: PublicContext, allowance: Allowance, key: strin
   }
 }
 
+export async function giveBack(ctx: PublicContext, allowance: Allowance, key: string): Promise<void> {
+  await limiterOf(ctx, allowance).reward(digest(key));
+}
+
 /**
  * Runs the check of a secret. The try is counted first, so that guesses sent together cannot slip past the limit,
  * and is given back if the check succeeds.
@@ -39,8 +43,8 @@ export async function attempt<Result>(
   await spend(ctx, "failuresOfAddress", ctx.client.address);
   await spend(ctx, "failuresOfAccount", account);
   const result = await check();
-  await limiterOf(ctx, "failuresOfAddress").reward(digest(ctx.client.address));
-  await limiterOf(ctx, "failuresOfAccount").reward(digest(account));
+  await giveBack(ctx, "failuresOfAddress", ctx.client.address);
+  await giveBack(ctx, "failuresOfAccount", account);
   return result;
 }
 
