@@ -5,6 +5,8 @@ import { Refusal } from "../utils/refusal";
 
 const FULL_EDGE = 2400;
 const THUMB_EDGE = 240;
+/** A progressive picture is decoded whole, at up to eight bytes a pixel, however small its file. */
+const MAX_PROGRESSIVE_PIXELS = 25_000_000;
 
 // Only what cameras write is decoded: libvips would also take SVG, TIFF and more.
 sharp.block({ operation: ["VipsForeignLoad"] });
@@ -18,8 +20,9 @@ const decoders = pLimit(2);
 export function cleanPhoto(bytes: Buffer): Promise<{ full: Buffer; thumb: Buffer }> {
   return decoders(async () => {
     try {
-      const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata();
-      if (width * height > MAX_PHOTO_PIXELS) throw new Refusal("photo_too_large", "photos");
+      const { width, height, isProgressive } = await sharp(bytes, { limitInputPixels: false }).metadata();
+      const maxPixels = isProgressive ? MAX_PROGRESSIVE_PIXELS : MAX_PHOTO_PIXELS;
+      if (width * height > maxPixels) throw new Refusal("photo_too_large", "photos");
       const full = await sharp(bytes, { autoOrient: true, failOn: "truncated" })
         .resize(FULL_EDGE, FULL_EDGE, { fit: "inside", withoutEnlargement: true })
         .flatten({ background: "white" })
