@@ -123,6 +123,8 @@ export function DateTimeField<Values extends FieldValues>({
         <View style={styles.day}>
           <DayInput
             {...both}
+            // Tidying the text now would write noon into the box that the user is about to type in.
+            onBlur={typed.time ? input.onBlur : undefined}
             autoFocus={autoFocus}
             label={frame.label}
             value={typed.day}

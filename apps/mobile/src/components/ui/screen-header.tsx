@@ -31,7 +31,7 @@ export function ScreenHeader({ title, subtitle, leading, actions }: HeaderProps)
 
   return (
     <View style={styles.header}>
-      <View style={styles.lead}>
+      <View style={[styles.lead, Boolean(actions) && styles.besideMenu]}>
         {way !== "none" && (
           <IconButton
             icon={way === "back" ? "chevron-back" : "close"}
@@ -69,6 +69,8 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
   },
   lead: { minHeight: layout.touch, maxWidth: "100%", flexDirection: "row", alignItems: "center" },
+  // A long title wraps early enough to keep a menu button on its line.
+  besideMenu: { maxWidth: "86%" },
   way: { marginLeft: -14, marginRight: -2 },
   titles: { flexShrink: 1 },
   actions: {
