@@ -1,9 +1,8 @@
 import type { Page } from "@playwright/test";
 import type { TestFleet } from "../../apps/api/test/support/test-fleet";
+import { box, fromMenu } from "./support/controls";
 import { expect, openAs, test } from "./support/fixtures";
-
-const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
-const box = (page: Page, name: string) => page.getByRole("textbox", { name, exact: true });
+import { button } from "./support/sign-in";
 
 const threeOrders = async ({ order }: TestFleet) => [
   await order(5_000_00, { orderNo: "W1", day: "2020-03-01" }),
@@ -70,20 +69,23 @@ test("shares set by hand stay, and what is left is credit to use or refund", asy
   await button(page, "Use credit").click();
   await expect(button(page, /^W1 .* 4,600\.00$/)).toBeVisible();
   expect(await fleet.balanceOf(fleet.cash)).toBe(4_600_00);
+
+  await button(page, /^Refund .*\+100\.00/).click();
+  await button(page, "Delete").click();
+  await page.getByLabel("Delete this refund?").getByRole("button", { name: "Delete" }).click();
+  await expect(page.getByText("Closing balance7,300.00")).toBeVisible();
 });
 
 test("a customer who was typed twice is merged and renamed", async ({ page, fleet }) => {
   await fleet.order(5_000_00);
   const { customerId } = await fleet.order(1_000_00, { customer: "Nortgate" });
   await openAs(page, fleet.admin, `/customers/${customerId}`);
-  await button(page, "More actions").click();
-  await button(page, "Merge into another").click();
+  await fromMenu(page, "Merge into another");
   await page.getByRole("radio", { name: "Northgate Steel" }).click();
   await button(page, "Merge customers").click();
   await expect(button(page, "Unreceived 6,000.00")).toBeVisible();
 
-  await button(page, "More actions").click();
-  await button(page, "Rename customer").click();
+  await fromMenu(page, "Rename customer");
   await box(page, "Name").fill("NG Steel");
   await button(page, "Save").click();
   await button(page, "Unreceived 6,000.00").click();

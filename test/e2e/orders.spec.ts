@@ -1,14 +1,9 @@
 import type { Page } from "@playwright/test";
+import { box, fromMenu } from "./support/controls";
 import { expect, openAs, test } from "./support/fixtures";
+import { button } from "./support/sign-in";
 
-const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
-const box = (page: Page, name: string) => page.getByRole("textbox", { name, exact: true });
 const card = (page: Page) => button(page, /Dallas → Memphis/);
-
-async function fromMenu(page: Page, name: string) {
-  await button(page, "More actions").click();
-  await button(page, name).click();
-}
 
 /** Enters an order from Dallas to Memphis and an expense on it, and returns to the list. */
 async function enterTrip(page: Page, freight: string, expense: string) {

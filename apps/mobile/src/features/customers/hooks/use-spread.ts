@@ -18,11 +18,13 @@ export function useSpread(
       setValue(`shares.${id}`, oldestFirst[id] ?? null, { shouldDirty: true });
   }, [getValues, setValue, oldestFirst]);
 
-  const before = useRef(oldestFirst);
+  const before = useRef({ amountCents, oldestFirst });
   useEffect(() => {
-    if (differing(getValues("shares"), before.current).length === 0) respread();
-    before.current = oldestFirst;
-  }, [getValues, oldestFirst, respread]);
+    // A saved payment is not spread anew just because the customer has other open orders by now.
+    const follows = amountCents !== before.current.amountCents || getValues("version") === undefined;
+    if (follows && differing(getValues("shares"), before.current.oldestFirst).length === 0) respread();
+    before.current = { amountCents, oldestFirst };
+  }, [amountCents, getValues, oldestFirst, respread]);
 
   return { shares, byHand: differing(shares, oldestFirst).length > 0, respread };
 }

@@ -1,7 +1,7 @@
 import { routes } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { QueryScreen } from "@/components/ui";
-import { useApiQuery, useLookups } from "@/hooks/api";
+import { LookupsScreen, QueryScreen } from "@/components/ui";
+import { useApiQuery } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useParams } from "@/navigation";
 import { PaymentEditor } from "../components/payment-editor";
@@ -11,7 +11,6 @@ export function PaymentEditScreen(): ReactNode {
   const [{ customerId, id, refund = false }] = useParams("PaymentEdit");
   const paymentQuery = useApiQuery(routes.entries.get, id ? { id } : null);
   const customerQuery = useApiQuery(routes.customers.get, { id: paymentQuery.data?.customerId ?? customerId });
-  const lookups = useLookups();
   const frame = { title: t("customers.statement.payment"), leading: "close", width: "form" } as const;
   return (
     <QueryScreen {...frame} query={customerQuery}>
@@ -21,9 +20,7 @@ export function PaymentEditScreen(): ReactNode {
             {(payment) => <PaymentEditor customer={customer} payment={payment} refund={payment.refund} />}
           </QueryScreen>
         ) : (
-          <QueryScreen {...frame} query={{ ...lookups, data: lookups.ready || undefined, fetchStatus: "idle" }}>
-            {() => <PaymentEditor customer={customer} refund={refund} />}
-          </QueryScreen>
+          <LookupsScreen {...frame}>{() => <PaymentEditor customer={customer} refund={refund} />}</LookupsScreen>
         )
       }
     </QueryScreen>

@@ -1,7 +1,7 @@
 import { routes, type Order } from "@waytally/shared";
 import { useMemo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Button, Card, QueryState, Spinner, Text } from "@/components/ui";
+import { Button, Card, PillButton, Row, Spinner, Text } from "@/components/ui";
 import { LedgerRow } from "@/features/ledger";
 import { useLinesWithUnsent } from "@/features/sync";
 import { useApiPages } from "@/hooks/api";
@@ -22,15 +22,23 @@ export function EntriesCard({ order: { id: orderId } }: Props): ReactNode {
       {lines.map((line) => (
         <LedgerRow showDate key={line.id} line={line} orderId={orderId} />
       ))}
-      <QueryState query={ledger} skeleton={<Spinner />}>
-        {() =>
-          lines.length === 0 && (
-            <Text variant="small" color="muted" style={styles.empty}>
-              {t("orders.noEntries")}
+      {ledger.data && lines.length === 0 && (
+        <Text variant="small" color="muted" style={styles.empty}>
+          {t("orders.noEntries")}
+        </Text>
+      )}
+      {/* One line, so that with no signal the proof of delivery below stays within reach. */}
+      {!ledger.data &&
+        (ledger.isFetching ? (
+          <Spinner />
+        ) : (
+          <Row justify="space-between" style={styles.failed}>
+            <Text variant="small" color="muted">
+              {t("orders.entriesNotLoaded")}
             </Text>
-          )
-        }
-      </QueryState>
+            <PillButton label={t("common.retry")} onPress={() => ledger.refetch()} />
+          </Row>
+        ))}
       {ledger.hasNextPage && (
         <Button variant="text" label={t("common.seeAll")} onPress={() => navigation.navigate("LedgerDrill", filter)} />
       )}
@@ -38,4 +46,7 @@ export function EntriesCard({ order: { id: orderId } }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ empty: { paddingHorizontal: space.lg, paddingVertical: space.md } });
+const styles = StyleSheet.create({
+  empty: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  failed: { paddingHorizontal: space.lg },
+});

@@ -41,7 +41,7 @@ export function OrderCard({ order, selected, onPress }: Props): ReactNode {
       </Row>
       <Row wrap style={styles.tight}>
         <PlateChip plate={order.plate} />
-        <Text variant="small" color="muted" style={styles.names}>
+        <Text variant="small" color="muted">
           {dotted(order.driverName, order.customer)}
         </Text>
       </Row>
@@ -76,7 +76,7 @@ function Figure({ label, children }: { label: string; children: ReactNode }): Re
 
 const styles = StyleSheet.create({
   tight: { rowGap: 2 },
-  names: { flexGrow: 1, flexBasis: 120 },
+
   balances: { maxWidth: "100%", marginLeft: "auto" },
   struck: { textDecorationLine: "line-through" },
 });

@@ -15,7 +15,7 @@ import {
 import { RecordHistory } from "@/features/history";
 import { OrderPhotos } from "@/features/photos";
 import { SyncBanner, useOrderStatus } from "@/features/sync";
-import { useDisclosure, useFormat } from "@/hooks";
+import { useDisclosure } from "@/hooks";
 import { useApiQuery, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { refreshTopics } from "@/services/cache";
@@ -51,7 +51,6 @@ export function OrderDetail({ id, ...rest }: Props): ReactNode {
 
 function LoadedOrder({ order, inPane, onDeleted }: Omit<Props, "id"> & { order: ShownOrder }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const { status } = useOrderStatus(order);
   const actions = useOrderActions(order);
   const removal = useDisclosure();
@@ -68,12 +67,12 @@ function LoadedOrder({ order, inPane, onDeleted }: Omit<Props, "id"> & { order: 
   return (
     <Screen
       title={order.orderNo}
-      subtitle={format.dayHeading(order.day)}
+      subtitle={order.customer}
       width={inPane ? "page" : "full"}
       onRefresh={() => refreshTopics(routes.orders.get.topics)}
       actions={
         <>
-          <StatusBadge status={status} />
+          <StatusBadge status={order.cancelled ? "cancelled" : status} />
           <OverflowMenu
             items={[actions.edit, actions.copy, !overpaid && actions.refund, actions.stepBack, actions.cancel, remove]}
           />

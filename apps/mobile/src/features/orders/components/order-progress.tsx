@@ -18,17 +18,20 @@ export function OrderProgress({ order }: Props): ReactNode {
         steps={orderStatuses.length}
         label={t(`common.orderStatus.${status}`)}
       />
-      {unsent ? (
-        <Row justify="flex-end">
+      <Row justify="space-between">
+        <Text variant="caption" color="muted">
+          {format.dayHeading(order.day)}
+        </Text>
+        {unsent ? (
           <UnsentBadge state="waiting" />
-        </Row>
-      ) : (
-        order.completedAt !== null && (
-          <Text variant="caption" color="muted" align="right">
-            {t("orders.completedAt", { when: format.dateTime(order.completedAt) })}
-          </Text>
-        )
-      )}
+        ) : (
+          order.completedAt !== null && (
+            <Text variant="caption" color="muted" align="right">
+              {t("orders.completedAt", { when: format.dateTime(order.completedAt) })}
+            </Text>
+          )
+        )}
+      </Row>
     </Stack>
   );
 }

@@ -1,7 +1,7 @@
 import { routes } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { QueryScreen } from "@/components/ui";
-import { useApiQuery, useLookups } from "@/hooks/api";
+import { LookupsScreen, QueryScreen } from "@/components/ui";
+import { useApiQuery } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useParams } from "@/navigation";
 import { OrderEditor } from "../components/order-editor";
@@ -11,12 +11,11 @@ export function OrderEditScreen(): ReactNode {
   const [{ id, copyOf }] = useParams("OrderEdit");
   const sourceId = id ?? copyOf;
   const source = useApiQuery(routes.orders.get, sourceId ? { id: sourceId } : null);
-  const lookups = useLookups();
   const frame = { title: t(id ? "orders.edit" : "orders.new"), leading: "close", width: "form" } as const;
 
   // The form starts on the only truck and driver, so it waits for them.
   return (
-    <QueryScreen {...frame} query={{ ...lookups, data: lookups.ready || undefined, fetchStatus: "idle" }}>
+    <LookupsScreen {...frame}>
       {() =>
         sourceId ? (
           <QueryScreen {...frame} query={source}>
@@ -26,6 +25,6 @@ export function OrderEditScreen(): ReactNode {
           <OrderEditor />
         )
       }
-    </QueryScreen>
+    </LookupsScreen>
   );
 }
