@@ -16,7 +16,9 @@ const allowances = {
 };
 type Allowance = keyof typeof allowances;
 
-const limiterOf = (ctx: PublicContext, allowance: Allowance): ReturnType<PublicContext["store"]["limiter"]> =>
+type WithStore = Pick<PublicContext, "store">;
+
+const limiterOf = (ctx: WithStore, allowance: Allowance): ReturnType<PublicContext["store"]["limiter"]> =>
   ctx.store.limiter({ keyPrefix: allowance, points: allowances[allowance], duration: WINDOW_SECONDS });
 
 export async function spend(ctx: PublicContext, allowance: Allowance, key: string): Promise<void> {
@@ -48,6 +50,6 @@ export async function attempt<Result>(
   return result;
 }
 
-export async function forgiveFailures(ctx: PublicContext, account: string): Promise<void> {
+export async function forgiveFailures(ctx: WithStore, account: string): Promise<void> {
   await limiterOf(ctx, "failuresOfAccount").delete(digest(account));
 }
