@@ -4,7 +4,6 @@ import { Icon, IconTile, Row, Stack, Tap, Text, type IconName, type Tone } from 
 import { useFormat } from "@/hooks";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
-import { NO_VALUE } from "@/lib/format";
 import { makeStyles, space } from "@/theme";
 import type { FieldChange } from "../change-fields";
 import { useChangeWords } from "../hooks/use-change-words";
@@ -25,8 +24,8 @@ function FieldLine({ field, before, after }: FieldChange): ReactNode {
   return (
     <Text variant="small" color="muted">
       {t("history.label", { name: t(`history.field.${field}`) })}
-      {edited && `${before ?? NO_VALUE} → `}
-      <Text variant={edited ? "label" : "small"}>{after ?? NO_VALUE}</Text>
+      {edited && `${before ?? t("history.nothing")} → `}
+      <Text variant={edited ? "label" : "small"}>{after ?? t("history.nothing")}</Text>
     </Text>
   );
 }

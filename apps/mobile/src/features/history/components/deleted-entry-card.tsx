@@ -61,7 +61,6 @@ export function DeletedEntryCard({ entry }: Props): ReactNode {
         subtitle={dotted(
           format.dateTime(entry.occurredAt),
           accountById.get(entry.accountId)?.name,
-          entry.orderNo,
           photos > 0 && t("history.deleted.photos", { count: photos }),
           entry.note,
         )}
@@ -70,7 +69,7 @@ export function DeletedEntryCard({ entry }: Props): ReactNode {
       />
       <Row gap="xs" style={styles.foot}>
         <Text variant="caption" color="muted" style={styles.who}>
-          {dotted(t("history.deleted.by", { who: deleted.who }), deleted.when)}
+          {`${t("history.deleted.by", { who: deleted.who })}\n${deleted.when}`}
         </Text>
         {admin && (
           <IconButton

@@ -54,15 +54,22 @@ export function LedgerRow({ line, showDate, orderId, changeCents, balanceCents, 
   const record = { id: line.id, photoPaths: line.type === "transfer" ? [] : line.photoPaths };
   const hasPhotos = useRecordPhotos(record).length > 0;
   const time = format.time(line.occurredAt);
+  const link = plate ? (
+    <PlateChip plate={plate} />
+  ) : (
+    <Text variant="caption" color="muted">
+      {orders}
+    </Text>
+  );
 
   const row: RowProps = {
     icon,
     title,
-    tags: plate && !orderId ? <PlateChip plate={plate} /> : null,
+    tags: orderId ? null : link,
     subtitle: (
       <>
         <Text variant="caption" color="muted">
-          {dotted(showDate ? `${format.relativeDay(line.day)} ${time}` : time, account, !orderId && !plate && orders)}
+          {dotted(showDate ? `${format.relativeDay(line.day)} ${time}` : time, account)}
         </Text>
         <LineMarks line={line} />
         {line.note ? (

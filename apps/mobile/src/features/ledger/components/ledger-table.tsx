@@ -37,7 +37,7 @@ export function LedgerTable({ ledger, selection, header, empty }: LinesProps): R
       />
     ) : (
       <Text variant="tag" color="muted">
-        {column === "time" ? t("ledger.time") : t(`common.${column}`)}
+        {t(`common.${column}`)}
       </Text>
     );
   const table = {

@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { EmptyState, IconButton, OverflowMenu, Screen, SearchField } from "@/components/ui";
+import { ExportButton } from "@/features/files";
 import { SyncBanner } from "@/features/sync";
 import { useTranslation } from "@/i18n";
 import { useNavigation } from "@/navigation";
 import { useCan } from "@/store/session-store";
-import { layout, useSplit, useWide } from "@/theme";
+import { layout, space, useSplit, useWide } from "@/theme";
 import { isFiltered, noFilter, type FilterProps } from "../filter";
 import { useLedger } from "../hooks/use-ledger";
 import { useSelection } from "../hooks/use-selection";
@@ -48,6 +49,7 @@ export function LedgerView({ title, subtitle, isTab, ...filtering }: Props): Rea
   const { filter, setFilter } = filtering;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const office = useCan()("books.write");
   const wide = useWide();
   const table = useSplit();
   const ledger = useLedger(filter);
@@ -80,10 +82,10 @@ export function LedgerView({ title, subtitle, isTab, ...filtering }: Props): Rea
           icon={searching ? "close" : "search-outline"}
           label={t(searching ? "ledger.closeSearch" : "common.search")}
           onPress={toggleSearch}
-          style={styles.searchButton}
         />
       )}
-      {selection.allowed && (
+      {office && ledger.lines.length > 0 && <ExportButton kind="ledger" filter={filter} />}
+      {office && (
         <OverflowMenu
           items={[
             ledger.lines.length > 0 && {
@@ -115,7 +117,7 @@ export function LedgerView({ title, subtitle, isTab, ...filtering }: Props): Rea
     <>
       <SyncBanner />
       {!table && searching && search}
-      <View style={styles.bar}>
+      <View style={[styles.bar, table && styles.underSearch]}>
         {selection.active ? <SelectionBar selection={selection} /> : <FilterChips {...filtering} />}
       </View>
     </>
@@ -145,8 +147,8 @@ export function LedgerView({ title, subtitle, isTab, ...filtering }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  search: { width: 320 },
-  searchButton: { marginRight: -8 },
+  search: { width: 320, marginRight: space.xs },
+  underSearch: { marginTop: 2 },
   // One height for the chips and the selection, so that the rows do not jump under the pointer.
-  bar: { minHeight: layout.touch, marginVertical: -4, justifyContent: "center" },
+  bar: { minHeight: layout.touch, marginVertical: -space.xs, justifyContent: "center" },
 });

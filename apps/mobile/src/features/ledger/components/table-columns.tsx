@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { layout, space } from "@/theme";
 
-const columns = ["tick", "time", "category", "vehicle", "driver", "order", "account", "note", "amount"] as const;
+const columns = ["tick", "date", "category", "vehicle", "driver", "order", "account", "note", "amount"] as const;
 export type ColumnName = (typeof columns)[number];
 
 /** The window width from which the driver and the order have columns. */
@@ -32,12 +32,18 @@ const styles = StyleSheet.create({
   cell: { minWidth: 0, flexDirection: "row", alignItems: "center", columnGap: space.sm, paddingRight: space.md },
   first: { marginLeft: space.lg },
   tick: { width: layout.touch, justifyContent: "center", paddingRight: 0 },
-  time: { width: 56 },
-  category: { flex: 1.5 },
+  date: {
+    width: 100,
+    flexDirection: "column",
+    alignItems: "flex-start",
+    justifyContent: "center",
+    paddingRight: space.xs,
+  },
+  category: { flex: 1.7 },
   vehicle: { width: 108 },
   driver: { flex: 1 },
   order: { width: 92 },
   account: { flex: 1.4 },
-  note: { flex: 1.9, justifyContent: "space-between", paddingRight: 0 },
+  note: { flex: 1.8, justifyContent: "space-between", paddingRight: 0 },
   amount: { width: 136, justifyContent: "flex-end", paddingRight: space.lg },
 });

@@ -1,11 +1,13 @@
 import { monthOf } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { Icon, IconButton, IconTile, PlateChip, Row, Tap, Text } from "@/components/ui";
+import { useFuelText } from "@/features/entries";
 import { PhotoThumb } from "@/features/photos";
 import type { ShownLine } from "@/features/sync";
 import { useFormat } from "@/hooks";
 import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
+import { dotted } from "@/lib/dotted";
 import { layout, makeStyles, space } from "@/theme";
 import { useLineWords } from "../hooks/use-line-words";
 import { useMayOpen, useOpenLine } from "../hooks/use-open-line";
@@ -39,6 +41,7 @@ export function TableRow({ id, position, line, orderId, columns, tabStop, select
   const mayOpen = useMayOpen(line);
   const closed = useLookups().closedMonths.has(monthOf(line.day));
   const { icon, title, account, plate, driver, orders } = useLineWords()(line);
+  const fuel = useFuelText({ volumeMl: null, odometerKm: null, fullTank: false, ...line });
 
   const cells: Record<ColumnName, ReactNode> = {
     tick: onTick ? (
@@ -59,7 +62,14 @@ export function TableRow({ id, position, line, orderId, columns, tabStop, select
         </Row>
       )
     ),
-    time: words(format.time(line.occurredAt), "muted"),
+    date: (
+      <>
+        <Text variant="caption">{format.day(line.day)}</Text>
+        <Text variant="caption" color="muted">
+          {format.time(line.occurredAt)}
+        </Text>
+      </>
+    ),
     category: (
       <>
         <IconTile icon={icon} size={28} />
@@ -75,7 +85,7 @@ export function TableRow({ id, position, line, orderId, columns, tabStop, select
     account: words(account),
     note: (
       <>
-        <Row grow>{words(line.note, "muted")}</Row>
+        <Row grow>{words(dotted(line.note, fuel), "muted")}</Row>
         {line.type !== "transfer" && <PhotoThumb record={line} />}
       </>
     ),

@@ -3,6 +3,7 @@ import { categoryGlyphs, type IconName } from "@/components/ui";
 import { useCategoryName } from "@/hooks";
 import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
+import { NO_VALUE } from "@/lib/format";
 
 type LineWords = { icon: IconName; title: string; account: string; plate?: string; driver?: string; orders?: string };
 
@@ -10,9 +11,9 @@ type LineWords = { icon: IconName; title: string; account: string; plate?: strin
 export function useLineWords(): (line: LedgerLine) => LineWords {
   const { t } = useTranslation();
   const categoryName = useCategoryName();
-  const { categoryById, accountById, vehicleById, memberById } = useLookups();
+  const { ready, categoryById, accountById, vehicleById, memberById } = useLookups();
   // A driver is told the names of their own accounts only.
-  const accountName = (id: string) => accountById.get(id)?.name ?? t("ledger.fleetAccount");
+  const accountName = (id: string) => accountById.get(id)?.name ?? (ready ? t("ledger.fleetAccount") : NO_VALUE);
 
   return (line) => {
     const orders = line.orderNo ?? undefined;
