@@ -67,7 +67,7 @@ export function MonthList({ months }: Props): ReactNode {
 
   return months.map((books) => (
     <Card flush key={books.month} title={format.month(books.month)} aside={admin && <MonthButton books={books} />}>
-      <Pair min={110}>
+      <Pair min={130}>
         {sides.map((type) => (
           <Tap key={type} style={styles.figure} onPress={() => drill(books, type)}>
             <Text variant="caption" color="muted">

@@ -11,7 +11,7 @@ const lineTypes = ["expense", "income", "transfer"] as const;
 /** Filters that only a link from another screen sets. */
 const linkedFilters = ["orderId", "driverMemberId", "costColumn", "hasVehicle", "outsideTrading"] as const;
 
-export function FilterChips({ filter, setFilter }: FilterProps): ReactNode {
+export function FilterChips({ filter, setFilter, children }: FilterProps & { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const categoryName = useCategoryName();
   const words = useFilterWords(filter);
@@ -80,6 +80,7 @@ export function FilterChips({ filter, setFilter }: FilterProps): ReactNode {
       {isFiltered(filter) && (
         <PillButton variant="text" label={t("common.clearFilters")} onPress={() => setFilter(noFilter)} />
       )}
+      {children}
     </ChipRow>
   );
 }

@@ -56,6 +56,7 @@ export function LedgerView({ title, subtitle, isTab, ...filtering }: Props): Rea
   const selection = useSelection(ledger, filter);
   const [searchOpened, setSearchOpened] = useState(false);
   const searching = searchOpened || filter.q !== undefined;
+  const filled = ledger.lines.length > 0;
   const Lines = table ? LedgerTable : DayCards;
 
   const search = (
@@ -73,6 +74,9 @@ export function LedgerView({ title, subtitle, isTab, ...filtering }: Props): Rea
     setSearchOpened(!searching);
     setFilter({ q: undefined });
   };
+  const exporting = office && filled && <ExportButton kind="ledger" filter={filter} />;
+  // On a phone, Back and a longer title leave no room for it in the header.
+  const roomyHeader = isTab || wide;
   const actions = (
     <>
       {table ? (
@@ -84,11 +88,11 @@ export function LedgerView({ title, subtitle, isTab, ...filtering }: Props): Rea
           onPress={toggleSearch}
         />
       )}
-      {office && ledger.lines.length > 0 && <ExportButton kind="ledger" filter={filter} />}
+      {roomyHeader && exporting}
       {office && (
         <OverflowMenu
           items={[
-            ledger.lines.length > 0 && {
+            filled && {
               icon: "checkbox-outline",
               label: t("ledger.select.start"),
               onPress: selection.start,
@@ -118,7 +122,11 @@ export function LedgerView({ title, subtitle, isTab, ...filtering }: Props): Rea
       <SyncBanner />
       {!table && searching && search}
       <View style={[styles.bar, table && styles.underSearch]}>
-        {selection.active ? <SelectionBar selection={selection} /> : <FilterChips {...filtering} />}
+        {selection.active ? (
+          <SelectionBar selection={selection} />
+        ) : (
+          <FilterChips {...filtering}>{!roomyHeader && exporting}</FilterChips>
+        )}
       </View>
     </>
   );
@@ -139,7 +147,7 @@ export function LedgerView({ title, subtitle, isTab, ...filtering }: Props): Rea
         key={JSON.stringify(filter)}
         ledger={ledger}
         selection={selection}
-        header={(!isTab || isFiltered(filter)) && <FilterTotal {...filtering} />}
+        header={(filled || ledger.query.isPending) && (!isTab || isFiltered(filter)) && <FilterTotal {...filtering} />}
         empty={<NoLines {...filtering} />}
       />
     </Screen>

@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingRight: space.xs,
   },
-  category: { flex: 1.7 },
+  category: { flex: 1.7, minWidth: 150 },
   vehicle: { width: 108 },
   driver: { flex: 1 },
   order: { width: 92 },

@@ -10,13 +10,12 @@ export function LedgerDrillScreen(): ReactNode {
   const { t } = useTranslation();
   const [filter, setFilter] = useParams("LedgerDrill");
   const words = useFilterWords(filter);
-  const [title = t("common.tabs.Ledger"), ...rest] = [
+  const [title = words.dates ?? t("common.tabs.Ledger"), ...rest] = [
     words.categoryId ?? words.costColumn ?? words.type,
     words.orderId,
     words.vehicleId ?? words.hasVehicle,
     words.accountId,
     words.driverMemberId,
-    words.dates,
   ].filter(Boolean);
   return <LedgerView title={title} subtitle={dotted(...rest)} filter={filter} setFilter={setFilter} />;
 }

@@ -1,10 +1,11 @@
 import { monthOf, type RecurringExpense } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { Amount, OverflowMenu, PillButton, Text } from "@/components/ui";
+import { StyleSheet, View } from "react-native";
+import { Amount, OverflowMenu, PillButton, Row, Text } from "@/components/ui";
 import { useFormat } from "@/hooks";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
+import { space } from "@/theme";
 import { useInstalment } from "../hooks/use-instalment";
 import { RecurringRow } from "./recurring-row";
 
@@ -18,33 +19,42 @@ export function DueRecurringRow({ expense }: Props): ReactNode {
   const { late, busy, book, skip } = useInstalment(expense);
   const label = t(late ? "recurring.bookToday" : "recurring.book");
   return (
-    <RecurringRow
-      expense={expense}
-      trailing={null}
-      tone="warning"
-      subtitle={
-        <>
-          <Amount variant="label" cents={expense.amountCents} />
-          <Text variant="caption" color="muted">
-            {dotted(
-              dueDate === format.today ? t("recurring.dueToday") : t("recurring.dueOn", { day: format.day(dueDate) }),
-              late && t("recurring.monthClosed", { month: format.month(monthOf(dueDate)) }),
-            )}
-          </Text>
-        </>
-      }
-      action={
-        <>
-          <PillButton variant="primary" label={label} aria-label={`${label}: ${title}`} loading={busy} onPress={book} />
-          <OverflowMenu
-            label={`${t("common.moreActions")}: ${title}`}
-            items={[{ icon: "play-skip-forward-outline", label: t("recurring.skipThis"), onPress: skip }]}
-          />
-        </>
-      }
-      style={styles.row}
-    />
+    <Row wrap gap="none">
+      <View style={styles.words}>
+        <RecurringRow
+          expense={expense}
+          trailing={null}
+          tone="warning"
+          subtitle={
+            <>
+              <Amount variant="label" cents={expense.amountCents} />
+              <Text variant="caption" color="muted">
+                {dotted(
+                  dueDate === format.today
+                    ? t("recurring.dueToday")
+                    : t("recurring.dueOn", { day: format.day(dueDate) }),
+                  late && t("recurring.monthClosed", { month: format.month(monthOf(dueDate)) }),
+                )}
+              </Text>
+            </>
+          }
+          style={styles.row}
+        />
+      </View>
+      <Row gap="none" style={styles.actions}>
+        <PillButton variant="primary" label={label} aria-label={`${label}: ${title}`} loading={busy} onPress={book} />
+        <OverflowMenu
+          label={`${t("common.moreActions")}: ${title}`}
+          items={[{ icon: "play-skip-forward-outline", label: t("recurring.skipThis"), onPress: skip }]}
+        />
+      </Row>
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingRight: 0 } });
+const styles = StyleSheet.create({
+  // With less room than this, the buttons drop to a line of their own.
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+  row: { paddingRight: space.sm },
+  actions: { marginLeft: "auto", paddingRight: space.md },
+});
