@@ -1,8 +1,8 @@
 import type { Page } from "@playwright/test";
 import { noonOf } from "../../apps/api/test/support/test-fleet";
+import { button } from "./support/buttons";
 import { expect, openAs, test } from "./support/fixtures";
 
-const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
 const agree = (page: Page, name: string) => page.getByRole("dialog").getByRole("button", { name, exact: true }).click();
 
 test("a deleted entry is restored, and its history tells all of it", async ({ page, fleet }) => {

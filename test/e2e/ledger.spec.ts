@@ -1,8 +1,7 @@
 import type { Page } from "@playwright/test";
 import { noonOf } from "../../apps/api/test/support/test-fleet";
+import { button } from "./support/buttons";
 import { expect, openAs, test } from "./support/fixtures";
-
-const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
 
 async function pick(page: Page, control: string | RegExp, choice: string) {
   await button(page, control).click();
@@ -77,8 +76,9 @@ test("at the desk, many entries are recategorized with the mouse and relinked wi
   await expect(page.getByRole("row", { name: /Tolls/ })).toHaveCount(3);
   expect(await amountsOf({ categoryId: fleet.category.tolls })).toEqual([400_00, 300_00, 200_00]);
 
-  await page.getByRole("row", { name: /Fuel 500/ }).focus();
-  for (const key of ["Space", "Shift+ArrowDown", "Shift+ArrowDown", "Shift+ArrowUp"]) await page.keyboard.press(key);
+  await button(page, "Select all").focus();
+  for (const key of ["Tab", "ArrowDown", "Space", "Shift+ArrowDown", "Shift+ArrowDown", "Shift+ArrowUp"])
+    await page.keyboard.press(key);
   await expect(page.getByText("2 selected")).toBeVisible();
   await button(page, "Change").press("Enter");
   await pick(page, /^Order:/, "W1");

@@ -29,6 +29,8 @@ type Props<Item> = {
   empty: ReactNode;
   /** No gap between the rows, for `CardSlice`s. */
   joined?: boolean;
+  /** Lets Tab reach the list itself, where its rows are not tab stops. */
+  tabStop?: boolean;
 };
 
 /** The body of a `<Screen scroll={false}>`: a list of any length that fetches its next page as the end comes near. */
@@ -41,6 +43,7 @@ export function PagedList<Item>({
   header,
   empty,
   joined,
+  tabStop,
 }: Props<Item>): ReactNode {
   const { t } = useTranslation();
   const errorText = useErrorText();
@@ -57,6 +60,7 @@ export function PagedList<Item>({
 
   return (
     <FlashList
+      tabIndex={tabStop ? 0 : undefined}
       data={items}
       keyExtractor={keyOf}
       getItemType={kindOf}

@@ -1,9 +1,19 @@
 import { routes, type Entry, type Order } from "@waytally/shared";
 import { useState, type ReactNode } from "react";
 import { FormSheet, SelectField, useApiForm, useField } from "@/components/form";
-import { accountGlyphs, categoryGlyphs, IconButton, Row, SelectBox, Stack, toast, type Option } from "@/components/ui";
+import {
+  accountOption,
+  IconButton,
+  Row,
+  SelectBox,
+  Stack,
+  toast,
+  type Option,
+  useCategoryOption,
+  vehicleOption,
+} from "@/components/ui";
 import { categoriesToOffer, OrderPicker } from "@/features/entries";
-import { useCategoryName, useDisclosure } from "@/hooks";
+import { useDisclosure } from "@/hooks";
 import { useApiMutation, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 
@@ -19,7 +29,7 @@ type Props = { entries: readonly Entry[]; onClose: () => void; onSaved: () => vo
 
 export function BulkEditSheet({ entries, onClose, onSaved }: Props): ReactNode {
   const { t } = useTranslation();
-  const categoryName = useCategoryName();
+  const categoryOption = useCategoryOption();
   const { categories, accounts, vehicles, members } = useLookups();
   const updateMany = useApiMutation(routes.entries.updateMany);
   const orderPicker = useDisclosure();
@@ -64,19 +74,13 @@ export function BulkEditSheet({ entries, onClose, onSaved }: Props): ReactNode {
         label={t("common.category")}
         disabled={Boolean(otherType)}
         hint={otherType && t("ledger.bulk.mixed")}
-        options={offered.map((each) => ({
-          value: each.id,
-          label: categoryName(each),
-          icon: categoryGlyphs[each.icon],
-        }))}
+        options={offered.map(categoryOption)}
       />
       <SelectField
         {...keep}
         name="accountId"
         label={t("common.account")}
-        options={accounts
-          .filter(({ hidden }) => !hidden)
-          .map(({ id, name, kind }) => ({ value: id, label: name, icon: accountGlyphs[kind] }))}
+        options={accounts.filter(({ hidden }) => !hidden).map(accountOption)}
       />
       <Row gap="none" align="flex-end">
         <Stack grow>
@@ -111,12 +115,7 @@ export function BulkEditSheet({ entries, onClose, onSaved }: Props): ReactNode {
         name="vehicleId"
         label={t("common.vehicle")}
         valueLabel={t("ledger.bulk.asOrder")}
-        options={[
-          unlink,
-          ...vehicles
-            .filter(({ archived }) => !archived)
-            .map(({ id, plate, model }) => ({ value: id, label: plate, detail: model })),
-        ]}
+        options={[unlink, ...vehicles.filter(({ archived }) => !archived).map(vehicleOption)]}
       />
       <SelectField
         {...keep}

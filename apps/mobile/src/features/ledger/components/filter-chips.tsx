@@ -1,6 +1,13 @@
 import type { ReactNode } from "react";
-import { accountGlyphs, categoryGlyphs, ChipRow, FilterChip, PillButton, RangePicker } from "@/components/ui";
-import { useCategoryName } from "@/hooks";
+import {
+  accountOption,
+  ChipRow,
+  FilterChip,
+  PillButton,
+  RangePicker,
+  useCategoryOption,
+  vehicleOption,
+} from "@/components/ui";
 import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
@@ -13,7 +20,7 @@ const linkedFilters = ["orderId", "driverMemberId", "costColumn", "hasVehicle", 
 
 export function FilterChips({ filter, setFilter, children }: FilterProps & { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const categoryName = useCategoryName();
+  const categoryOption = useCategoryOption();
   const words = useFilterWords(filter);
   const { categories, categoryById, accounts, vehicles } = useLookups();
   const category = categoryById.get(filter.categoryId ?? "");
@@ -53,9 +60,7 @@ export function FilterChips({ filter, setFilter, children }: FilterProps & { chi
           options={categories
             .filter(({ type }) => type === (filter.type ?? type))
             .map((each) => ({
-              value: each.id,
-              label: categoryName(each),
-              icon: categoryGlyphs[each.icon],
+              ...categoryOption(each),
               detail: dotted(!filter.type && t(`common.${each.type}`), each.hidden && t("common.hidden")),
             }))}
           value={filter.categoryId}
@@ -64,14 +69,14 @@ export function FilterChips({ filter, setFilter, children }: FilterProps & { chi
       )}
       <FilterChip
         label={t("common.account")}
-        options={accounts.map(({ id, name, kind }) => ({ value: id, label: name, icon: accountGlyphs[kind] }))}
+        options={accounts.map(accountOption)}
         value={filter.accountId}
         onChange={(accountId) => setFilter({ accountId })}
       />
       {!ofTransfers && (
         <FilterChip
           label={t("common.vehicle")}
-          options={vehicles.map(({ id, plate, model }) => ({ value: id, label: plate, detail: model }))}
+          options={vehicles.map(vehicleOption)}
           value={filter.vehicleId}
           onChange={(vehicleId) => setFilter({ vehicleId, hasVehicle: undefined })}
         />

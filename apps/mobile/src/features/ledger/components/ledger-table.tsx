@@ -20,7 +20,7 @@ export function LedgerTable({ ledger, selection, header, empty }: LinesProps): R
   const edge = useScreenEdge();
   const tableId = useId();
   const columns = useColumns(selection.allowed);
-  const { cursorId, tick, tableProps } = useTableKeys(tableId, lines, selection);
+  const { tick, tableProps } = useTableKeys(tableId, lines, selection);
   // A scroll bar takes its room from the rows alone, so the headings follow their width.
   const [rowWidth, setRowWidth] = useState<number>();
   const filled = lines.length > 0;
@@ -63,6 +63,7 @@ export function LedgerTable({ ledger, selection, header, empty }: LinesProps): R
         )}
         <PagedList
           {...sliceList}
+          tabStop={filled}
           query={query}
           items={slices}
           empty={empty}
@@ -92,7 +93,6 @@ export function LedgerTable({ ledger, selection, header, empty }: LinesProps): R
                   line={slice.item}
                   orderId={orderId}
                   columns={columns}
-                  tabStop={slice.id === cursorId}
                   selected={selection.has(slice.item)}
                   onTick={selection.mayHold(slice.item) ? tick : undefined}
                 />

@@ -21,7 +21,6 @@ type Props = {
   line: ShownLine;
   orderId: string | undefined;
   columns: readonly ColumnName[];
-  tabStop: boolean;
   selected: boolean;
   onTick: ((line: ShownLine) => void) | undefined;
 };
@@ -33,7 +32,7 @@ const words = (text: string | null | undefined, color?: "muted") =>
     </Text>
   ) : null;
 
-export function TableRow({ id, position, line, orderId, columns, tabStop, selected, onTick }: Props): ReactNode {
+export function TableRow({ id, position, line, orderId, columns, selected, onTick }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
@@ -97,7 +96,7 @@ export function TableRow({ id, position, line, orderId, columns, tabStop, select
       id={id}
       role="row"
       aria-rowindex={position}
-      tabIndex={tabStop ? 0 : -1}
+      tabIndex={-1}
       onPress={() => open(line)}
       style={[styles.row, selected && styles.selected, !mayOpen && styles.still]}
     >

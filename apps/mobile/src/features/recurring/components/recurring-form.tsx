@@ -1,7 +1,7 @@
 import { routes, type RecurringExpense } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { AmountField, DayField, FormScreen, NumberField, SelectField, TextField, useApiForm } from "@/components/form";
-import { accountGlyphs, categoryGlyphs, Pair } from "@/components/ui";
+import { accountOption, Pair, useCategoryOption, vehicleOption } from "@/components/ui";
 import { categoriesToOffer } from "@/features/entries";
 import { useCategoryName, useToday } from "@/hooks";
 import { useApiMutation, useLookups, useNewId } from "@/hooks/api";
@@ -14,6 +14,7 @@ type Props = { expense?: RecurringExpense };
 export function RecurringForm({ expense }: Props): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const categoryOption = useCategoryOption();
   const categoryName = useCategoryName();
   const { categories, accounts, vehicles, categoryById, accountById, vehicleById } = useLookups();
   const id = useNewId();
@@ -71,11 +72,7 @@ export function RecurringForm({ expense }: Props): ReactNode {
           name="categoryId"
           label={t("common.category")}
           valueLabel={categoryName(categoryById.get(expense?.categoryId ?? ""))}
-          options={offered.map((each) => ({
-            value: each.id,
-            label: categoryName(each),
-            icon: categoryGlyphs[each.icon],
-          }))}
+          options={offered.map(categoryOption)}
         />
       </Pair>
       <Pair min={200}>
@@ -84,7 +81,7 @@ export function RecurringForm({ expense }: Props): ReactNode {
           name="accountId"
           label={t("recurring.form.account")}
           valueLabel={accountById.get(expense?.accountId ?? "")?.name}
-          options={shownAccounts.map((each) => ({ value: each.id, label: each.name, icon: accountGlyphs[each.kind] }))}
+          options={shownAccounts.map(accountOption)}
         />
         <SelectField
           form={form}
@@ -92,9 +89,7 @@ export function RecurringForm({ expense }: Props): ReactNode {
           label={t("common.vehicle")}
           noneLabel={t("common.none")}
           valueLabel={vehicleById.get(expense?.vehicleId ?? "")?.plate}
-          options={vehicles
-            .filter(({ archived }) => !archived)
-            .map((each) => ({ value: each.id, label: each.plate, detail: each.model }))}
+          options={vehicles.filter(({ archived }) => !archived).map(vehicleOption)}
         />
       </Pair>
       <Pair min={160}>

@@ -1,0 +1,3 @@
+import type { Page } from "@playwright/test";
+
+export const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
