@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { Platform as Device } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ConfirmHost, ErrorBoundary, QuietBoundary } from "@/components/ui";
@@ -12,6 +13,9 @@ import { GestureRoot } from "@/platform/gesture-root";
 import { useSession } from "@/store/session-store";
 import { makeStyles } from "@/theme";
 import { usePaperTheme } from "@/theme/library-themes";
+
+// Otherwise a browser draws white scroll bars on the dark theme.
+if (Device.OS === "web") document.documentElement.style.colorScheme = "light dark";
 
 const paperSettings = { icon: paperIcon };
 const ToastHost = onDemand(async () => (await import("@/components/ui/toast-host")).ToastHost);

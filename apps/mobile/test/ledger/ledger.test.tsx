@@ -41,7 +41,8 @@ it("starts a selection on a long press, and leaves transfers and closed months o
   fireEvent.press(await screen.findByRole("radio", { name: /Bank/ }));
   fireEvent.press(screen.getByText("Apply"));
 
-  await waitFor(() => expect(screen.queryByText("2 selected")).toBeNull());
+  expect(await screen.findByText("2 entries changed")).toBeOnTheScreen();
+  expect(screen.queryByText("2 selected")).toBeNull();
   const sent = requests.find(({ line }) => line === "POST /entries/bulk-edit");
   expect(sent?.body).toEqual({ ids: [first.id, second.id], accountId: bank.id });
 });

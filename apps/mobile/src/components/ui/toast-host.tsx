@@ -43,7 +43,12 @@ export function ToastHost(): ReactNode {
 
   return (
     <View style={[styles.host, place]}>
-      <ToastManager useModal={false} bottomOffset={1} config={{ default: () => notice && <ToastCard {...notice} /> }} />
+      <ToastManager
+        useModal={false}
+        showProgressBar={false}
+        bottomOffset={1}
+        config={{ default: () => notice && <ToastCard {...notice} /> }}
+      />
     </View>
   );
 }

@@ -1,13 +1,12 @@
 import { monthOf } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { Icon, IconButton, IconTile, PlateChip, Row, Tap, Text } from "@/components/ui";
+import { Icon, IconButton, IconTile, PlateChip, Row, Stack, Tap, Text } from "@/components/ui";
 import { useFuelText } from "@/features/entries";
 import { PhotoThumb } from "@/features/photos";
 import type { ShownLine } from "@/features/sync";
 import { useFormat } from "@/hooks";
 import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
-import { dotted } from "@/lib/dotted";
 import { layout, makeStyles, space } from "@/theme";
 import { useLineWords } from "../hooks/use-line-words";
 import { useMayOpen, useOpenLine } from "../hooks/use-open-line";
@@ -25,9 +24,9 @@ type Props = {
   onTick: ((line: ShownLine) => void) | undefined;
 };
 
-const words = (text: string | null | undefined, color?: "muted") =>
+const words = (text: string | null | undefined, color?: "muted", lines = 2) =>
   text ? (
-    <Text variant="small" color={color} numberOfLines={2}>
+    <Text variant="small" color={color} numberOfLines={lines}>
       {text}
     </Text>
   ) : null;
@@ -84,7 +83,10 @@ export function TableRow({ id, position, line, orderId, columns, selected, onTic
     account: words(account),
     note: (
       <>
-        <Row grow>{words(dotted(line.note, fuel), "muted")}</Row>
+        <Stack grow gap="none">
+          {words(line.note, "muted", fuel ? 1 : 2)}
+          {words(fuel, "muted", 1)}
+        </Stack>
         {line.type !== "transfer" && <PhotoThumb record={line} />}
       </>
     ),
