@@ -49,8 +49,6 @@ export type Format = FormatSettings & {
   weekday: (day: Day) => string;
   /** "June 2026" */
   month: (month: Month) => string;
-  /** "Jun 2026" */
-  briefMonth: (month: Month) => string;
   /** "Jun" */
   shortMonth: (month: Month) => string;
   /** "1 – 30 Jun 2026" */
@@ -103,7 +101,6 @@ export function createFormat(settings: FormatSettings, t: TFunction): Format {
     weekday,
     dayHeading: (value) => t("common.dayHeading", { name: nearby[value] ?? weekday(value), day: day(value) }),
     month: writer(calendar({ month: "long", year: "numeric" })),
-    briefMonth: writer(calendar({ month: "short", year: "numeric" })),
     shortMonth: writer(calendar({ month: "short" })),
     range: ({ from, to }) =>
       readable(from) && readable(to) ? fullDates.formatRange(new Date(from), new Date(to)) : NO_VALUE,

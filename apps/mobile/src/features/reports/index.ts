@@ -1,1 +1,2 @@
 export { FlowHero } from "./components/flow-hero";
+export { ReportState } from "./components/report-state";

@@ -1,8 +1,8 @@
 import { monthOf, monthRange, routes } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { TrendLine } from "@/components/charts";
-import { Columns, MonthPicker, QueryState, Screen, Skeleton } from "@/components/ui";
-import { FlowHero } from "@/features/reports";
+import { Columns, MonthPicker, Screen } from "@/components/ui";
+import { FlowHero, ReportState } from "@/features/reports";
 import { FirstSteps } from "@/features/start";
 import { SyncBanner } from "@/features/sync";
 import { useFormat } from "@/hooks";
@@ -36,7 +36,7 @@ export function FleetOverview(): ReactNode {
       <SyncBanner />
       {anyOrder.data?.items.length === 0 && <FirstSteps />}
       <Columns weights={[3, 2]}>
-        <QueryState query={report} skeleton={<Skeleton hero />}>
+        <ReportState query={report}>
           {(overview) => (
             <>
               <FlowHero flow={overview} range={range}>
@@ -54,7 +54,7 @@ export function FleetOverview(): ReactNode {
               <ExpensesCard categories={overview.categories} range={range} />
             </>
           )}
-        </QueryState>
+        </ReportState>
         <>
           {!split && <ReportButtons range={range} />}
           <AttentionCard />

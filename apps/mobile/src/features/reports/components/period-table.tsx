@@ -10,7 +10,7 @@ import { isMonth, periodRange, type PeriodRow } from "../periods";
 type Props = { rows: readonly PeriodRow[]; totals: Flow; range: DayRange };
 
 /** Narrow enough to leave a phone room for the three amounts. A year drops to a second line. */
-const PHONE_DATE_WIDTH = 58;
+const PHONE_DATE_WIDTH = 66;
 
 export function PeriodTable({ rows, totals, range }: Props): ReactNode {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function PeriodTable({ rows, totals, range }: Props): ReactNode {
 
   const nameOf = ({ period }: PeriodRow) => {
     if (!isMonth(period)) return wide ? format.dayHeading(period) : format.day(period);
-    return wide ? format.month(period) : format.briefMonth(period);
+    return wide ? format.month(period) : `${format.shortMonth(period)} ${period.slice(0, 4)}`;
   };
   const amounts = (key: keyof Flow, title: string, filter: LedgerFilter = {}): Column<PeriodRow> => ({
     key,

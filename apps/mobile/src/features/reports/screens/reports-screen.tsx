@@ -1,16 +1,6 @@
 import { monthOf, routes } from "@waytally/shared";
 import type { ReactNode } from "react";
-import {
-  ChoiceChips,
-  Columns,
-  EmptyState,
-  QueryState,
-  RangePicker,
-  Screen,
-  Segmented,
-  Skeleton,
-  Text,
-} from "@/components/ui";
+import { ChoiceChips, Columns, EmptyState, RangePicker, Screen, Segmented, Text } from "@/components/ui";
 import { ExportButton } from "@/features/files";
 import { SyncBanner } from "@/features/sync";
 import { useToday } from "@/hooks";
@@ -22,6 +12,7 @@ import { useSplit } from "@/theme";
 import { FlowHero } from "../components/flow-hero";
 import { PeriodChart } from "../components/period-chart";
 import { PeriodTable } from "../components/period-table";
+import { ReportState } from "../components/report-state";
 
 const steps = ["day", "month"] as const;
 const usualRange = { from: undefined, to: undefined };
@@ -60,7 +51,7 @@ export function ReportsScreen(): ReactNode {
       toolbar={!split && <Segmented {...grouping} />}
     >
       <SyncBanner />
-      <QueryState query={report} skeleton={<Skeleton hero />}>
+      <ReportState query={report}>
         {({ rows, totals }) => (
           <>
             <Columns weights={[1, 2.2]}>
@@ -84,7 +75,7 @@ export function ReportsScreen(): ReactNode {
             )}
           </>
         )}
-      </QueryState>
+      </ReportState>
     </Screen>
   );
 }

@@ -1,28 +1,19 @@
 import { COST_TABLE, costFigures, plateKey, routes, visibleCostColumns } from "@waytally/shared";
 import type { ReactNode } from "react";
-import {
-  DataTable,
-  EmptyState,
-  QueryState,
-  RangePicker,
-  Row,
-  Screen,
-  SearchField,
-  Skeleton,
-  sortRows,
-  type Sort,
-} from "@/components/ui";
+import { StyleSheet } from "react-native";
+import { DataTable, EmptyState, RangePicker, Row, Screen, SearchField, sortRows, type Sort } from "@/components/ui";
 import { SyncBanner } from "@/features/sync";
 import { useToday } from "@/hooks";
 import { useApiQuery } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { rangePresets } from "@/lib/range-presets";
 import { useNavigation, useParams } from "@/navigation";
-import { useWide } from "@/theme";
+import { space, useWide } from "@/theme";
 import { ColumnsButton } from "../components/columns-button";
 import { CostNotes } from "../components/cost-notes";
 import { CsvButton } from "../components/csv-button";
 import { ProfitCards } from "../components/profit-cards";
+import { ReportState } from "../components/report-state";
 import { useColumnChoice } from "../hooks/use-column-choice";
 import { useCostColumns } from "../hooks/use-cost-columns";
 
@@ -71,10 +62,14 @@ export function VehicleCostsScreen(): ReactNode {
           />
         </>
       }
-      toolbar={!wide && <Row wrap>{choices}</Row>}
     >
+      {!wide && (
+        <Row wrap style={styles.choices}>
+          {choices}
+        </Row>
+      )}
       <SyncBanner />
-      <QueryState query={report} skeleton={<Skeleton hero />}>
+      <ReportState query={report}>
         {(costs) =>
           costs.rows.length === 0 ? (
             <EmptyState
@@ -110,7 +105,10 @@ export function VehicleCostsScreen(): ReactNode {
             </>
           )
         }
-      </QueryState>
+      </ReportState>
     </Screen>
   );
 }
+
+// The pills bring their own room for the thumb.
+const styles = StyleSheet.create({ choices: { rowGap: 0, marginVertical: -space.xs } });
