@@ -5,6 +5,13 @@ import { drizzleOn, type Pool } from "./pool";
 /** What each statement gets once an earlier one of its transaction has failed. */
 const isAftermath = (error: unknown): boolean => error instanceof pg.DatabaseError && error.code === "25P02";
 
+/** Lets the statements that are sent in one turn of the event loop leave in one system call. */
+function gatherWrites({ connection: { stream } }: pg.PoolClient): void {
+  if (stream.writableCorked) return;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
+
 /**
  * Runs `work` between the `opening` statements and a commit. Drizzle's own `transaction` never returns a connection
  * whose BEGIN failed, so a restart of the database would drain the pool.
@@ -20,6 +27,7 @@ export async function inTransaction<Result>(
   let broken = false;
   const whileOpen = (): pg.PoolClient => {
     if (!open) throw new Error("The transaction has ended.");
+    gatherWrites(client);
     return client;
   };
   const connection: Connection = {
@@ -32,7 +40,7 @@ export async function inTransaction<Result>(
     },
   };
   try {
-    await Promise.all(opening.map((statement) => client.query(statement)));
+    await Promise.all(opening.map(connection.query));
     const result = await work(connection).finally(() => (open = false));
     // PostgreSQL answers the COMMIT of a failed transaction with a ROLLBACK, and no error.
     const { command } = await client.query("commit");

@@ -21,8 +21,14 @@ export function earnedCents(order: Pick<OrderSums, "freightCents" | "cancelled" 
 }
 
 export function orderFigures(order: OrderSums): OrderFigures {
+  const { receivedCents, expenseCents } = order;
   const earned = earnedCents(order);
-  return figuresOf({ ...order, earnedCents: earned, unreceivedCents: Math.max(earned - order.receivedCents, 0) });
+  return figuresOf({
+    receivedCents,
+    expenseCents,
+    earnedCents: earned,
+    unreceivedCents: Math.max(earned - receivedCents, 0),
+  });
 }
 
 /** The five figures of one order or of many. What is unreceived is summed order by order, so it is handed in. */

@@ -19,7 +19,10 @@ import { presentEntry } from "./entry-writes";
 import { ledgerWhere, type LedgerWhere } from "./line-filters";
 import { newestLinesFirst } from "./lines";
 
-const position = ({ day, occurredAt, id }: LedgerLine): string => day + occurredAt + id;
+function isEarlier(a: LedgerLine, b: LedgerLine): boolean {
+  const field = newestLinesFirst.by.find((each) => a[each] !== b[each]) ?? "id";
+  return a[field] < b[field];
+}
 
 /** Entries and transfers as one list, newest first. */
 export function ledgerPage(repos: FleetRepos, where: LedgerWhere, page: PageInput): Promise<Page<LedgerLine>> {
@@ -28,8 +31,8 @@ export function ledgerPage(repos: FleetRepos, where: LedgerWhere, page: PageInpu
       where.entries ? repos.entries.find(where.entries, options) : [],
       where.transfers ? repos.transfers.find(where.transfers, options) : [],
     ]);
-    const lines = [...entries.map(presentEntry), ...transfers.map((row) => ({ ...row, type: "transfer" as const }))];
-    return lines.sort((a, b) => (position(a) < position(b) ? 1 : -1));
+    const lines = [...entries.map(presentEntry), ...transfers.map((row) => ({ type: "transfer" as const, ...row }))];
+    return lines.sort((a, b) => (isEarlier(a, b) ? 1 : -1));
   });
 }
 

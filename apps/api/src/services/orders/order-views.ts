@@ -20,9 +20,9 @@ const seesFigures = (ctx: FleetContext): boolean => can(ctx.member.role, "books.
 export function presentOrder(ctx: FleetContext, order: StoredOrder): Order {
   const figures = seesFigures(ctx) ? orderFigures(order) : null;
   return {
-    ...order,
     photoPaths: photoPaths("orders", order),
     figures,
+    ...order,
     adjustmentCents: figures && order.adjustmentCents,
   };
 }
