@@ -26,9 +26,11 @@ export function visibleCostColumns(chosen: readonly string[] | null): CostTableC
 
 export type CostSums = Omit<CostFigures, "totalCostCents" | "profitCents">;
 
+const costFields = costColumns.map((column) => `${column}Cents` as const);
+
 export function costFigures(parts: readonly Partial<CostSums>[]): CostFigures {
   const sum = (key: keyof CostSums): number => sumOf(parts, (part) => part[key] ?? 0);
-  const totalCostCents = sumOf(costColumns, (column) => sum(`${column}Cents`));
+  const totalCostCents = sumOf(costFields, sum);
   return {
     orderCount: sum("orderCount"),
     freightCents: sum("freightCents"),

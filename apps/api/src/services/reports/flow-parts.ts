@@ -2,8 +2,8 @@ import type { DayRange, FlowPart } from "@waytally/shared";
 import type { EntryFact } from "../../repositories/rows";
 import type { FleetRepos } from "../../repositories/store";
 
-/** The entries of a range, summed by type, by whether they are trading, and by one more field. */
-export async function flowParts<By extends "day" | "month" | "categoryId">(
+/** The entries of a range, summed by type, by whether they are trading, and by day or month. */
+export async function flowParts<By extends "day" | "month">(
   { sums, categories }: FleetRepos,
   where: { day: DayRange; vehicleId?: string },
   by: By,
@@ -18,8 +18,20 @@ export async function flowParts<By extends "day" | "month" | "categoryId">(
   return [
     ...everything.map((part) => {
       const cents = part.cents - (outsideCents.get(part[by] + part.type) ?? 0);
-      return { ...part, cents, outsideTrading: false };
+      return { outsideTrading: false, ...part, cents };
     }),
-    ...outside.map((part) => ({ ...part, outsideTrading: true })),
+    ...outside.map((part) => ({ outsideTrading: true, ...part })),
   ];
+}
+
+/** The entries of a range, summed by category. */
+export async function categoryParts(
+  { sums, categories }: FleetRepos,
+  day: DayRange,
+): Promise<(FlowPart & { categoryId: string })[]> {
+  const [parts, outside] = await Promise.all([
+    sums.entries({ where: { day }, by: ["categoryId", "type"], of: ["cents"] }),
+    categories.ids({ outsideTrading: true }),
+  ]);
+  return parts.map((part) => ({ outsideTrading: outside.includes(part.categoryId), ...part }));
 }

@@ -1,6 +1,6 @@
 import { expenseShares, flowOf, monthRange, shiftMonth, type Routes } from "@waytally/shared";
 import type { Service } from "../core/context";
-import { flowParts } from "./flow-parts";
+import { categoryParts } from "./flow-parts";
 
 const TREND_MONTHS = 6;
 
@@ -8,7 +8,7 @@ export const overview: Service<Routes["reports"]["overview"]> = async ({ repos }
   const day = monthRange(month);
   const months = Array.from({ length: TREND_MONTHS }, (_, at) => shiftMonth(month, at + 1 - TREND_MONTHS));
   const [parts, monthly, [orders]] = await Promise.all([
-    flowParts(repos, { day }, "categoryId"),
+    categoryParts(repos, day),
     repos.sums.entries({
       where: { day: { from: `${months[0]}-01`, to: day.to } },
       by: ["month", "type"],

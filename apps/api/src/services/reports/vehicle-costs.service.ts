@@ -1,12 +1,12 @@
 import { costFigures, flowOf, sumOf, type Routes } from "@waytally/shared";
 import type { Service } from "../core/context";
-import { flowParts } from "./flow-parts";
+import { categoryParts } from "./flow-parts";
 
 export const vehicleCosts: Service<Routes["reports"]["vehicleCosts"]> = async ({ repos }, { from, to }) => {
   const [vehicles, sums, parts] = await Promise.all([
     repos.vehicles.find({}, { sort: { by: ["plateKey", "id"] } }),
     repos.sums.vehicles({ from, to }),
-    flowParts(repos, { day: { from, to } }, "categoryId"),
+    categoryParts(repos, { from, to }),
   ]);
   const sumsOf = new Map(sums.map((sum) => [sum.vehicleId, sum]));
   const totals = costFigures(sums);
