@@ -40,7 +40,7 @@ type Props = {
 };
 
 /** Below this height, the chips take one line and the keypad three, so that the note is still in sight. */
-const SHORT_SCREEN = 740;
+const SHORT_SCREEN = 750;
 
 /** Quick entry's one screen, for a new entry and for an edit. */
 export function EntryLayout({

@@ -101,7 +101,7 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: 1,
     paddingLeft: 14,
     paddingRight: space.sm,
-    paddingVertical: 7,
+    paddingVertical: 6,
     borderTopWidth: 1,
     borderLeftWidth: 1,
     borderColor: colors.border,
