@@ -38,6 +38,8 @@ describe("the same books, saved in other ways", () => {
       "titles, gaps and a total",
       ["sep=,", "Books of March", "Account:,Cash", "", saved(",", "\n,,,\n"), "Total,,6234.56"],
     ],
+    ["a separator after each row", [HEADER, `${table[1]},`, `${table[2]},`]],
+    ["a remark beside the table", [`${HEADER},,`, `${table[1]},,ask Sam`, `${table[2]},,`]],
     ["a header on each page", [HEADER, table[1].join(), HEADER, table[2].join()]],
     [
       "Spanish",
@@ -245,7 +247,7 @@ describe("problems", () => {
       "2026-03-01,Expense,0,Fuel,Cash,,",
       "2026-03-01,Expense,10000000,Fuel,Cash,,",
       "2026-03-01,Gift,10,Fuel,Cash,,",
-      "2026-03-01,Expense,1,234.50,Fuel,Cash,,shifted",
+      "2026-03-01,Expense,1,234.50,Fuel,Cash,,",
       "2026-03-01,Expense,€10,Fuel,Cash,,",
       `2026-03-01,Expense,10,Fuel,Cash,,${"x".repeat(1001)}`,
       ",Expense,10,Fuel,Cash,,Total station",

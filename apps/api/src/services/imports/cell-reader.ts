@@ -6,6 +6,7 @@ import { textOf, valueOf } from "./reading/cells";
 import { splitDate, splitTime, type WrittenTime } from "./reading/dates";
 import { DecimalSurvey, isBlankNumber, scaled, splitNumber, type WrittenNumber } from "./reading/numbers";
 import type { Table, TableRow } from "./reading/read-table";
+import { remembering } from "./reading/remembering";
 import { answerOfWord } from "./reading/value-words";
 
 const MONEY = ["amount", "moneyOut", "moneyIn", "freight"] as const;
@@ -19,6 +20,9 @@ type Formats = { dateOrder: DateOrder; money: DecimalSign | null; measures: Deci
 
 /** Reads a row's cells in the formats that their whole columns show. What it cannot read, it throws as a RowFault. */
 export class CellReader {
+  private readonly dateIn = remembering(splitDate);
+  private readonly sharedDay = remembering(String);
+
   private constructor(
     readonly table: Table,
     private readonly formats: Formats,
@@ -61,9 +65,9 @@ export class CellReader {
 
   date(row: TableRow): { day: Day; clock: WrittenTime | null } {
     const { date, time } = row.cells;
-    const written = splitDate(date);
-    const day = written?.days[this.formats.dateOrder];
-    if (!day) throw new RowFault(valueOf(date) ? "not_a_date" : "missing", "date");
+    const written = this.dateIn(textOf(date));
+    const day = this.sharedDay(written?.days[this.formats.dateOrder] ?? "");
+    if (!written || !day) throw new RowFault(valueOf(date) ? "not_a_date" : "missing", "date");
     if (!time || !valueOf(time)) return { day, clock: written.clock };
     const clock = splitTime(time);
     if (!clock) throw new RowFault("not_a_time", "time");

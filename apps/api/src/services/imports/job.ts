@@ -26,6 +26,9 @@ export const MAX_NOTE = 1000;
 /** A date with no time is booked in the middle of its day, which no change of the clocks can move to another. */
 const MIDDAY = "12:00:00";
 
+/** `instant` is set only where the file gives an offset from UTC. */
+export type Moment = { day: Day; time: string | null; instant: Instant | null };
+
 /** A row that can be booked. It gets its id when it is. */
 export type Draft = { id: string; row: TableRow; status: ImportRow["status"]; mark: Mark };
 
@@ -38,14 +41,14 @@ export type Importer<Read extends { row: TableRow }, Item extends Draft> = {
   plan(ctx: FleetContext, job: Job, rows: Read[]): Promise<Item[]>;
   namesOf(item: Item): (Name | null)[];
   show(item: Item): ImportRow;
-  book(ctx: WriteContext, items: Item[]): Promise<void>;
+  book(ctx: WriteContext, items: Item[], job: Job): Promise<void>;
   /** Removes the records that come in these batches of ids. */
   undo(ctx: WriteContext, batches: AsyncIterable<string[]>): Promise<void>;
 };
 
 /** One file on its way in. */
 export class Job {
-  readonly zone: ZoneClock;
+  private readonly zone: ZoneClock;
 
   constructor(
     readonly fleet: FleetRow,
@@ -89,11 +92,16 @@ export class Job {
   }
 
   /** A row's day and time in the fleet's zone. Midnight is how files write a date that has no time. */
-  momentOf(row: TableRow): { day: Day; time: string | null; instant: Instant } {
+  momentOf(row: TableRow): Moment {
     const { day, clock } = this.cells.date(row);
-    if (!clock || clock.time === "00:00:00") return { day, time: null, instant: this.zone.instantAt(day, MIDDAY) };
-    if (clock.offsetMinutes === null) return { day, time: clock.time, instant: this.zone.instantAt(day, clock.time) };
+    if (!clock || clock.time === "00:00:00") return { day, time: null, instant: null };
+    if (clock.offsetMinutes === null) return { day, time: clock.time, instant: null };
     const instant = new Date(Date.parse(`${day}T${clock.time}Z`) - clock.offsetMinutes * 60_000).toISOString();
-    return { ...this.zone.read(instant), instant };
+    const local = this.zone.read(instant);
+    return { day: local.day, time: local.time, instant };
+  }
+
+  instantOf({ day, time, instant }: Moment): Instant {
+    return instant ?? this.zone.instantAt(day, time ?? MIDDAY);
   }
 }

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 
-const ITEMS_IN_A_TURN = 250;
+const ITEMS_IN_A_TURN = 100;
 const ITEMS_IN_A_SLICE = 1000;
 
 /** A loop that lets other requests run every millisecond or so. */

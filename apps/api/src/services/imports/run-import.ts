@@ -51,7 +51,11 @@ async function settle<Item extends Draft>(
 ): Promise<Item[]> {
   const closed = new Set(job.cells.has("date") ? await repos.closedMonths.ids({}) : []);
   const drafts = await job.each(planned, (draft) => {
-    if (draft.status === "duplicate") return draft;
+    if (draft.status === "duplicate") {
+      // It is a duplicate only on the account that it was given, so that choice stays on show.
+      for (const name of namesOf(draft)) if (name?.filledBy?.known) job.names.use(name, draft.row);
+      return draft;
+    }
     if (draft.status === "look_alike" && job.options.leaveOutLookAlikes) {
       job.findings.leaveOut(draft.row, "look_alike");
       return null;
@@ -69,12 +73,13 @@ async function settle<Item extends Draft>(
 
 async function book<Item extends Draft>(
   ctx: WriteContext,
+  job: Job,
   run: ImportRun,
   drafts: Item[],
   importer: Pick<Importer<Item, Item>, "book">,
 ): Promise<void> {
   await paced(drafts, (draft) => (draft.id = newId()));
-  await importer.book(ctx, drafts);
+  await importer.book(ctx, drafts, job);
   await inSlices(drafts, (some) =>
     ctx.repos.imports.rows.insert(some.map(({ id, mark }) => ({ id, importId: run.id, ...mark }))),
   );
@@ -125,7 +130,7 @@ export async function runImport<Read extends { row: TableRow }, Item extends Dra
       shape: file.shape,
       choices: choicesToRemember({ ...options, columns: file.chosenColumns }),
     };
-    await book(tx, run, fresh, importer);
+    await book(tx, job, run, fresh, importer);
     return { drafts, totals, importId: id };
   });
   return importResult({ file, ...outcome, names: job.names.unknown }, importer.show, offset);

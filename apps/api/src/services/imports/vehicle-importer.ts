@@ -42,8 +42,15 @@ export const vehicleImporter: Importer<VehicleCells, Draft & VehicleCells> = {
     const seen = new Set<string>();
     // A vehicle is known again by its plate alone, so its mark tells nothing.
     const mark = {
-      ...{ day: todayOf(ctx), amountCents: 0, incoming: false, ownerId: null },
-      ...{ reference: null, time: null, plateKey: null, noteKey: null, categoryKey: null },
+      day: todayOf(ctx),
+      amountCents: 0,
+      incoming: false,
+      ownerId: null,
+      reference: null,
+      time: null,
+      plateKey: null,
+      noteKey: null,
+      categoryKey: null,
     };
     const drafts = await job.each(vehicles, (vehicle): Draft & VehicleCells => {
       const key = plateKey(vehicle.input.plate);
@@ -56,8 +63,13 @@ export const vehicleImporter: Importer<VehicleCells, Draft & VehicleCells> = {
   },
 
   show: ({ row, status, input: { plate, model, odometerKm, note = null } }) => ({
-    ...{ type: "vehicle", line: row.line, status },
-    ...{ plate, model, odometerKm, note },
+    type: "vehicle",
+    line: row.line,
+    status,
+    plate,
+    model,
+    odometerKm,
+    note,
   }),
 
   async book(ctx, drafts) {

@@ -4,7 +4,7 @@ import { todayOf, type WriteContext } from "../../core/context";
 import { newRecord } from "../../core/records";
 import { deleteEntry } from "../../ledger/entry-writes";
 import { latestReadingsFirst, refreshVehicle } from "../../vehicles/readings";
-import type { Importer } from "../job";
+import type { Importer, Job } from "../job";
 import { idOf } from "../name-book";
 import { inSlices } from "../paced";
 import { endsOf, isRefund, type EntryDraft } from "./entry-draft";
@@ -13,29 +13,44 @@ import { readEntry, type EntryCells } from "./read-entry";
 
 type Rows = { entries: EntryRow[]; transfers: TransferRow[]; readings: ReadingRow[] };
 
-function rowsOf(ctx: WriteContext, drafts: EntryDraft[]): Rows {
+// Object.assign, since Node 20 gives each object that starts with a spread a hidden class of its own, which is slow.
+function rowsOf(ctx: WriteContext, job: Job, drafts: EntryDraft[]): Rows {
   const rows: Rows = { entries: [], transfers: [], readings: [] };
   const today = todayOf(ctx);
+  const createdBy = ctx.member.id;
   for (const draft of drafts) {
-    const { day, occurredAt, amountCents, note, volumeMl, odometerKm, fullTank } = draft.entry;
-    const record = newRecord(ctx, draft.id);
-    const line = { ...record, day, occurredAt, amountCents, note, orderId: draft.order.id, createdBy: ctx.member.id };
+    const { day, amountCents, note, volumeMl, odometerKm, fullTank } = draft.entry;
+    const occurredAt = job.instantOf(draft.entry);
+    const line = Object.assign(newRecord(ctx, draft.id), {
+      day,
+      occurredAt,
+      amountCents,
+      note,
+      createdBy,
+      orderId: draft.order.id,
+    });
     if (draft.type === "transfer") {
       const [from, to] = endsOf(draft);
-      rows.transfers.push({ ...line, fromAccountId: idOf(from), toAccountId: idOf(to) });
+      rows.transfers.push(Object.assign(line, { fromAccountId: idOf(from), toAccountId: idOf(to) }));
       continue;
     }
     const vehicleId = draft.vehicle?.id ?? draft.orderLinks?.vehicleId ?? null;
-    rows.entries.push({
-      ...line,
-      ...{ type: draft.type, refund: isRefund(draft), categoryId: idOf(draft.target), accountId: idOf(draft.account) },
-      ...{ vehicleId, volumeMl, odometerKm, customerId: null, creditCents: 0, photoIds: [] },
+    const entry = {
+      type: draft.type,
+      refund: isRefund(draft),
+      categoryId: idOf(draft.target),
+      accountId: idOf(draft.account),
+      vehicleId,
       driverMemberId: draft.driver?.id ?? draft.orderLinks?.driverMemberId ?? null,
+      volumeMl,
+      odometerKm,
       // A fuel card does not say, and a truck that stops at a pump fills up.
       fullTank: fullTank ?? (volumeMl !== null && odometerKm !== null),
-    });
+    };
+    rows.entries.push(Object.assign(line, entry, { customerId: null, creditCents: 0, photoIds: [] }));
     if (vehicleId && odometerKm !== null) {
-      rows.readings.push({ ...record, vehicleId, odometerKm, day: day < today ? day : today, source: "fuel" });
+      const reading = { vehicleId, odometerKm, day: day < today ? day : today, source: "fuel" } as const;
+      rows.readings.push(Object.assign(newRecord(ctx, draft.id), reading));
     }
   }
   return rows;
@@ -60,7 +75,16 @@ export const entryImporter: Importer<EntryCells, EntryDraft> = {
     const { day, time, amountCents, note, volumeMl, odometerKm } = draft.entry;
     const [from, to] = type === "transfer" ? endsOf(draft) : [account, null];
     return {
-      ...{ line: row.line, status, type, day, time, amountCents, note, volumeMl, odometerKm, resembles },
+      line: row.line,
+      status,
+      type,
+      day,
+      time,
+      amountCents,
+      note,
+      volumeMl,
+      odometerKm,
+      resembles,
       refund: isRefund(draft),
       category: to ? null : target.label,
       account: from.label,
@@ -69,10 +93,10 @@ export const entryImporter: Importer<EntryCells, EntryDraft> = {
     };
   },
 
-  async book(ctx, drafts) {
+  async book(ctx, drafts, job) {
     const vehicleIds = new Set<string>();
     await inSlices(drafts, async (some) => {
-      const { entries, transfers, readings } = rowsOf(ctx, some);
+      const { entries, transfers, readings } = rowsOf(ctx, job, some);
       await ctx.repos.entries.insert(entries);
       await ctx.repos.transfers.insert(transfers);
       await ctx.repos.readings.insert(readings);

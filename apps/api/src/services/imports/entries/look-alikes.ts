@@ -4,7 +4,6 @@ import { inBatches } from "../../exports/batches";
 import { oldestLinesFirst } from "../../ledger/lines";
 import { pairOff } from "../duplicates";
 import { sameDayAndAmount } from "../earlier-rows";
-import { paced } from "../paced";
 import type { EntryDraft } from "./entry-draft";
 
 type Booked = {
@@ -23,32 +22,29 @@ const movementOf = ({ entry, incoming }: EntryDraft): string =>
  * Points out the rows that the books may already hold: an entry that someone typed, of the same day and amount on the
  * same vehicle or account, or a transfer, which shows on the statements of both its accounts.
  */
-export async function markLookAlikes(
-  { repos }: FleetContext,
-  drafts: EntryDraft[],
-  importedIds: Set<string>,
-): Promise<void> {
+export async function markLookAlikes({ repos }: FleetContext, drafts: EntryDraft[]): Promise<void> {
   const fresh = drafts.filter(({ status, row }) => status === "new" && !row.decidedAlone);
+  if (fresh.length === 0) return;
   const where = sameDayAndAmount(fresh);
-  const movements = new Set<string>();
-  const open = new Set<EntryDraft>();
-  await paced(fresh, (draft) => {
-    movements.add(movementOf(draft));
-    open.add(draft);
-  });
-
+  const open = new Set(fresh);
   const booked = new Set<Booked>();
-  const consider = (line: Booked): unknown => movements.has(line.movement) && booked.add(line);
   for await (const entries of inBatches(repos.entries, where, oldestLinesFirst.by)) {
-    for (const entry of entries.filter(({ id }) => !importedIds.has(id))) {
+    const imported = new Set(await repos.imports.rows.ids({ id: { in: entries.map(({ id }) => id) } }));
+    for (const entry of entries.filter(({ id }) => !imported.has(id))) {
       const { day, accountId, vehicleId, note, createdBy } = entry;
-      consider({ movement: movementOn(day, cashEffectCents(entry)), accountId, vehicleId, note, createdBy });
+      booked.add({ movement: movementOn(day, cashEffectCents(entry)), accountId, vehicleId, note, createdBy });
     }
   }
   for await (const transfers of inBatches(repos.transfers, where, oldestLinesFirst.by)) {
     for (const { day, amountCents, fromAccountId, toAccountId, note, createdBy } of transfers) {
-      consider({ movement: movementOn(day, -amountCents), accountId: fromAccountId, vehicleId: null, note, createdBy });
-      consider({ movement: movementOn(day, amountCents), accountId: toAccountId, vehicleId: null, note, createdBy });
+      booked.add({
+        movement: movementOn(day, -amountCents),
+        accountId: fromAccountId,
+        vehicleId: null,
+        note,
+        createdBy,
+      });
+      booked.add({ movement: movementOn(day, amountCents), accountId: toAccountId, vehicleId: null, note, createdBy });
     }
   }
 

@@ -3,13 +3,14 @@ import type { OrderRow } from "../../../repositories/rows";
 import { Refusal } from "../../../utils/refusal";
 import type { FleetContext } from "../../core/context";
 import { referenceKey, textKey } from "../duplicates";
-import { markEarlier } from "../earlier-rows";
+import { inWholeDays, markEarlier } from "../earlier-rows";
 import { RowFault } from "../findings";
 import { categoryLists, loadNames } from "../fleet-names";
 import type { Job } from "../job";
 import type { Name } from "../name-book";
 import { inSlices, paced } from "../paced";
 import { valueOf } from "../reading/cells";
+import { remembering } from "../reading/remembering";
 import { directionReader, type Direction } from "./directions";
 import type { EntryDraft } from "./entry-draft";
 import { markLookAlikes } from "./look-alikes";
@@ -53,10 +54,10 @@ function decided(job: Job, { row }: EntryCells, read: Direction): Direction & { 
     if (!named(type).known) throw new Refusal("not_found", "options");
     return { type, incoming: (type === "income") !== (decision.as === "refund"), target: named(type) };
   }
-  const { type } = read;
+  const { type, incoming } = read;
   const target =
     type === "transfer" ? job.nameOf(row, "toAccount", "toAccount") : job.nameOf(row, "category", categoryLists[type]);
-  return { ...read, target };
+  return { type, incoming, target };
 }
 
 export async function planEntries(ctx: FleetContext, job: Job, entries: EntryCells[]): Promise<EntryDraft[]> {
@@ -65,6 +66,7 @@ export async function planEntries(ctx: FleetContext, job: Job, entries: EntryCel
   const orderLinks = await loadOrders(ctx, job, entries);
   const directionOf = await directionReader(job, entries);
   const currency = await commonestCurrency(entries);
+  const [keyOfPlate, keyOfCategory] = [remembering(plateKey), remembering(textKey)];
   const hasWording = cells.has("note") || cells.has("description") || cells.has("payee");
 
   const drafts = await job.each(entries, (entry): EntryDraft => {
@@ -78,7 +80,16 @@ export async function planEntries(ctx: FleetContext, job: Job, entries: EntryCel
     if (type === "transfer" && account.id && account.id === target.id) throw new RowFault("same_account");
     const plate = vehicle.value || vehicle.label;
     return {
-      ...{ id: "", status: "new", row, entry, type, incoming, target, account, order, resembles: null },
+      id: "",
+      status: "new",
+      row,
+      entry,
+      type,
+      incoming,
+      target,
+      account,
+      order,
+      resembles: null,
       vehicle: type === "transfer" ? null : vehicle,
       driver: type === "transfer" ? null : job.nameOf(row, "driver", "driver"),
       orderLinks: orderLinks.get(order.id ?? ""),
@@ -89,12 +100,15 @@ export async function planEntries(ctx: FleetContext, job: Job, entries: EntryCel
         ownerId: account.id,
         reference: referenceKey(row.cells.reference),
         time: entry.time,
-        plateKey: plate ? plateKey(plate) : cells.has("vehicle") ? "" : null,
+        plateKey: plate ? keyOfPlate(plate) : cells.has("vehicle") ? "" : null,
         noteKey: hasWording ? textKey(entry.note ?? "") : null,
-        categoryKey: cells.has("category") ? textKey(valueOf(row.cells.category)) : null,
+        categoryKey: cells.has("category") ? keyOfCategory(valueOf(row.cells.category)) : null,
       },
     };
   });
-  await markLookAlikes(ctx, drafts, await markEarlier(ctx, drafts));
+  await inWholeDays(drafts, async (some) => {
+    await markEarlier(ctx, some);
+    await markLookAlikes(ctx, some);
+  });
   return drafts;
 }

@@ -1,18 +1,15 @@
-import { entryRoutes, field, type Day, type ImportedType, type Instant } from "@waytally/shared";
+import { entryRoutes, field, type ImportedType } from "@waytally/shared";
 import type { Amount } from "../cell-reader";
 import { RowFault } from "../findings";
-import { MAX_NOTE, type Job } from "../job";
+import { MAX_NOTE, type Job, type Moment } from "../job";
 import { textOf, valueOf } from "../reading/cells";
 import type { TableRow } from "../reading/read-table";
 import { typeOfWord } from "../reading/value-words";
 import { checked, kilometres, millilitres } from "../units";
 
 /** What a row says by itself, before the fleet's names and the other rows are looked at. */
-export type EntryCells = {
+export type EntryCells = Moment & {
   row: TableRow;
-  day: Day;
-  time: string | null;
-  occurredAt: Instant;
   amountCents: number;
   negative: boolean;
   /** By the column in which its amount stands, or by a DR or CR. */
@@ -66,7 +63,7 @@ export function readEntry(row: TableRow, job: Job): EntryCells | null {
     row,
     day,
     time,
-    occurredAt: instant,
+    instant,
     amountCents: amount.cents,
     negative: amount.negative,
     side: amount.side,

@@ -6,10 +6,10 @@ import type { FleetContext, WriteContext } from "../../core/context";
 import { anyOf, newRecord } from "../../core/records";
 import { nextOrderNos, orderWording } from "../../orders/order-rows";
 import { textKey } from "../duplicates";
-import { markEarlier } from "../earlier-rows";
+import { inWholeDays, markEarlier } from "../earlier-rows";
 import { RowFault } from "../findings";
 import { loadNames } from "../fleet-names";
-import type { Draft, Importer } from "../job";
+import type { Draft, Importer, Job } from "../job";
 import { idOf, type Name } from "../name-book";
 import { inSlices } from "../paced";
 import { readOrder, type OrderCells } from "./read-order";
@@ -28,14 +28,26 @@ async function numbersInUse({ repos }: FleetContext, orders: OrderCells[]): Prom
   return used;
 }
 
-function orderRow(ctx: WriteContext, { id, order, customer, vehicle, driver }: OrderDraft, orderNo: string): OrderRow {
-  const { day, instant, places, freightCents, stage, note } = order;
+function orderRow(
+  ctx: WriteContext,
+  job: Job,
+  { id, order, customer, vehicle, driver }: OrderDraft,
+  orderNo: string,
+): OrderRow {
+  const { day, places, freightCents, stage, note } = order;
+  const instant = job.instantOf(order);
   const stops = places.map((place, at) => ({ place, kind: at === 0 ? "load" : "unload" }) as const);
   return {
     ...newRecord(ctx, id),
     ...orderWording(orderNo, stops),
-    ...{ customerId: idOf(customer), vehicleId: idOf(vehicle), driverMemberId: idOf(driver) },
-    ...{ day, freightCents, note, photoIds: [], settlementId: null },
+    customerId: idOf(customer),
+    vehicleId: idOf(vehicle),
+    driverMemberId: idOf(driver),
+    day,
+    freightCents,
+    note,
+    photoIds: [],
+    settlementId: null,
     status: stage && stage !== "cancelled" ? stage : "accepted",
     cancelled: stage === "cancelled",
     completedAt: stage === "completed" ? (instant < ctx.now ? instant : ctx.now) : null,
@@ -60,35 +72,52 @@ export const orderImporter: Importer<OrderCells, OrderDraft> = {
       const customer = job.nameOf(row, "customer", "customer");
       const vehicle = job.nameOf(row, "vehicle", "vehicle");
       return {
-        ...{ id: "", row, order, customer, vehicle, driver: job.nameOf(row, "driver", "driver") },
+        id: "",
+        row,
+        order,
+        customer,
+        vehicle,
+        driver: job.nameOf(row, "driver", "driver"),
         status: used.has(key) ? "duplicate" : "new",
         mark: {
-          ...{ day, amountCents: freightCents ?? 0, incoming: true, ownerId: customer.id },
-          ...{ reference: textKey(places.join()), plateKey: plateKey(vehicle.label ?? "") },
-          ...{ time: null, noteKey: null, categoryKey: null },
+          day,
+          amountCents: freightCents ?? 0,
+          incoming: true,
+          ownerId: customer.id,
+          reference: textKey(places.join()),
+          plateKey: plateKey(vehicle.label ?? ""),
+          time: null,
+          noteKey: null,
+          categoryKey: null,
         },
       };
     });
-    await markEarlier(
-      ctx,
-      drafts.filter(({ order }) => !order.orderNo),
-    );
+    const unnumbered = drafts.filter(({ order }) => !order.orderNo);
+    await inWholeDays(unnumbered, (some) => markEarlier(ctx, some));
     return drafts;
   },
 
   show: ({ row, status, order: { day, orderNo, places, freightCents, note }, customer, vehicle }) => ({
-    ...{ type: "order", line: row.line, status, day, orderNo, note },
-    ...{ customer: customer.label, plate: vehicle.label, route: places.join(" → "), amountCents: freightCents },
+    type: "order",
+    line: row.line,
+    status,
+    day,
+    orderNo,
+    note,
+    customer: customer.label,
+    plate: vehicle.label,
+    route: places.join(" → "),
+    amountCents: freightCents,
   }),
 
-  async book(ctx, drafts) {
+  async book(ctx, drafts, job) {
     // The file's own numbers go in first, so that the server's step over them.
     const groups = groupBy(drafts, ({ order }) => (order.orderNo ? "" : monthOf(order.day)));
     for (const month of [...groups.keys()].sort()) {
       await inSlices(groups.get(month) ?? [], async (some) => {
         const numbers = month ? await nextOrderNos(ctx, month, some.length) : [];
         await ctx.repos.orders.insert(
-          some.map((draft, at) => orderRow(ctx, draft, draft.order.orderNo ?? numbers[at] ?? "")),
+          some.map((draft, at) => orderRow(ctx, job, draft, draft.order.orderNo ?? numbers[at] ?? "")),
         );
       });
     }

@@ -1,6 +1,6 @@
-import { MAX_STOPS, type Day, type Instant, type OrderStatus } from "@waytally/shared";
+import { MAX_STOPS, type OrderStatus } from "@waytally/shared";
 import { RowFault } from "../findings";
-import { MAX_NOTE, type Job } from "../job";
+import { MAX_NOTE, type Job, type Moment } from "../job";
 import { valueOf } from "../reading/cells";
 import type { TableRow } from "../reading/read-table";
 import { statusOfWord } from "../reading/value-words";
@@ -8,11 +8,9 @@ import { statusOfWord } from "../reading/value-words";
 const MAX_ORDER_NO = 40;
 const MAX_PLACE = 200;
 
-export type OrderCells = {
+export type OrderCells = Moment & {
   row: TableRow;
   orderNo: string | null;
-  day: Day;
-  instant: Instant;
   /** The first is where it loads, and the others where it unloads. */
   places: string[];
   freightCents: number | null;
@@ -43,11 +41,14 @@ function placesOf(row: TableRow, { cells }: Job): string[] {
 
 export function readOrder(row: TableRow, job: Job): OrderCells {
   const { cells } = job;
-  const { day, instant } = job.momentOf(row);
+  const { day, time, instant } = job.momentOf(row);
   const freight = cells.amount(row, "freight");
   if (freight?.negative && freight.cents) throw new RowFault("out_of_range", "freight");
   return {
-    ...{ row, day, instant },
+    row,
+    day,
+    time,
+    instant,
     orderNo: cells.text(row, "orderNo", MAX_ORDER_NO) || null,
     places: placesOf(row, job),
     freightCents: freight?.cents || null,

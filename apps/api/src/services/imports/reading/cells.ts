@@ -3,7 +3,14 @@ export type NumberCell = { digits: string; shownAsCents: boolean };
 /** Date and time cells arrive as ISO text. */
 export type Cell = string | NumberCell;
 
-export type SheetRow = { line: number; cells: Cell[]; openQuote?: boolean };
+export type SheetRow = {
+  line: number;
+  /** Up to the last one that is not empty. */
+  cells: Cell[];
+  /** In a text file: how many cells the line has, the empty ones too. */
+  width?: number;
+  openQuote?: boolean;
+};
 
 /** Rows come in small batches, with a turn of the event loop between them. Empty rows are passed over. */
 export type Sheet = { name: string; rows: () => AsyncIterable<SheetRow[]> };

@@ -6,7 +6,7 @@ import { cleanText, MAX_ROW_BYTES, type Sheet, type SheetRow } from "./cells";
 
 export const separators = [",", ";", "\t", "|"];
 
-const CHUNK_BYTES = 8 * 1024;
+const CHUNK_LENGTH = 8 * 1024;
 /** A spreadsheet can save all of its 1,048,576 rows, the empty ones too. */
 const MAX_LINES = 1_100_000;
 const LINE_END = /\r\n|\n|\r/;
@@ -29,10 +29,10 @@ function unguarded(raw: string): string {
   return text.startsWith("'") ? text.replace(/^'(?='*[=+\-@＝＋－＠])/, "") : text;
 }
 
-async function* csvRows(utf8: Buffer, separator: string): AsyncGenerator<SheetRow[]> {
+async function* csvRows(text: string, separator: string): AsyncGenerator<SheetRow[]> {
   const batch: SheetRow[] = [];
   let line = 1;
-  let rowStart = 0;
+  let sinceLastRow = 0;
   let tooWide = false;
 
   const parser = parse({
@@ -49,20 +49,24 @@ async function* csvRows(utf8: Buffer, separator: string): AsyncGenerator<SheetRo
     cells.length = cells.findLastIndex(Boolean) + 1;
     tooWide ||= cells.length > MAX_IMPORT_COLUMNS;
     const breaks = record.reduce((sum, cell) => sum + (LINE_END.test(cell) ? cell.split(LINE_END).length - 1 : 0), 0);
-    if (cells.length > 0) batch.push({ line, cells, openQuote: breaks > 0 && swallowedRows(record, separator) });
+    if (cells.length > 0)
+      batch.push({ line, cells, width: record.length, openQuote: breaks > 0 && swallowedRows(record, separator) });
     line += 1 + breaks;
-    rowStart = parser.info.bytes;
+    sinceLastRow = 0;
   });
   await nextTurn();
 
-  for (let at = 0; at < utf8.length; at += CHUNK_BYTES) {
-    const chunk = utf8.subarray(at, at + CHUNK_BYTES);
+  for (let at = 0; at < text.length;) {
+    const splitsPair = (text.codePointAt(at + CHUNK_LENGTH - 1) ?? 0) > 0xffff;
+    const chunk = text.slice(at, at + CHUNK_LENGTH + Number(splitsPair));
+    at += chunk.length;
+    sinceLastRow += chunk.length;
     const failure = await new Promise<unknown>((resolve) => {
-      if (at + CHUNK_BYTES < utf8.length) parser.write(chunk, resolve);
+      if (at < text.length) parser.write(chunk, resolve);
       else parser.end(chunk, (error?: Error) => resolve(error));
     });
     await nextTurn();
-    if (tooWide || at - rowStart > MAX_ROW_BYTES) throw new Refusal("file_too_wide");
+    if (tooWide || sinceLastRow > MAX_ROW_BYTES) throw new Refusal("file_too_wide");
     if (line > MAX_LINES) throw new Refusal("file_too_many_rows");
     // With these options, quotes are the only thing that the parser can fail on.
     if (failure) batch.push({ line, cells: [], openQuote: true });
@@ -71,6 +75,6 @@ async function* csvRows(utf8: Buffer, separator: string): AsyncGenerator<SheetRo
   }
 }
 
-export function csvSheet(utf8: Buffer, separator: string): Sheet {
-  return { name: "", rows: () => csvRows(utf8, separator) };
+export function csvSheet(text: string, separator: string): Sheet {
+  return { name: "", rows: () => csvRows(text, separator) };
 }

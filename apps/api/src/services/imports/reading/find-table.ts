@@ -19,6 +19,7 @@ export type FoundTable = {
   /** 0 where the rows have no header. */
   headerLine: number;
   header: Cell[];
+  headerWidth: SheetRow["width"];
   sample: SheetRow[];
   /** How many of the headers are known. */
   score: number;
@@ -57,15 +58,23 @@ async function findHeader(kind: ImportKind, sheet: Sheet, chosenLine?: number): 
   const found = score >= 2 ? head[scores.indexOf(score)] : isData ? undefined : firstFull;
 
   const headerLine = chosenLine ?? found?.line ?? 0;
-  const header = head.find(({ line }) => line === headerLine)?.cells ?? [];
-  return { sheet, headerLine, header, sample: head.filter(({ line }) => line > headerLine), score, evenCells };
+  const { cells: header = [], width: headerWidth } = head.find(({ line }) => line === headerLine) ?? {};
+  return {
+    sheet,
+    headerLine,
+    header,
+    headerWidth,
+    sample: head.filter(({ line }) => line > headerLine),
+    score,
+    evenCells,
+  };
 }
 
 function textSheets(bytes: Buffer, label = "utf-8"): Sheet[] {
   const encoding = normalizeEncoding(label);
   if (!encoding || encoding === "replacement") throw new Refusal("encoding_unknown");
-  const utf8 = Buffer.from(legacyHookDecode(bytes, encoding));
-  return separators.map((separator) => csvSheet(utf8, separator));
+  const text = legacyHookDecode(bytes, encoding);
+  return separators.map((separator) => csvSheet(text, separator));
 }
 
 /** Finds the table in a file: its sheet or separator, and its header among any title rows. */

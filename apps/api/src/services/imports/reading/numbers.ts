@@ -55,6 +55,9 @@ function fromWorkbook(digits: string, rounded: boolean): WrittenNumber | null {
 export function splitNumber(cell: Cell): WrittenNumber | null {
   if (typeof cell === "object") return fromWorkbook(cell.digits, cell.shownAsCents);
   if (cell.length > 60) return null;
+  if (/^\d+(\.\d\d?)?$/.test(cell)) {
+    return { body: cell, negative: false, unit: "", side: null, sign: cell.includes(".") ? "." : null, rounded: false };
+  }
   const text = cell.normalize("NFKC").replace(/[−–]/g, "-").replace(/’/g, "'").replace(/^'/, "").toLowerCase();
   if (/^[-+]?\d([.,]\d+)?e[-+]?\d{1,2}$/.test(text)) return fromWorkbook(text.replace(",", "."), false);
 

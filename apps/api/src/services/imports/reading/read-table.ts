@@ -11,6 +11,7 @@ import { isGarbled, rowText, shorten, textOf, valueOf, type Cell, type SheetRow 
 import type { Matching } from "./columns";
 import { DateSurvey, splitDate } from "./dates";
 import type { FoundTable } from "./find-table";
+import { remembering } from "./remembering";
 import { SummarySpotter } from "./summary-rows";
 import { isFailedWord } from "./value-words";
 
@@ -78,18 +79,31 @@ function ruleFinder(rules: ImportOptions["rules"] = []): (row: SheetRow) => RowD
   };
 }
 
+/**
+ * In text, a separator inside a value shifts the cells after it, and makes its line wider than the header. Some banks
+ * end every line but the header with a separator, which shifts nothing.
+ */
+function shiftSpotter({ headerWidth = Infinity, sample }: FoundTable): (row: SheetRow) => boolean {
+  const widths = sample.map(({ width = 0 }) => width).sort((a, b) => a - b);
+  const usualWidth = Math.max(headerWidth, widths[Math.floor((widths.length - 1) / 2)] ?? 0);
+  return ({ cells, width = 0 }) => cells.length > headerWidth || width > usualWidth;
+}
+
 /** Reads the rows under the header in one pass, keeping only what the import needs of each. */
 export async function readTable(found: FoundTable, matching: Matching, options: ImportOptions): Promise<Table> {
-  const fields = Object.entries(matching) as [ImportField, number][];
+  const fields = Object.entries(matching).map(([field, column]) => ({
+    field: field as ImportField,
+    column,
+    shared: remembering(String),
+  }));
   const ownDecisions = new Map(options.lines?.map(({ line, decision }) => [line, decision]));
   const ruleFor = ruleFinder(options.rules);
   const summaries = new SummarySpotter(found.header, matching);
   const tally = new ValueTally();
   const dates = new DateSurvey();
+  const dateIn = remembering(splitDate);
   const rows: TableRow[] = [];
-  // In text, a cell past the last header means that a separator inside a value has shifted the row.
-  const width = found.sheet.name === "" && found.header.length > 0 ? found.header.length : Infinity;
-  const widest = Math.max(width, ...fields.map(([, column]) => column + 1));
+  const isShifted = shiftSpotter(found);
   let garbled = found.header.some(isGarbled) ? rowText(found.header) : null;
   let characters = 0;
 
@@ -103,17 +117,17 @@ export async function readTable(found: FoundTable, matching: Matching, options: 
         decision: own ?? ruleFor(source),
         decidedAlone: own !== undefined,
         summary: null,
-        fault: source.openQuote ? "open_quote" : source.cells.length > widest ? "extra_cells" : null,
+        fault: source.openQuote ? "open_quote" : isShifted(source) ? "extra_cells" : null,
       };
-      for (const [field, column] of fields) {
+      for (const { field, column, shared } of fields) {
         const cell = source.cells[column] ?? "";
-        row.cells[field] = cell;
+        row.cells[field] = typeof cell === "string" ? shared(cell) : cell;
         characters += textOf(cell).length;
         if (!isGarbled(cell)) continue;
         row.fault = "garbled";
         garbled ??= shorten(textOf(cell), 200);
       }
-      const date = splitDate(row.cells.date);
+      const date = dateIn(textOf(row.cells.date));
       if (date) dates.add(row.cells.date, date);
       if (!source.openQuote) summaries.inspect(row, source.cells, date !== null);
       if (row.summary === null) tally.add(source.cells);
