@@ -23,4 +23,4 @@ export function firstStep(result: ImportResult): Step {
 
 /** Whether the second step has anything to show. */
 export const hasDetails = (result: ImportResult): boolean =>
-  result.names.length > 0 || formatQuestions.some((key) => result.options[key] ?? exampleFor(result, key));
+  result.questions.length > 0 || result.names.length > 0 || formatQuestions.some((key) => result.options[key]);

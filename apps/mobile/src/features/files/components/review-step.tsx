@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { Banner } from "@/components/ui";
+import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useCounted } from "../hooks/use-counted";
 import type { Preview } from "../hooks/use-preview";
@@ -14,6 +15,8 @@ export function ReviewStep({ preview, onStep }: Props): ReactNode {
   const { t } = useTranslation();
   const counted = useCounted();
   const { kind, result, options, change } = preview;
+  // Two accounts at one bank have statements of the same shape.
+  const account = useLookups().accountById.get(options.defaults?.account ?? "");
   const back = (step: Step) => ({ label: t("files.change"), onPress: () => onStep(step) });
   const toggle = (option: "leaveOutProblems" | "leaveOutLookAlikes") => ({
     label: t(options[option] ? "common.undo" : "files.decide.left_out"),
@@ -47,7 +50,13 @@ export function ReviewStep({ preview, onStep }: Props): ReactNode {
       {options.leaveOutLookAlikes && (
         <Banner tone="info" text={t("files.review.leftOutLookAlikes")} action={toggle("leaveOutLookAlikes")} />
       )}
-      {result.remembered && <Banner tone="info" text={t("files.remembered")} action={back("columns")} />}
+      {result.remembered && (
+        <Banner
+          tone="info"
+          text={account ? t("files.rememberedAccount", { name: account.name }) : t("files.remembered")}
+          action={back(account ? "details" : "columns")}
+        />
+      )}
       <ValueRules preview={preview} />
       <RowLists preview={preview} />
     </>

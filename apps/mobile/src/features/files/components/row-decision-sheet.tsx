@@ -8,16 +8,22 @@ import { useNameChoices } from "../hooks/use-name-choices";
 import type { Preview } from "../hooks/use-preview";
 
 /** A line of the file, with its row if it could be read. */
-export type ChosenLine = { line: number; row?: ImportRow };
+export type ChosenLine = { line: number; row?: ImportRow; forcible?: boolean };
 
 type Props = ChosenLine & { preview: Preview; visible: boolean; onClose: () => void };
 
-export function RowDecisionSheet({ preview: { kind, options, change }, line, row, ...sheet }: Props): ReactNode {
+export function RowDecisionSheet({
+  preview: { kind, options, change },
+  line,
+  row,
+  forcible,
+  ...sheet
+}: Props): ReactNode {
   const { t } = useTranslation();
-  const offered = useDecisions(kind)(row);
   const { account } = useNameChoices(kind);
   const decided = options.lines ?? [];
   const current = decided.find((each) => each.line === line);
+  const offered = useDecisions(kind)(row, forcible || current?.decision.as === "read");
 
   const decide = (key: string | null) => {
     const decision = offered.find(({ value }) => value === key)?.decision;

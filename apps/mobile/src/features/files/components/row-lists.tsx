@@ -1,9 +1,10 @@
 import { PREVIEW_ROWS, type ImportResult } from "@waytally/shared";
 import { useEffect, useState, type ReactNode } from "react";
-import { Card, ChoiceChips, IconButton, ListRow, Row, Text } from "@/components/ui";
+import { Card, ChoiceChips, IconButton, ListRow, Row, Stack, Text } from "@/components/ui";
 import { useDisclosure, useFormat } from "@/hooks";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
+import { isForcible } from "../decisions";
 import type { Preview } from "../hooks/use-preview";
 import { ReadRows } from "./read-rows";
 import { RowDecisionSheet, type ChosenLine } from "./row-decision-sheet";
@@ -51,19 +52,23 @@ export function RowLists({ preview }: Props): ReactNode {
 
   return (
     <>
-      <ChoiceChips
-        label={t("files.review.lists")}
-        options={filled.map((value) => ({
-          value,
-          label: `${t(`files.review.${value}`)} ${format.number(lengths[value])}`,
-        }))}
-        value={list}
-        onChange={(value) => setWanted({ list: value, start: 0 })}
-      />
-      <Row wrap justify="space-between" gap="none">
-        <Text variant="small" color="muted">
-          {t("files.review.hint")}
-        </Text>
+      {filled.some((each) => each !== "rows") && (
+        <ChoiceChips
+          label={t("files.review.lists")}
+          options={filled.map((value) => ({
+            value,
+            label: `${t(`files.review.${value}`)} ${format.number(lengths[value])}`,
+          }))}
+          value={list}
+          onChange={(value) => setWanted({ list: value, start: 0 })}
+        />
+      )}
+      <Row>
+        <Stack grow>
+          <Text variant="caption" color="muted">
+            {t("files.review.hint")}
+          </Text>
+        </Stack>
         <AddRuleButton preview={preview} />
       </Row>
       {list === "problems" ? (
@@ -75,7 +80,7 @@ export function RowLists({ preview }: Props): ReactNode {
               tone="negative"
               title={t(`files.problem.${code}`)}
               subtitle={dotted(t("files.line", { line }), field && t(`files.field.${field}`), value)}
-              onPress={() => open({ line })}
+              onPress={() => open({ line, forcible: code === "extra_cells" })}
             />
           ))}
         </Card>
@@ -86,12 +91,16 @@ export function RowLists({ preview }: Props): ReactNode {
               key={line}
               title={t(`files.reason.${reason}`)}
               subtitle={dotted(t("files.line", { line }), text)}
-              onPress={() => open({ line })}
+              onPress={() => open({ line, forcible: reason !== "neither" && reason !== "problem" })}
             />
           ))}
         </Card>
       ) : (
-        <ReadRows kind={kind} rows={page(result[list])} onPress={(row) => open({ line: row.line, row })} />
+        <ReadRows
+          kind={kind}
+          rows={page(result[list])}
+          onPress={(row) => open({ line: row.line, row, forcible: isForcible(row) })}
+        />
       )}
       {lengths[list] > PAGE_ROWS && (
         <Row justify="center">

@@ -7,7 +7,7 @@ import { useNameChoices } from "./use-name-choices";
 export type DecisionOption = Option & { decision: RowDecision };
 
 /** The ways in which rows can be booked. For a row that was read, only those that move its money the same way. */
-export function useDecisions(kind: ImportKind): (row?: ImportRow) => DecisionOption[] {
+export function useDecisions(kind: ImportKind): (row?: ImportRow, forcible?: boolean) => DecisionOption[] {
   const { t } = useTranslation();
   const { account, expenseCategory, incomeCategory } = useNameChoices(kind);
 
@@ -30,9 +30,7 @@ export function useDecisions(kind: ImportKind): (row?: ImportRow) => DecisionOpt
     ];
   }
 
-  return (row) => {
-    // An order's number and a plate cannot be in the books twice.
-    const forcible = row ? row.status !== "new" && ("refund" in row || ("orderNo" in row && !row.orderNo)) : false;
+  return (row, forcible = false) => {
     const general = [option({ as: "left_out" }, "remove-circle-outline")];
     if (forcible) general.push(option({ as: "read" }, "checkmark-circle-outline"));
     if (kind !== "entries") return general;

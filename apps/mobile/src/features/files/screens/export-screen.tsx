@@ -5,6 +5,7 @@ import { useToday } from "@/hooks";
 import { useTranslation } from "@/i18n";
 import { rangePresets } from "@/lib/range-presets";
 import { useCan } from "@/store/session-store";
+import { useWide } from "@/theme";
 import { ExportButton, type ExportKind } from "../components/export-button";
 import { FleetArchiveButton } from "../components/fleet-archive-button";
 import { useFileDownload } from "../hooks/use-file-download";
@@ -13,13 +14,19 @@ const ALL_DAYS: DayRange = { from: "1970-01-01", to: "2099-12-31" };
 
 export function ExportScreen(): ReactNode {
   const { t } = useTranslation();
+  const wide = useWide();
   const can = useCan();
   const today = useToday();
   const [range, setRange] = useState<Partial<DayRange>>(rangePresets(today).thisYear);
   const journal = useFileDownload(routes.exports.journal);
 
   const row = (kind: ExportKind, icon: IconName, button: ReactNode) => (
-    <ListRow icon={icon} title={t(`files.export.${kind}`)} subtitle={t(`files.export.${kind}Hint`)} action={button} />
+    <ListRow
+      icon={wide ? icon : undefined}
+      title={t(`files.export.${kind}`)}
+      subtitle={t(`files.export.${kind}Hint`)}
+      action={button}
+    />
   );
 
   return (
