@@ -32,7 +32,7 @@ test("an advance opens the driver's account, counts on the order, and can be cor
   await expect(page.getByRole("heading", { name: "History" })).toBeVisible();
   await button(page, "Delete").click();
   await page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
-  await expect(page.getByText("No lines yet")).toBeVisible();
+  await expect(page.getByText("No entries yet")).toBeVisible();
   expect(await fleet.balanceOf(bank)).toBe(10_000_000);
 });
 
