@@ -27,6 +27,36 @@ onBothStores("reports", (server) => {
     });
   });
 
+  it("ties within each reply while others are booking", async () => {
+    const { admin, order, spend, receive } = await newFleet(server);
+    const { id: orderId } = await order(1_000_00, { day: june.from });
+    const sale = await admin.categories.create({ name: "Sale", type: "income", outsideTrading: true });
+    let booking = true;
+    const book = async () => {
+      for (let round = 0; round < 30; round++) {
+        await Promise.all([spend(1_00, { orderId, ...inJune }), receive(3_00, { categoryId: sale.id, ...inJune })]);
+      }
+    };
+    const gaps = [
+      () => admin.reports.vehicleCosts(june).then((costs) => costs.unassignedCostCents),
+      () =>
+        admin.reports.overview({ month: "2026-06" }).then((month) => month.balanceCents - month.trend[5].balanceCents),
+      () =>
+        admin.reports
+          .periods({ by: "month", ...june })
+          .then(({ totals }) => totals.incomeCents - totals.outsideIncomeCents),
+      () => admin.orders.list().then(({ totals, items }) => totals.expenseCents - items[0].figures.expenseCents),
+    ];
+    const seen = new Set();
+    await Promise.all([
+      book().finally(() => (booking = false)),
+      ...gaps.map(async (gap) => {
+        while (booking) seen.add(await gap());
+      }),
+    ]);
+    expect([...seen]).toEqual([0]);
+  });
+
   it("gives each of six months its own balance", async () => {
     const { admin, spend, receive } = await newFleet(server);
     await spend(9_00, { occurredAt: noonOf("2025-08-31") });

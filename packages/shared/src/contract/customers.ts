@@ -30,7 +30,7 @@ const customers = resourceRoutes({
 
 export const customerRoutes = defineRoutes({
   ...customers,
-  get: { ...customers.get, output: customerDetailSchema },
+  get: { ...customers.get, snapshot: true, output: customerDetailSchema },
   update: { ...customers.update, output: customerDetailSchema },
   merge: {
     ...customers.create,

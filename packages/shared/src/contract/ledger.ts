@@ -33,6 +33,7 @@ export const ledgerRoutes = defineRoutes({
     summary: "Sum every line that matches a filter. With `orderId`, a joint payment counts as that order's share",
     access: "records.read",
     topics: ["books"],
+    snapshot: true,
     input: z.object(ledgerFilters).check(rangeInOrder),
     output: z.object({ incomeCents: z.number(), expenseCents: z.number(), transferCents: z.number() }),
   },

@@ -123,6 +123,7 @@ export const orderRoutes = defineRoutes({
   ...orders,
   list: {
     ...orders.list,
+    snapshot: true,
     input: orders.list.input.check(rangeInOrder),
     output: pageOf(orderSchema).extend({ totals: orderTotalsSchema.nullable() }),
   },

@@ -81,7 +81,7 @@ const fillSchema = z.object({
 });
 export type Fill = z.infer<typeof fillSchema>;
 
-const report = { method: "GET", access: "books.read", topics: ["books"] } as const;
+const report = { method: "GET", access: "books.read", topics: ["books"], snapshot: true } as const;
 
 export const reportRoutes = defineRoutes({
   overview: {

@@ -20,6 +20,8 @@ export type Route = {
   input: z.ZodObject;
   /** A file is sent without the envelope. */
   output: z.ZodType | "file";
+  /** A read whose figures come from several queries and must tie, so that all of them see one moment's books. */
+  snapshot?: true;
   /** The body is multipart: these files, with the input as text fields. */
   upload?: { field: string; maxFiles: number; maxBytes: number };
 };

@@ -98,6 +98,7 @@ export const settlementRoutes = defineRoutes({
   preview: {
     ...get,
     path: "/members/:id/settlement-preview",
+    snapshot: true,
     summary: "Read a driver's cash and unpaid trips for a period",
     input: idInput.extend(shape.range).check(rangeInOrder),
     output: z.object({

@@ -33,7 +33,7 @@ export const statementRefusals = defineRefusals({
   statement_too_long: [400, "The statement would be too long. Choose a shorter period."],
 });
 
-const statement = { method: "GET", access: "books.read", topics: ["books"] } as const;
+const statement = { method: "GET", access: "books.read", topics: ["books"], snapshot: true } as const;
 
 export const statementRoutes = defineRoutes({
   account: {

@@ -54,6 +54,8 @@ async function demandStillAdmin(tx: WriteContext): Promise<void> {
 
 function run(binding: Binding, ctx: Context, input: Record<string, unknown>): Promise<unknown> {
   const { route, read } = binding;
+  if ("fleet" in ctx && route.snapshot)
+    return ctx.store.snapshot(ctx.scope, (repos) => call(binding, { ...ctx, repos }, input));
   if (!("fleet" in ctx) || route.method === "GET" || route.upload) return call(binding, ctx, input);
   return writing(ctx, route.topics, async (tx) => {
     if (route.access === "fleet.manage") await demandStillAdmin(tx);

@@ -104,17 +104,16 @@ export const settlementService: Services<Routes["settlements"]> = {
 
   get: ({ repos }, { id }) => existing(repos.settlements, id),
 
-  preview: ({ store, scope }, { id: driverMemberId, ...day }) =>
-    store.snapshot(scope, async (repos) => {
-      const unpaid = { driverMemberId, day, cancelled: false, settlementId: null };
-      const [, cash, orders, [lastTerms = null]] = await Promise.all([
-        existing(repos.members, driverMemberId),
-        driverCash(repos, driverMemberId, day),
-        repos.orders.find(unpaid, { sort: oldestOrdersFirst, limit: MAX_SETTLED_ORDERS }),
-        repos.settlements.find({ driverMemberId }, { sort: latestFirst, limit: 1 }),
-      ]);
-      return { ...cash, trips: orders.map(tripOf), lastTerms };
-    }),
+  preview: async ({ repos }, { id: driverMemberId, ...day }) => {
+    const unpaid = { driverMemberId, day, cancelled: false, settlementId: null };
+    const [, cash, orders, [lastTerms = null]] = await Promise.all([
+      existing(repos.members, driverMemberId),
+      driverCash(repos, driverMemberId, day),
+      repos.orders.find(unpaid, { sort: oldestOrdersFirst, limit: MAX_SETTLED_ORDERS }),
+      repos.settlements.find({ driverMemberId }, { sort: latestFirst, limit: 1 }),
+    ]);
+    return { ...cash, trips: orders.map(tripOf), lastTerms };
+  },
 
   async create(ctx, asked) {
     const { driverMemberId, from, to, payBasis, payRate, returnCents } = asked;

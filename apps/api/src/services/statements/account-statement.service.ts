@@ -16,28 +16,27 @@ function laterThatDay({ day, occurredAt, id }: LedgerLine): Where<Move> {
   return { day, occurredAt: { from: occurredAt }, any: [{ occurredAt: { not: occurredAt } }, sameMoment] };
 }
 
-/** Balances are worked back from today's, in one snapshot, so the newest page costs the same however old the account. */
-export const accountStatement: Service<Routes["statements"]["account"]> = (
-  { store, scope },
+/** Balances are worked back from today's, so the newest page costs the same however old the account. */
+export const accountStatement: Service<Routes["statements"]["account"]> = async (
+  { repos },
   { id, from, to, ...page },
-) =>
-  store.snapshot(scope, async (repos) => {
-    const net = async (lines: Where<Move>): Promise<number> =>
-      sumOf(await repos.sums.moves({ where: { ...lines, accountId: id }, by: [], of: ["cents"] }), (sum) => sum.cents);
-    const [account, { items, nextCursor }, sinceStart, inRange] = await Promise.all([
-      existing(repos.accounts, id),
-      ledgerWhere(repos, { accountId: id, from, to }).then((where) => ledgerPage(repos, where, page)),
-      net({ day: { from } }),
-      net({ day: { from, to } }),
-    ]);
-    const [top] = items;
-    const later = top ? await Promise.all([net({ day: { from: shiftDay(top.day, 1) } }), net(laterThatDay(top))]) : [];
-    let balanceCents = later.reduce((balance, change) => balance - change, account.balanceCents);
-    const lines = items.map((line) => {
-      const stated = { line, changeCents: changeBy(line, id), balanceCents };
-      balanceCents -= stated.changeCents;
-      return stated;
-    });
-    const openingCents = account.balanceCents - sinceStart;
-    return { items: lines, nextCursor, openingCents, closingCents: openingCents + inRange };
+) => {
+  const net = async (lines: Where<Move>): Promise<number> =>
+    sumOf(await repos.sums.moves({ where: { ...lines, accountId: id }, by: [], of: ["cents"] }), (sum) => sum.cents);
+  const [account, { items, nextCursor }, sinceStart, inRange] = await Promise.all([
+    existing(repos.accounts, id),
+    ledgerWhere(repos, { accountId: id, from, to }).then((where) => ledgerPage(repos, where, page)),
+    net({ day: { from } }),
+    net({ day: { from, to } }),
+  ]);
+  const [top] = items;
+  const later = top ? await Promise.all([net({ day: { from: shiftDay(top.day, 1) } }), net(laterThatDay(top))]) : [];
+  let balanceCents = later.reduce((balance, change) => balance - change, account.balanceCents);
+  const lines = items.map((line) => {
+    const stated = { line, changeCents: changeBy(line, id), balanceCents };
+    balanceCents -= stated.changeCents;
+    return stated;
   });
+  const openingCents = account.balanceCents - sinceStart;
+  return { items: lines, nextCursor, openingCents, closingCents: openingCents + inRange };
+};

@@ -33,48 +33,47 @@ async function debtAfter({ sums }: FleetRepos, customerId: string, day: Day): Pr
   return today - sumOf(later, (sum) => sum.cents);
 }
 
-export const customerStatement: Service<Routes["statements"]["customer"]> = (
-  { store, scope },
+export const customerStatement: Service<Routes["statements"]["customer"]> = async (
+  { repos },
   { id: customerId, from, to },
-) =>
-  store.snapshot(scope, async (repos) => {
-    const [customer, charges, closingCents] = await Promise.all([
-      existing(repos.customers, customerId),
-      repos.sums.charges({ where: { customerId, day: { from, to } }, by: ["kind", "id"], of: [] }),
-      debtAfter(repos, customerId, to),
-    ]);
-    if (charges.length > MAX_STATEMENT_LINES) throw new Refusal("statement_too_long", "from");
-    const charged = (kind: Charge["kind"]): { id: { in: string[] } } => ({
-      id: { in: charges.flatMap((charge) => (charge.kind === kind ? charge.id : [])) },
-    });
-    const [orders, payments, adjustments] = await Promise.all([
-      repos.orders.find(charged("order"), { sort: oldestOrdersFirst }),
-      repos.entries.find(charged("payment"), { sort: oldestLinesFirst }),
-      repos.adjustments.find(charged("adjustment"), { sort: oldestFirst }),
-    ]);
-    const adjusted = await repos.orders.find({ id: { in: adjustments.map(({ orderId }) => orderId) } });
-    const numberOf = new Map(adjusted.map((order) => [order.id, order.orderNo]));
-
-    const lines = [
-      ...orders.map(({ id, day, orderNo, stops, freightCents }): Line => {
-        const source = { orderId: id, entryId: null, reference: orderNo };
-        return { day, kind: "order", ...source, detail: routeLabel(stops), amountCents: freightCents ?? 0 };
-      }),
-      ...adjustments.map(({ day, reason, orderId, amountCents }): Line => {
-        const source = { orderId, entryId: null, reference: numberOf.get(orderId) ?? "" };
-        return { day, kind: reason, ...source, detail: "", amountCents };
-      }),
-      // The office's own notes stay off a paper that goes to the customer.
-      ...payments.map((payment): Line => {
-        const reference = payment.orderNo ?? payment.allocations.map((share) => share.orderNo).join(", ");
-        const kind = payment.refund ? "refund" : "payment";
-        const source = { orderId: payment.orderId, entryId: payment.id, reference };
-        return { day: payment.day, kind, ...source, detail: "", amountCents: -signedCents(payment) };
-      }),
-    ].sort((a, b) => a.day.localeCompare(b.day));
-
-    const openingCents = closingCents - sumOf(lines, (line) => line.amountCents);
-    let balanceCents = openingCents;
-    const stated = lines.map((line) => ({ ...line, balanceCents: (balanceCents += line.amountCents) }));
-    return { customer: customer.name, openingCents, lines: stated, closingCents };
+) => {
+  const [customer, charges, closingCents] = await Promise.all([
+    existing(repos.customers, customerId),
+    repos.sums.charges({ where: { customerId, day: { from, to } }, by: ["kind", "id"], of: [] }),
+    debtAfter(repos, customerId, to),
+  ]);
+  if (charges.length > MAX_STATEMENT_LINES) throw new Refusal("statement_too_long", "from");
+  const charged = (kind: Charge["kind"]): { id: { in: string[] } } => ({
+    id: { in: charges.flatMap((charge) => (charge.kind === kind ? charge.id : [])) },
   });
+  const [orders, payments, adjustments] = await Promise.all([
+    repos.orders.find(charged("order"), { sort: oldestOrdersFirst }),
+    repos.entries.find(charged("payment"), { sort: oldestLinesFirst }),
+    repos.adjustments.find(charged("adjustment"), { sort: oldestFirst }),
+  ]);
+  const adjusted = await repos.orders.find({ id: { in: adjustments.map(({ orderId }) => orderId) } });
+  const numberOf = new Map(adjusted.map((order) => [order.id, order.orderNo]));
+
+  const lines = [
+    ...orders.map(({ id, day, orderNo, stops, freightCents }): Line => {
+      const source = { orderId: id, entryId: null, reference: orderNo };
+      return { day, kind: "order", ...source, detail: routeLabel(stops), amountCents: freightCents ?? 0 };
+    }),
+    ...adjustments.map(({ day, reason, orderId, amountCents }): Line => {
+      const source = { orderId, entryId: null, reference: numberOf.get(orderId) ?? "" };
+      return { day, kind: reason, ...source, detail: "", amountCents };
+    }),
+    // The office's own notes stay off a paper that goes to the customer.
+    ...payments.map((payment): Line => {
+      const reference = payment.orderNo ?? payment.allocations.map((share) => share.orderNo).join(", ");
+      const kind = payment.refund ? "refund" : "payment";
+      const source = { orderId: payment.orderId, entryId: payment.id, reference };
+      return { day: payment.day, kind, ...source, detail: "", amountCents: -signedCents(payment) };
+    }),
+  ].sort((a, b) => a.day.localeCompare(b.day));
+
+  const openingCents = closingCents - sumOf(lines, (line) => line.amountCents);
+  let balanceCents = openingCents;
+  const stated = lines.map((line) => ({ ...line, balanceCents: (balanceCents += line.amountCents) }));
+  return { customer: customer.name, openingCents, lines: stated, closingCents };
+};
