@@ -63,6 +63,37 @@ onBothStores("vehicles", (server) => {
     });
   });
 
+  it("takes a higher reading from before a truck was added, and lets it go again", async () => {
+    const { admin, record, read } = await garage();
+    const { id } = await record({ kind: "repair", odometerKm: 104_000 });
+    expect(await read()).toMatchObject({ odometerKm: 104_000, nextMaintenance: { dueOdometerKm: 110_000 } });
+    await admin.maintenance.remove({ id });
+    expect((await read()).odometerKm).toBe(100_000);
+  });
+
+  it("starts a truck that was added with no odometer from its earlier fills", async () => {
+    const { admin, vehicle, spend } = await garage();
+    const { id } = await vehicle("NEW 1", { odometerKm: 0, maintIntervalKm: 10_000 });
+    await spend(300_00, { vehicleId: id, odometerKm: 50_000, occurredAt: noonOf("2026-02-28") });
+    await spend(300_00, { vehicleId: id, odometerKm: 53_000, occurredAt: noonOf("2026-03-30") });
+    expect(await admin.vehicles.get({ id })).toMatchObject({
+      odometerKm: 53_000,
+      nextMaintenance: { dueOdometerKm: 63_000 },
+    });
+    const { months } = await admin.reports.vehicleEconomy({ id });
+    expect(months.find(({ month }) => month === "2026-03").distanceKm).toBe(3_100);
+  });
+
+  it("leaves the odometer alone when only the wording or kind of a record dated ahead changes", async () => {
+    const { admin, id, record, read } = await garage();
+    const ahead = await record({ date: "2026-05-01", odometerKm: 101_000 });
+    server.setNow(noonOf("2026-04-10"));
+    await admin.vehicles.update({ id, odometerKm: 105_000 });
+    server.setNow(noonOf("2026-04-11"));
+    await admin.maintenance.update({ id: ahead.id, items: "Tyre", kind: "repair" });
+    expect(await read()).toMatchObject({ odometerKm: 105_000, nextMaintenance: { dueOdometerKm: 110_000 } });
+  });
+
   it("lets a driver read in the odometer of their own truck only", async () => {
     const fleet = await garage();
     const driver = await fleet.join("driver", fleet.driver.id);

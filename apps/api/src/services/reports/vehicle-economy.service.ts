@@ -11,7 +11,7 @@ import {
 import { todayOf, type Service } from "../core/context";
 import { existing } from "../core/records";
 import { oldestLinesFirst } from "../ledger/lines";
-import { latestReadingsFirst } from "../vehicles/readings";
+import { credible, latestReadingsFirst } from "../vehicles/readings";
 import { flowParts } from "./flow-parts";
 
 const MONTHS_SHOWN = 12;
@@ -44,7 +44,7 @@ export const vehicleEconomy: Service<Routes["reports"]["vehicleEconomy"]> = asyn
     const spent = costs.filter((part) => part.month === month && part.type === "expense" && !part.outsideTrading);
     return {
       month,
-      distanceKm: distanceIn({ from, to: to < today ? to : today }, [...readingBefore, ...readings]),
+      distanceKm: distanceIn({ from, to: to < today ? to : today }, credible([...readingBefore, ...readings])),
       costCents: sumOf(spent, (part) => part.cents),
       freightCents:
         sumOf(dated(orders), (sum) => sum.orderTotalCents) + sumOf(dated(adjustments), (row) => row.amountCents),

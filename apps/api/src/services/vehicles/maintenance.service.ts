@@ -6,7 +6,7 @@ import { changedIn, existing, newlyLinked, newRecord, revised, save } from "../c
 import { newBuiltInCategory, saveCategory } from "../ledger/categories.service";
 import { changeEntry, deleteEntry, newEntryDraft, saveEntry } from "../ledger/entry-writes";
 import { momentOn } from "../ledger/lines";
-import { replaceReading } from "./readings";
+import { refreshVehicle, replaceReading } from "./readings";
 
 async function maintenanceCategoryId(ctx: WriteContext): Promise<string> {
   const [id] = await ctx.repos.categories.ids({ key: "maintenance" });
@@ -63,7 +63,11 @@ async function saveRecord(
     entryId,
     expenseAccountId: entryId && after.expenseAccountId,
   });
-  await replaceReading(ctx, { id: record.id, source: "maintenance" }, { ...record, day: record.date });
+  if (changedIn(["vehicleId", "date", "odometerKm"], before, record)) {
+    await replaceReading(ctx, { id: record.id, source: "maintenance" }, { ...record, day: record.date });
+  } else {
+    await refreshVehicle(ctx, record.vehicleId);
+  }
   return record;
 }
 
