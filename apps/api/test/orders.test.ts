@@ -180,6 +180,28 @@ onBothStores("orders", (server) => {
     expect(await balanceOf(cash)).toBe(-10_00);
   });
 
+  it("keeps what was paid and refunded on an unlinked order as its customer's credit", async () => {
+    const { admin, order, receive, spend } = await newFleet(server);
+    const { id: orderId, customerId } = await order(5_000_00);
+    await receive(4_000_00, { allocations: [{ orderId, amountCents: 4_000_00 }] });
+    await receive(1_000_00, { orderId });
+    await receive(300_00, { orderId, refund: true });
+    await spend(70_00, { orderId });
+    await admin.orders.remove({ id: orderId, entries: "unlink" });
+    expect((await admin.customers.get({ id: customerId })).creditCents).toBe(4_700_00);
+  });
+
+  it("restores a payment to its order or, once that has gone, to its customer", async () => {
+    const { admin, order, receive } = await newFleet(server);
+    const { id: orderId, customerId } = await order(5_000_00);
+    const { id } = await receive(1_000_00, { orderId });
+    await admin.entries.remove({ id });
+    expect(await admin.entries.restore({ id })).toMatchObject({ orderId, customerId: null });
+    await admin.orders.remove({ id: orderId, entries: "delete" });
+    await admin.entries.restore({ id });
+    expect((await admin.customers.get({ id: customerId })).creditCents).toBe(1_000_00);
+  });
+
   it("turns a deleted order's share of a joint payment into credit", async () => {
     const { admin, order, receive, cash, balanceOf } = await newFleet(server);
     const orders = [await order(1_000_00), await order(600_00)];

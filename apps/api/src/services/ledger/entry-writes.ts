@@ -88,10 +88,11 @@ export function changeEntry(ctx: WriteContext, entry: StoredEntry, changes: Part
 /** Moves an entry out of the books to where it can be restored from. Its photos stay. */
 export async function deleteEntry(ctx: WriteContext, entry: StoredEntry): Promise<void> {
   const { repos } = ctx;
-  const { id, categoryId, accountId, customerId } = entry;
+  const { id, categoryId, accountId, orderId } = entry;
   demandOwnEntry(ctx, entry);
-  const [[record]] = await Promise.all([
+  const [[record], paidOrder] = await Promise.all([
     repos.maintenance.find({ entryId: id }),
+    entry.type === "income" && orderId ? repos.orders.get(orderId) : undefined,
     demandOpen(ctx, [entry.day]),
     demandUnsettled(ctx, id),
   ]);
@@ -99,6 +100,8 @@ export async function deleteEntry(ctx: WriteContext, entry: StoredEntry): Promis
   if (entry.odometerKm !== null) await replaceReading(ctx, { id, source: "fuel" }, null);
   if (entry.allocations.length > 0) await repos.allocations.remove({ entryId: id });
   await repos.entries.remove({ id });
+  // A payment that is restored after its order has gone is still that customer's.
+  const { customerId } = paidOrder ?? entry;
   const deleted = { deletedAt: ctx.now, deletedBy: ctx.member.id, maintenanceRecordId: record?.id ?? null };
   await repos.deletedEntries.insert({ id, entry, categoryId, accountId, customerId, ...deleted });
   await recordChange(ctx, "entry", { before: entry, after: null });

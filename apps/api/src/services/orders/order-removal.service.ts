@@ -49,7 +49,8 @@ export const orderRemovalService: Pick<Services<Routes["orders"]>, "removalEffec
     for (const entry of entries) {
       const allocations = entry.allocations.filter((share) => share.orderId !== orderId);
       if (choice === "delete" && !coversMore(entry)) await deleteEntry(ctx, entry);
-      else await changeEntry(ctx, entry, { orderId: null, allocations });
+      // What the customer paid or was refunded stays on their account.
+      else await changeEntry(ctx, entry, { orderId: null, customerId: order.customerId, allocations });
     }
     // An advance moved real cash to the driver, whatever becomes of the order.
     for (const id of await repos.transfers.ids({ orderId })) await transferService.update(ctx, { id, orderId: null });
