@@ -26,6 +26,15 @@ onBothStores("history and closed months", (server) => {
     ]);
   });
 
+  it("restores an entry to its own day after the fleet's zone has changed", async () => {
+    const fleet = await newFleet(server);
+    const { id } = await fleet.spend(10_00, { occurredAt: "2026-05-31T16:30:00Z" });
+    await fleet.admin.entries.remove({ id });
+    await fleet.admin.fleets.update({ id: fleet.id, timeZone: "Asia/Shanghai" });
+    await fleet.admin.entries.restore({ id });
+    expect((await fleet.admin.entries.get({ id })).day).toBe("2026-05-31");
+  });
+
   it("restores a joint payment whose order has gone with that share as credit", async () => {
     const { admin, order, receive } = await newFleet(server);
     const orders = [await order(10_00), await order(20_00)];

@@ -38,7 +38,7 @@ export const deletedEntryService: Pick<Services<Routes["entries"]>, "listDeleted
     const deleted = await repos.deletedEntries.get(id);
     if (!deleted) return presentEntry(await existing(repos.entries, id));
     const draft = revised(deleted.entry, await survivingLinks(repos, deleted));
-    const entry = await saveEntry(ctx, null, draft, "restored");
+    const entry = await saveEntry(ctx, null, draft, deleted.entry);
     await repos.deletedEntries.remove({ id });
     const record = deleted.maintenanceRecordId && (await repos.maintenance.get(deleted.maintenanceRecordId));
     if (record && !record.entryId)

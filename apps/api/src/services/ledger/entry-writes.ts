@@ -55,10 +55,12 @@ export async function saveEntry(
   ctx: WriteContext,
   before: StoredEntry | null,
   draft: EntryDraft,
-  action?: "restored",
+  /** The entry as it was when it was deleted, if this brings it back. */
+  restored?: StoredEntry,
 ): Promise<StoredEntry> {
   const { entries, allocations } = ctx.repos;
   const after = await checkedEntry(ctx, draft, before);
+  if (restored) after.day = restored.day;
   const { id, vehicleId, day, odometerKm } = after;
   if (changedIn(closedFields, before, after)) await demandOpen(ctx, [before?.day, day], "occurredAt");
   if (before && changedIn(moneyFields, before, after)) {
@@ -67,7 +69,7 @@ export async function saveEntry(
   }
   await Promise.all([
     before ? entries.update({ id }, after) : entries.insert(after),
-    recordChange(ctx, "entry", { before, after }, action),
+    recordChange(ctx, "entry", { before, after }, restored && "restored"),
   ]);
   if (before?.allocations.length) await allocations.remove({ entryId: id });
   await allocations.insert(after.allocations.map((share) => ({ ...share, id: newId(), entryId: id })));
