@@ -66,15 +66,17 @@ onBothStores("a driver's settlement", (server) => {
   });
 
   it("holds its lines until it is undone as a whole", async () => {
-    const { settle, admin, preview } = await worked();
+    const { settle, admin, preview, float } = await worked();
     const before = await admin.ledger.list();
     const { id, payEntryId, returnTransferId } = await settle();
     const meddling = [
       admin.entries.update({ id: payEntryId, amountCents: 1 }),
+      admin.entries.update({ id: payEntryId, accountId: float.id }),
+      admin.entries.updateMany({ ids: [payEntryId], accountId: float.id }),
       admin.entries.remove({ id: payEntryId }),
       admin.transfers.remove({ id: returnTransferId }),
     ];
-    expect(await outcomes(...meddling)).toEqual(Array(3).fill("409 settlement_owns_this"));
+    expect(await outcomes(...meddling)).toEqual(Array(5).fill("409 settlement_owns_this"));
     await admin.settlements.remove({ id });
     expect(await admin.ledger.list()).toEqual(before);
     expect((await preview()).trips).toHaveLength(2);

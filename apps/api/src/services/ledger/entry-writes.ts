@@ -63,10 +63,8 @@ export async function saveEntry(
   if (restored) after.day = restored.day;
   const { id, vehicleId, day, odometerKm } = after;
   if (changedIn(closedFields, before, after)) await demandOpen(ctx, [before?.day, day], "occurredAt");
-  if (before && changedIn(moneyFields, before, after)) {
-    await demandUnsettled(ctx, id);
-    await followInMaintenance(ctx, after);
-  }
+  if (before && changedIn([...moneyFields, "accountId"], before, after)) await demandUnsettled(ctx, id);
+  if (before && changedIn(moneyFields, before, after)) await followInMaintenance(ctx, after);
   await Promise.all([
     before ? entries.update({ id }, after) : entries.insert(after),
     recordChange(ctx, "entry", { before, after }, restored && "restored"),
