@@ -25,6 +25,19 @@ export const commonRefusals = defineRefusals({
   unavailable: [503, "The server cannot do this just now. Try again shortly."],
 });
 
+/** The English for the codes that the contract's inputs give in place of a message. */
+const problemMessages: Record<string, string> = {
+  amount_required: "The amount must be more than zero.",
+  amount_too_big: "The amount is beyond 9,999,999.99.",
+  date_out_of_range: "The date must be from 1970 to 2099.",
+  end_before_start: "The range ends before it starts.",
+  invalid_text: "The text holds a character that cannot be stored.",
+  password_short: "A password needs at least 8 characters.",
+  required: "This input is required.",
+  stops_incomplete: "An order needs a stop to load and a stop to unload.",
+  unknown_time_zone: "There is no time zone of this name.",
+};
+
 function problemCode(issue: z.core.$ZodIssue): string {
   if (/^[a-z_]+$/.test(issue.message)) return issue.message;
   if (issue.input === undefined || issue.input === null || issue.input === "") return "required";
@@ -42,6 +55,10 @@ export function checkInput<Schema extends z.ZodType>(
   if (result.success) return { data: result.data };
   const problems = result.error.issues
     .slice(0, 50)
-    .map((issue) => ({ field: issue.path.join("."), code: problemCode(issue), message: issue.message }));
+    .map((issue) => ({
+      field: issue.path.join("."),
+      code: problemCode(issue),
+      message: problemMessages[issue.message] ?? issue.message,
+    }));
   return { problems };
 }

@@ -31,8 +31,9 @@ export const field = {
     .string()
     .regex(/^\d{4}-(0[1-9]|1[0-2])$/)
     .refine(bookable, "date_out_of_range"),
-  instant: z.iso
-    .datetime({ offset: true })
+  instant: z
+    // ISO 8601 lets the seconds be left out.
+    .union([z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute })])
     .refine(bookable, "date_out_of_range")
     .transform((value) => new Date(value).toISOString()),
   /** A boolean that may come from a query string. */
