@@ -1,4 +1,4 @@
-import { useEffect, useId, type ReactNode } from "react";
+import { useEffect, useId, useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { create } from "zustand";
 import { useTranslation } from "@/i18n";
@@ -7,8 +7,9 @@ import { Button } from "./button";
 import { Overlay } from "./overlay";
 import { Pair, Stack } from "./stack";
 import { Text, TextSlot } from "./text";
+import { useAfterDismiss } from "./use-after-dismiss";
 
-export type Question = {
+type Question = {
   title: string;
   message?: string;
   confirmLabel: string;
@@ -16,17 +17,18 @@ export type Question = {
   danger?: boolean;
 };
 
-type State = { asked: (Question & { resolve: (agreed: boolean) => void }) | null; hosts: string[] };
+type Asked = Question & { resolve: (agreed: boolean) => void };
+type State = { asked: Asked | null; hosts: string[] };
 const useQuestion = create<State>(() => ({ asked: null, hosts: [] }));
 
-function answer(agreed: boolean): void {
-  useQuestion.getState().asked?.resolve(agreed);
-  useQuestion.setState({ asked: null });
+function answer(asked: Asked | null, agreed: boolean): void {
+  asked?.resolve(agreed);
+  if (useQuestion.getState().asked === asked) useQuestion.setState({ asked: null });
 }
 
 /** Asks a yes-or-no question, and resolves with the answer. */
 export function confirm(question: Question): Promise<boolean> {
-  answer(false);
+  answer(useQuestion.getState().asked, false);
   return new Promise((resolve) => useQuestion.setState({ asked: { ...question, resolve } }));
 }
 
@@ -35,6 +37,8 @@ export function ConfirmHost(): ReactNode {
   const { t } = useTranslation();
   const id = useId();
   const asked = useQuestion((state) => (state.hosts.at(-1) === id ? state.asked : null));
+  const [closed, setClosed] = useState<Asked>();
+  const { run, onDismiss } = useAfterDismiss();
 
   useEffect(() => {
     useQuestion.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
@@ -42,9 +46,22 @@ export function ConfirmHost(): ReactNode {
   }, [id]);
 
   if (!asked) return null;
+
+  // The asker may close its own sheet next, which iOS leaves stuck on screen if this dialog has not gone by then.
+  const close = (agreed: boolean) => {
+    setClosed(asked);
+    run(() => answer(asked, agreed));
+  };
+
   return (
-    <Overlay visible place="dialog" label={asked.title} onClose={() => answer(false)}>
-      <ScrollView contentContainerStyle={styles.body}>
+    <Overlay
+      visible={asked !== closed}
+      place="dialog"
+      label={asked.title}
+      onClose={() => close(false)}
+      onDismiss={onDismiss}
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
         <Stack gap="sm">
           <Text role="heading" aria-level={2} variant="heading">
             {asked.title}
@@ -52,11 +69,11 @@ export function ConfirmHost(): ReactNode {
           <TextSlot color="muted">{asked.message}</TextSlot>
         </Stack>
         <Pair>
-          <Button variant="neutral" label={asked.cancelLabel ?? t("common.cancel")} onPress={() => answer(false)} />
+          <Button variant="neutral" label={asked.cancelLabel ?? t("common.cancel")} onPress={() => close(false)} />
           <Button
             variant={asked.danger ? "danger" : "primary"}
             label={asked.confirmLabel}
-            onPress={() => answer(true)}
+            onPress={() => close(true)}
           />
         </Pair>
       </ScrollView>

@@ -62,7 +62,7 @@ export function OverflowMenu({ items, label }: Props): ReactNode {
         onClose={menu.close}
         onDismiss={onDismiss}
       >
-        <ScrollView contentContainerStyle={styles.items}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.items}>
           {offered.map((item) => (
             <Tap key={item.label} style={styles.item} onPress={() => choose(item)}>
               {item.icon && <Icon name={item.icon} color={item.danger ? "negative" : "muted"} />}

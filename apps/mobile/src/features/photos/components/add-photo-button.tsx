@@ -1,7 +1,7 @@
 import { MAX_PHOTOS } from "@waytally/shared";
 import { useState, type ReactNode } from "react";
 import { Linking, Platform } from "react-native";
-import { Banner, Button, Sheet, toast } from "@/components/ui";
+import { Banner, Button, Sheet, toast, useAfterDismiss } from "@/components/ui";
 import { useDisclosure } from "@/hooks";
 import { codeText, useTranslation } from "@/i18n";
 import type { PhotoSource } from "@/platform";
@@ -20,13 +20,13 @@ type Props = {
 export function AddPhotoButton({ count, onKept, onPicking }: Props): ReactNode {
   const { t } = useTranslation();
   const sheet = useDisclosure();
+  const { run, onDismiss } = useAfterDismiss();
   const atDesk = useWide() && Platform.OS === "web";
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<PickProblem | null>(null);
   const room = MAX_PHOTOS - count;
   const tally = `${Math.min(count, MAX_PHOTOS)}/${MAX_PHOTOS}`;
 
-  // The sheet stays up under the picker, since iOS cannot show one while the other is leaving.
   const pickFrom = async (source: PhotoSource): Promise<void> => {
     // Busy only from the picker's answer on, since some browsers never report that it was cancelled.
     const met = await pickAndKeep(source, room, onKept, (kept) => {
@@ -35,8 +35,13 @@ export function AddPhotoButton({ count, onKept, onPicking }: Props): ReactNode {
     });
     setBusy(false);
     setProblem(met);
-    if (!met) sheet.close();
-    else sheet.open();
+    if (met) sheet.open();
+  };
+
+  // The sheet goes first: iOS's picker answers while it is still leaving, and a sheet under it could not be closed then.
+  const choose = (source: PhotoSource): void => {
+    sheet.close();
+    run(() => pickFrom(source));
   };
   const start = (): void => {
     setProblem(null);
@@ -57,14 +62,14 @@ export function AddPhotoButton({ count, onKept, onPicking }: Props): ReactNode {
         loading={busy}
         onPress={start}
       />
-      <Sheet visible={sheet.visible} title={t("photos.add")} onClose={sheet.close}>
+      <Sheet visible={sheet.visible} title={t("photos.add")} onClose={sheet.close} onDismiss={onDismiss}>
         {problem && <Banner text={t(`photos.${problem}`)} action={problem === "notKept" ? undefined : settings} />}
         {!atDesk && (
           <Button
             icon="camera-outline"
             label={t("photos.camera")}
             disabled={disabled}
-            onPress={() => pickFrom("camera")}
+            onPress={() => choose("camera")}
           />
         )}
         <Button
@@ -72,7 +77,7 @@ export function AddPhotoButton({ count, onKept, onPicking }: Props): ReactNode {
           icon="images-outline"
           label={t("photos.library")}
           disabled={disabled}
-          onPress={() => pickFrom("library")}
+          onPress={() => choose("library")}
         />
       </Sheet>
     </>
