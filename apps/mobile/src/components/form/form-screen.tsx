@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Banner, Button, confirm, IconButton, Screen, Sheet, Stack, toast, type ScreenProps } from "@/components/ui";
-import { useErrorText } from "@/hooks";
 import { codeText, useTranslation } from "@/i18n";
 import { useGoBack } from "@/navigation";
 import type { FormControls } from "./use-api-form";
@@ -33,7 +32,6 @@ type Removal = {
 
 function RemoveButton({ form, title, message, run, onRemoved }: Removal & { form: FormControls }): ReactNode {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const goBack = useGoBack();
   const [busy, setBusy] = useState(false);
   const remove = async () => {
@@ -44,7 +42,7 @@ function RemoveButton({ form, title, message, run, onRemoved }: Removal & { form
       form.release();
       (onRemoved ?? goBack)();
     } catch (error) {
-      toast.error(errorText(error));
+      toast.failure(error);
     }
     setBusy(false);
   };

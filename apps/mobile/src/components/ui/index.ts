@@ -40,6 +40,5 @@ export { Tap, type TapProps } from "./tap";
 export { Text } from "./text";
 export { toast } from "./toast";
 export { CheckRow, RadioRow, SwitchRow } from "./toggle-rows";
-export { useOutcomeToast } from "./use-outcome-toast";
 export { useAfterDismiss } from "./use-after-dismiss";
 export { Wordmark } from "./wordmark";

@@ -1,7 +1,5 @@
 import { routes } from "@waytally/shared";
 import { toast } from "@/components/ui";
-import { errorCode } from "@/hooks";
-import { codeText, i18n } from "@/i18n";
 import { callWithToken } from "@/services/api";
 import { startSession } from "@/store/session-store";
 
@@ -10,7 +8,7 @@ export async function enter(token: string, invite: string | undefined): Promise<
   try {
     if (invite) await callWithToken(token)(routes.fleets.join, { code: invite });
   } catch (error) {
-    toast.error(codeText(i18n.t, errorCode(error)));
+    toast.failure(error);
   }
   await startSession(token);
 }

@@ -1,7 +1,6 @@
 import { routes, type Member } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { Banner, toast } from "@/components/ui";
-import { useErrorText } from "@/hooks";
 import { useApiMutation, useLookups, useNewId } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { pettyCashName } from "@/lib/petty-cash-name";
@@ -12,7 +11,6 @@ type Props = { driver: Member; onOpened: (accountId: string) => void };
 /** Offers an account for a driver who has none to take an advance: their hidden one again, or else a new one. */
 export function OpenPettyCash({ driver, onOpened }: Props): ReactNode {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const { accounts } = useLookups();
   const id = useNewId();
   const create = useApiMutation(routes.accounts.create);
@@ -27,10 +25,7 @@ export function OpenPettyCash({ driver, onOpened }: Props): ReactNode {
     const opening = hidden
       ? update.mutateAsync({ id: hidden.id, hidden: false })
       : create.mutateAsync({ id, name, kind: "petty_cash", authorizedDriverId: driver.id });
-    opening.then(
-      (account) => onOpened(account.id),
-      (error: unknown) => toast.error(errorText(error)),
-    );
+    opening.then((account) => onOpened(account.id), toast.failure);
   };
   return (
     <Banner

@@ -1,6 +1,6 @@
 import { routes, type CustomerDetail } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { Amount, Button, Card, Pair, Text, useOutcomeToast } from "@/components/ui";
+import { Amount, Button, Card, Pair, Text, toast } from "@/components/ui";
 import { useApiMutation } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useNavigation } from "@/navigation";
@@ -9,10 +9,9 @@ type Props = { customer: CustomerDetail };
 
 export function CreditCard({ customer: { id, creditCents, openOrders } }: Props): ReactNode {
   const { t } = useTranslation();
-  const withToast = useOutcomeToast();
   const navigation = useNavigation();
   const apply = useApiMutation(routes.customers.applyCredit);
-  const putOnOrders = () => withToast(apply.mutateAsync({ id }), t("customers.credit.used"));
+  const putOnOrders = () => toast.outcome(apply.mutateAsync({ id }), t("customers.credit.used"));
   return (
     <Card title={t("customers.credit.title")} aside={<Amount cents={creditCents} />}>
       <Text variant="small" color="muted">

@@ -17,7 +17,7 @@ import {
   toast,
   type IconName,
 } from "@/components/ui";
-import { useErrorText, useFormat } from "@/hooks";
+import { useFormat } from "@/hooks";
 import { useApiQuery, useDownload } from "@/hooks/api";
 import { useLanguage, useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
@@ -31,7 +31,6 @@ type Props = { customer: Customer; period: DayRange; onPeriodChange: (period: Da
 
 export function StatementCard({ customer: { id, name }, period, onPeriodChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const language = useLanguage();
   // Another period's figures must not stand under this one's name.
   const statement = useApiQuery(routes.statements.customer, { id, ...period }, { keepPrevious: false });
@@ -42,7 +41,7 @@ export function StatementCard({ customer: { id, name }, period, onPeriodChange }
         input: { id, ...period, language },
         name: `${t("customers.statement.title")} ${name} ${period.from} ${period.to}.pdf`,
       },
-      { onError: (error) => toast.error(errorText(error)) },
+      { onError: toast.failure },
     );
 
   return (

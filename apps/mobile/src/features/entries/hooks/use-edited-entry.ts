@@ -2,7 +2,6 @@ import { routes } from "@waytally/shared";
 import { useEffect, useRef } from "react";
 import { useApiForm } from "@/components/form";
 import { confirm, toast } from "@/components/ui";
-import { useErrorText } from "@/hooks";
 import { useTranslation } from "@/i18n";
 import { useGoBack } from "@/navigation";
 import { ApiError } from "@/services/api";
@@ -19,7 +18,6 @@ const baseOf = (source: Source) => ({ draft: draftOfSource(source), version: sou
 export function useEditedEntry(source: Source): { form: EntryForm; remove: () => Promise<void> } {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const errorText = useErrorText();
   const check = useDraftChecks();
   const mayRestore = useCan()("books.write");
   const { id } = source.unsent ?? source.entry;
@@ -64,17 +62,15 @@ export function useEditedEntry(source: Source): { form: EntryForm; remove: () =>
     reset(valuesOf(source));
   }, [source, dirty, reset, isReleased]);
 
-  const report = (error: unknown): void => toast.error(errorText(error));
-
   async function remove(): Promise<void> {
     if (!(await confirm({ title: t("entries.deleteQuestion"), confirmLabel: t("common.delete"), danger: true })))
       return;
     await deleteEntry(source);
-    const undo = { label: t("common.undo"), onPress: () => restoreEntry(id).catch(report) };
+    const undo = { label: t("common.undo"), onPress: () => restoreEntry(id).catch(toast.failure) };
     toast.success(t("entries.deleted"), source.entry && mayRestore ? undo : undefined);
     form.release();
     goBack();
   }
 
-  return { form, remove: () => remove().catch(report) };
+  return { form, remove: () => remove().catch(toast.failure) };
 }

@@ -2,7 +2,6 @@ import { routes } from "@waytally/shared";
 import { useRef, useState } from "react";
 import { useApiForm } from "@/components/form";
 import { toast } from "@/components/ui";
-import { useErrorText } from "@/hooks";
 import { useTranslation } from "@/i18n";
 import { useGoBack } from "@/navigation";
 import { getPlatform } from "@/platform/current";
@@ -25,7 +24,6 @@ type NewEntryForm = {
 export function useNewEntry(start: EntryValues): NewEntryForm {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const errorText = useErrorText();
   const check = useDraftChecks();
   const memberId = useMember().id;
   const staying = useRef(false);
@@ -49,7 +47,7 @@ export function useNewEntry(start: EntryValues): NewEntryForm {
         () => setBatch((saved) => [entry, ...saved]),
         (error: unknown) => {
           setValues(form, values);
-          toast.error(errorText(error));
+          toast.failure(error);
         },
       );
     return "cleared";

@@ -12,7 +12,7 @@ import {
   PlateChip,
   Row,
   Text,
-  useOutcomeToast,
+  toast,
 } from "@/components/ui";
 import { useCategoryName, useFormat } from "@/hooks";
 import { useApiMutation, useLookups } from "@/hooks/api";
@@ -31,7 +31,6 @@ export function DeletedEntryCard({ entry }: Props): ReactNode {
   const styles = useStyles();
   const format = useFormat();
   const navigation = useNavigation();
-  const report = useOutcomeToast();
   const admin = useCan()("books.close");
   const { categoryById, accountById, vehicleById, closedMonths } = useLookups();
   const restoring = useApiMutation(routes.entries.restore);
@@ -49,7 +48,7 @@ export function DeletedEntryCard({ entry }: Props): ReactNode {
       message: t("history.deleted.purgeMessage"),
     };
     if (!(await confirm({ ...question, confirmLabel: t("history.deleted.purge"), danger: true }))) return;
-    await report(purging.mutateAsync({ id }), t("history.deleted.purged"));
+    await toast.outcome(purging.mutateAsync({ id }), t("history.deleted.purged"));
   };
 
   return (
@@ -90,7 +89,7 @@ export function DeletedEntryCard({ entry }: Props): ReactNode {
             aria-label={`${t("history.deleted.restore")}: ${name}`}
             // The card is recycled, and may show another entry by the time the reply comes.
             loading={restoring.isPending && restoring.variables.id === id}
-            onPress={() => report(restoring.mutateAsync({ id }), t("history.deleted.restored", { name }))}
+            onPress={() => toast.outcome(restoring.mutateAsync({ id }), t("history.deleted.restored", { name }))}
           />
         )}
       </Row>

@@ -1,6 +1,6 @@
 import { monthOf, routes } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { confirm, Icon, PillButton, Row, Text, useOutcomeToast } from "@/components/ui";
+import { confirm, Icon, PillButton, Row, Text, toast } from "@/components/ui";
 import { useFormat } from "@/hooks";
 import { useApiMutation } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
@@ -27,7 +27,6 @@ export function MonthStatus({ books: { closed } }: Props): ReactNode {
 export function MonthButton({ books: { month, closed, incomeCents, expenseCents } }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const report = useOutcomeToast();
   const closing = useApiMutation(routes.closedMonths.close);
   const reopening = useApiMutation(routes.closedMonths.reopen);
   const action = closed ? "reopen" : "close";
@@ -45,7 +44,7 @@ export function MonthButton({ books: { month, closed, incomeCents, expenseCents 
       message: t(running && !closed ? "history.months.close.running" : `history.months.${action}.message`, words),
       confirmLabel: label,
     });
-    if (agreed) await report(write.mutateAsync({ month }), t(`history.months.${action}.done`, words));
+    if (agreed) await toast.outcome(write.mutateAsync({ month }), t(`history.months.${action}.done`, words));
   };
   const label = t(`history.months.${action}.label`);
   return (

@@ -2,7 +2,7 @@ import { routes, type Leave } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Badge, Button, Card, confirm, IconButton, ListRow, Pair, Stack, toast } from "@/components/ui";
-import { useErrorText, useFormat } from "@/hooks";
+import { useFormat } from "@/hooks";
 import { useApiMutation, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
@@ -15,7 +15,6 @@ type Props = { leave: Leave };
 export function LeaveCard({ leave }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
   const can = useCan();
   const { memberById } = useLookups();
   const decide = useApiMutation(routes.leave.decide);
@@ -25,15 +24,14 @@ export function LeaveCard({ leave }: Props): ReactNode {
   const kind = t(`leave.type.${type}`);
   const days = dotted(format.range({ from: leave.start, to: leave.end }), t("common.days", { count: leave.days }));
   const name = can("leave.oversee") ? memberById.get(leave.driverMemberId)?.displayName : undefined;
-  const report = (error: unknown) => toast.error(errorText(error));
   const removal = pending ? t("leave.withdraw") : t("common.delete");
   const withdraw = async () => {
     const title = t(pending ? "leave.withdrawQuestion" : "leave.deleteQuestion");
     if (await confirm({ title, message: dotted(name, kind, days), confirmLabel: removal, danger: true }))
-      await remove.mutateAsync({ id }).catch(report);
+      await remove.mutateAsync({ id }).catch(toast.failure);
   };
   const answer = (decision: "approved" | "rejected") => () =>
-    void decide.mutateAsync({ id, version, status: decision }).catch(report);
+    void decide.mutateAsync({ id, version, status: decision }).catch(toast.failure);
   return (
     <Card flush>
       <ListRow

@@ -2,7 +2,6 @@ import { MAX_BULK_ENTRIES, monthOf, type Entry, type LedgerFilter } from "@wayta
 import { useCallback, useMemo, useState } from "react";
 import { toast } from "@/components/ui";
 import type { ShownLine } from "@/features/sync";
-import { useErrorText } from "@/hooks";
 import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useCan } from "@/store/session-store";
@@ -28,7 +27,6 @@ type State = { filter: LedgerFilter; ids: ReadonlySet<string>; anchorId?: string
 /** The entries picked for a bulk edit. Another filter starts afresh, so that nothing out of sight is ever changed. */
 export function useSelection({ lines, query }: Ledger, filter: LedgerFilter): Selection {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const { closedMonths } = useLookups();
   const allowed = useCan()("books.write");
   const [kept, setKept] = useState<State | null>(null);
@@ -77,7 +75,7 @@ export function useSelection({ lines, query }: Ledger, filter: LedgerFilter): Se
       let more = query.hasNextPage;
       while (more && all.length <= MAX_BULK_ENTRIES) {
         const { data, error, hasNextPage } = await query.fetchNextPage({ cancelRefetch: false });
-        if (error || !data) return toast.error(errorText(error));
+        if (error || !data) return toast.failure(error);
         all = data.pages.flatMap((page) => page.items);
         more = hasNextPage;
       }

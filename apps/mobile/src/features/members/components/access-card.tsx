@@ -1,7 +1,7 @@
 import { routes, type Member } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { Card, confirm, ListRow, toast } from "@/components/ui";
-import { useDisclosure, useErrorText, useFormat } from "@/hooks";
+import { useDisclosure, useFormat } from "@/hooks";
 import { useApiList, useApiMutation, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { pettyCashOf } from "../roster";
@@ -12,7 +12,6 @@ import { RecoverySheet } from "./recovery-sheet";
 export function AccessCard({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
   const { id, version, active, userId, role, displayName: name } = member;
   const invite = useApiList(routes.invites.list, {}).data?.find(({ memberId }) => memberId === id);
   const cents = pettyCashOf(id, useLookups().accounts);
@@ -21,7 +20,7 @@ export function AccessCard({ member }: { member: Member }): ReactNode {
   const update = useApiMutation(routes.members.update);
   const remove = useApiMutation(routes.members.remove);
   const busy = recovery.isPending || update.isPending || remove.isPending;
-  const orSayWhy = { onError: (error: unknown) => toast.error(errorText(error)) };
+  const orSayWhy = { onError: toast.failure };
 
   const agreesTo = (step: "deactivate" | "remove") =>
     confirm({

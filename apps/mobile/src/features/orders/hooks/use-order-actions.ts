@@ -2,7 +2,6 @@ import { nextStatus, previousStatus, routes, type Order, type OrderStatus } from
 import { useState } from "react";
 import { confirm, toast, type MenuItem } from "@/components/ui";
 import { useChangeOrderStatus, useOrderStatus } from "@/features/sync";
-import { useErrorText } from "@/hooks";
 import { useApiMutation, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useNavigation } from "@/navigation";
@@ -32,7 +31,6 @@ export function useOrderActions(order: Order): OrderActions {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const can = useCan();
-  const errorText = useErrorText();
   const { accounts } = useLookups();
   const { status } = useOrderStatus(order);
   const changeStatus = useChangeOrderStatus();
@@ -43,17 +41,16 @@ export function useOrderActions(order: Order): OrderActions {
   const [next, previous] = [nextStatus(status), previousStatus(status)];
   const owed = owedCents(order);
   const [books, office] = [can("books.write"), can("orders.write")];
-  const fail = (error: unknown) => toast.error(errorText(error));
 
   const moveTo = async (to: OrderStatus) => {
     setMoving(true);
     await Promise.all([
-      changeStatus(order, status, to).catch(fail),
+      changeStatus(order, status, to).catch(toast.failure),
       new Promise((done) => setTimeout(done, DOUBLE_TAP_MS)),
     ]);
     setMoving(false);
   };
-  const mark = (value: boolean) => void update.mutateAsync({ id: orderId, cancelled: value }).catch(fail);
+  const mark = (value: boolean) => void update.mutateAsync({ id: orderId, cancelled: value }).catch(toast.failure);
   const cancel = async () => {
     const agreed = await confirm({
       title: t("orders.cancel.title", { orderNo }),

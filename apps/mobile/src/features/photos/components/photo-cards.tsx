@@ -1,7 +1,6 @@
 import { routes, type Entry, type Order } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { Card, Row, Stack, Text, toast } from "@/components/ui";
-import { useErrorText } from "@/hooks";
 import { useApiMutation } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import type { PhotoTarget } from "@/services/outbox";
@@ -21,7 +20,6 @@ type Props = {
 /** Adding works offline. Removing a photo that has been sent needs the network. */
 function PhotoCard({ of, record, mayAdd, mayRemove }: Props): ReactNode {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const photos = useRecordPhotos(record);
   const removeSent = useApiMutation(of === "order" ? routes.photos.removeFromOrder : routes.photos.removeFromEntry);
   const unsent = photos.filter((photo) => !photo.path).length;
@@ -31,7 +29,7 @@ function PhotoCard({ of, record, mayAdd, mayRemove }: Props): ReactNode {
     outbox().addPhotos({ of, recordId: record.id, orderNo: record.orderNo }, [photoId]);
   const remove = ({ id, path }: Photo): void => {
     const removal = path ? removeSent.mutateAsync({ id: record.id, photoId: id }) : outbox().removePhoto(record.id, id);
-    removal.catch((error: unknown) => toast.error(errorText(error)));
+    removal.catch(toast.failure);
   };
 
   return (

@@ -1,5 +1,5 @@
 import { monthOf, routes, type RecurringExpense } from "@waytally/shared";
-import { confirm, useOutcomeToast } from "@/components/ui";
+import { confirm, toast } from "@/components/ui";
 import { useFormat } from "@/hooks";
 import { useApiMutation, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
@@ -16,7 +16,6 @@ type Instalment = {
 export function useInstalment({ id, title, dueDate }: RecurringExpense): Instalment {
   const { t } = useTranslation();
   const format = useFormat();
-  const report = useOutcomeToast();
   const booking = useApiMutation(routes.recurring.book);
   const skipping = useApiMutation(routes.recurring.skip);
   const late = useLookups().closedMonths.has(monthOf(dueDate));
@@ -26,11 +25,14 @@ export function useInstalment({ id, title, dueDate }: RecurringExpense): Instalm
     late,
     busy: booking.isPending || skipping.isPending,
     book: () =>
-      report(booking.mutateAsync({ id, dueDate, day: late ? format.today : undefined }), t("recurring.booked", words)),
+      toast.outcome(
+        booking.mutateAsync({ id, dueDate, day: late ? format.today : undefined }),
+        t("recurring.booked", words),
+      ),
     async skip() {
       const question = { title: t("recurring.skipQuestion", words), message: t("recurring.skipMessage") };
       if (!(await confirm({ ...question, confirmLabel: t("recurring.skip") }))) return;
-      await report(skipping.mutateAsync({ id, dueDate }), t("recurring.skipped", words));
+      await toast.outcome(skipping.mutateAsync({ id, dueDate }), t("recurring.skipped", words));
     },
   };
 }

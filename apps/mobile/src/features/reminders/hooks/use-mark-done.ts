@@ -1,6 +1,5 @@
 import { routes, type Reminder } from "@waytally/shared";
 import { toast } from "@/components/ui";
-import { useErrorText } from "@/hooks";
 import { useApiMutation } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useDueWords } from "./use-due-words";
@@ -9,16 +8,14 @@ import { useDueWords } from "./use-due-words";
 export function useMarkDone(): (reminder: Reminder) => Promise<boolean> {
   const { t } = useTranslation();
   const words = useDueWords();
-  const errorText = useErrorText();
   const markDone = useApiMutation(routes.reminders.markDone);
   const update = useApiMutation(routes.reminders.update);
-  const report = (error: unknown): undefined => void toast.error(errorText(error));
 
   return async ({ id, dueDate, dueOdometerKm }) => {
-    const next = await markDone.mutateAsync({ id, dueDate, dueOdometerKm }).catch(report);
+    const next = await markDone.mutateAsync({ id, dueDate, dueOdometerKm }).catch(toast.failure);
     if (!next) return false;
     const undo = () =>
-      void update.mutateAsync({ id, version: next.version, dueDate, dueOdometerKm, done: false }).catch(report);
+      void update.mutateAsync({ id, version: next.version, dueDate, dueOdometerKm, done: false }).catch(toast.failure);
     const text = next.done ? t("reminders.markedDone") : t("reminders.movedOn", { when: words.when(next) });
     toast.success(text, { label: t("common.undo"), onPress: undo });
     return true;

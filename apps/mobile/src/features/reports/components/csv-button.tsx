@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { PillButton, toast, type Column } from "@/components/ui";
-import { useErrorText, useFormat } from "@/hooks";
+import { useFormat } from "@/hooks";
 import { useTranslation } from "@/i18n";
 import { usePlatform } from "@/platform";
 import { tableCsv } from "../table-csv";
@@ -13,11 +13,10 @@ export function CsvButton<Row>({ name, columns, rows, disabled }: Props<Row>): R
   const { t } = useTranslation();
   const { decimalSign } = useFormat();
   const { files } = usePlatform();
-  const errorText = useErrorText();
   const save = useMutation({
     mutationFn: () =>
       files.saveText({ name: `${name}.csv`, mimeType: "text/csv", text: tableCsv(columns, rows, decimalSign) }),
-    onError: (error) => toast.error(errorText(error)),
+    onError: toast.failure,
   });
   return (
     <PillButton

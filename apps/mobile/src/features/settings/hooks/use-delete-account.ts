@@ -1,7 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { routes } from "@waytally/shared";
 import { confirm, toast } from "@/components/ui";
-import { useErrorText } from "@/hooks";
 import { useTranslation } from "@/i18n";
 import { callApi } from "@/services/api";
 import { outbox, useOutbox } from "@/store/outbox-store";
@@ -28,12 +27,11 @@ async function carryOut({ handOverTo, fleetId, keepLogin }: Plan): Promise<void>
 
 export function useDeleteAccount(): Deletion {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const { mutate, isPending } = useMutation({
     mutationFn: carryOut,
     onSuccess: (_, { keepLogin }) =>
       toast.success(t(keepLogin ? "settings.deletion.fleetDone" : "settings.deletion.done")),
-    onError: (error) => toast.error(errorText(error)),
+    onError: toast.failure,
     onSettled: refreshSession,
   });
 

@@ -1,14 +1,13 @@
 import { routes, type Session } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { Badge, Button, Card, confirm, ListRow, PillButton, QueryState, Screen, Text, toast } from "@/components/ui";
-import { useErrorText, useFormat } from "@/hooks";
+import { useFormat } from "@/hooks";
 import { useApiMutation, useApiQuery } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 
 export function DevicesScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
   const query = useApiQuery(routes.me.sessions, {});
   const end = useApiMutation(routes.me.endSession);
   const nameOf = ({ device }: Session) => device || t("settings.devices.unknown");
@@ -19,7 +18,7 @@ export function DevicesScreen(): ReactNode {
     try {
       for (const { id } of sessions) await end.mutateAsync({ id });
     } catch (error) {
-      toast.error(errorText(error));
+      toast.failure(error);
     }
   };
 

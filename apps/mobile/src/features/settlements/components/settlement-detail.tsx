@@ -15,7 +15,7 @@ import {
   toast,
 } from "@/components/ui";
 import { RecordHistory } from "@/features/history";
-import { useErrorText, useFormat } from "@/hooks";
+import { useFormat } from "@/hooks";
 import { useApiMutation, useApiQuery, useDownload, useLookups } from "@/hooks/api";
 import { useLanguage, useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
@@ -28,21 +28,21 @@ type Props = { id: string; onUndone: () => void };
 function Actions({ settlement, onUndone }: { settlement: Settlement; onUndone: () => void }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const errorText = useErrorText();
   const pdf = useDownload(routes.settlements.pdf);
   const remove = useApiMutation(routes.settlements.remove);
   const { id, from, to } = settlement;
-  const fail = (error: unknown) => toast.error(errorText(error));
 
   const share = () =>
-    pdf.mutateAsync({ input: { id, language }, name: `${t("settlements.one")} ${from} ${to}.pdf` }).catch(fail);
+    pdf
+      .mutateAsync({ input: { id, language }, name: `${t("settlements.one")} ${from} ${to}.pdf` })
+      .catch(toast.failure);
   const undo = async () => {
     const question = { title: t("settlements.undo.title"), message: t("settlements.undo.message") };
     if (!(await confirm({ ...question, confirmLabel: t("settlements.undo.confirm"), danger: true }))) return;
     await remove.mutateAsync({ id }).then(() => {
       toast.success(t("settlements.undo.done"));
       onUndone();
-    }, fail);
+    }, toast.failure);
   };
   return (
     <Pair>

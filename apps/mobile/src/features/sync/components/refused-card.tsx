@@ -2,7 +2,7 @@ import { dayIn } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Button, Card, ChipRow, confirm, ErrorLine, PillButton, Stack, toast } from "@/components/ui";
-import { useErrorText, useFormat } from "@/hooks";
+import { useFormat } from "@/hooks";
 import { useLookups } from "@/hooks/api";
 import { codeText, useTranslation } from "@/i18n";
 import { useNavigation } from "@/navigation";
@@ -19,13 +19,12 @@ export function RefusedCard({ item, refusal }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const errorText = useErrorText();
   const { closedMonths } = useLookups();
   const entry = item.kind === "entry" && !item.deleted ? item : null;
   const late = entry && refusal.code === "month_closed";
   const occurredAt = late && intoOpenMonth(entry.draft.occurredAt, closedMonths, format.timeZone);
 
-  const run = (change: Promise<void>): Promise<void> => change.catch((error: unknown) => toast.error(errorText(error)));
+  const run = (change: Promise<void>): Promise<void> => change.catch(toast.failure);
   const discard = async (): Promise<void> => {
     const question = { title: t("sync.discardQuestion"), message: t("sync.discardWarning") };
     if (await confirm({ ...question, confirmLabel: t("sync.discard"), danger: true }))

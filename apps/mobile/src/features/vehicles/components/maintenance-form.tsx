@@ -13,7 +13,7 @@ import {
   useApiForm,
 } from "@/components/form";
 import { accountGlyphs, confirm, OverflowMenu, Pair, toast } from "@/components/ui";
-import { useErrorText, useToday } from "@/hooks";
+import { useToday } from "@/hooks";
 import { useApiMutation, useLookups, useNewId } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { changesOf } from "@/lib/changes";
@@ -24,7 +24,6 @@ type Props = { vehicle: Vehicle; record?: MaintenanceRecord };
 
 function RemoveMenu({ record, onRemoved }: { record: MaintenanceRecord; onRemoved: () => void }): ReactNode {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const remove = useApiMutation(routes.maintenance.remove);
   const item = (label: string, expense: "keep" | "delete") => ({
     label,
@@ -40,9 +39,7 @@ function RemoveMenu({ record, onRemoved }: { record: MaintenanceRecord; onRemove
         }))
       )
         return;
-      await remove
-        .mutateAsync({ id: record.id, expense })
-        .then(onRemoved, (error: unknown) => toast.error(errorText(error)));
+      await remove.mutateAsync({ id: record.id, expense }).then(onRemoved, toast.failure);
     },
   });
   const linked = [item(t("vehicles.records.deleteBoth"), "delete"), item(t("vehicles.records.deleteKeeping"), "keep")];

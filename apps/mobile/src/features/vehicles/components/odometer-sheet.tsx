@@ -1,7 +1,7 @@
 import { routes, type OdometerReading, type Vehicle } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { DistanceField, FormSheet, useApiForm } from "@/components/form";
-import { Button, toast } from "@/components/ui";
+import { Banner, Button } from "@/components/ui";
 import { useErrorText, useFormat } from "@/hooks";
 import { useApiMutation, useNewId } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
@@ -43,14 +43,13 @@ export function OdometerSheet({ vehicle, reading, onClose }: Props): ReactNode {
         label={t("common.odometer")}
         hint={reading ? format.fullDay(reading.day) : t("vehicles.odometer.last", last)}
       />
+      {remove.error && <Banner tone="negative" text={errorText(remove.error)} />}
       {reading?.source === "manual" && (
         <Button
           variant="danger"
           label={t("vehicles.odometer.delete")}
           loading={remove.isPending}
-          onPress={() =>
-            void remove.mutateAsync({ id: reading.id }).then(onClose, (error: unknown) => toast.error(errorText(error)))
-          }
+          onPress={() => remove.mutate({ id: reading.id }, { onSuccess: onClose })}
         />
       )}
     </FormSheet>
