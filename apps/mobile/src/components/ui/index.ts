@@ -24,7 +24,13 @@ export { ProgressBar, StepBar } from "./progress";
 export { LookupsScreen, QueryScreen } from "./query-screen";
 export { QueryState, type QueryLike } from "./query-state";
 export { RangePicker } from "./range-picker";
-export { accountOption, useCategoryOption, vehicleOption } from "./record-options";
+export {
+  everyRecord,
+  useAccountOptions,
+  useCategoryOption,
+  useMemberOptions,
+  useVehicleOptions,
+} from "./record-options";
 export { Screen, type ScreenProps } from "./screen";
 export { useScreenEdge } from "./screen-context";
 export { SearchField } from "./search-field";

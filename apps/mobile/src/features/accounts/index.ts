@@ -1,3 +1,2 @@
 export { AccountField } from "./components/account-field";
-export { useMemberOptions } from "./hooks/use-member-options";
-export { driverAccount, payingAccount, tillAccount } from "./usual-accounts";
+export { bankAccount, driverAccount, payingAccount, tillAccount } from "./usual-accounts";

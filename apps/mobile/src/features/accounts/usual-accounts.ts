@@ -8,6 +8,11 @@ export function payingAccount(accounts: readonly Account[]): Account | undefined
   return fullest(accounts.filter(({ authorizedDriverId }) => !authorizedDriverId));
 }
 
+/** Where customers pay in and bills are paid from, which is hardly ever a driver's cash. */
+export function bankAccount(accounts: readonly Account[]): Account | undefined {
+  return payingAccount(accounts.filter(({ kind }) => kind === "bank")) ?? payingAccount(accounts);
+}
+
 /** Where cash that is handed in at the office is likeliest to go. */
 export function tillAccount(accounts: readonly Account[]): Account | undefined {
   return payingAccount(accounts.filter(({ kind }) => kind === "cash")) ?? payingAccount(accounts);

@@ -8,6 +8,7 @@ import {
   type Share,
 } from "@waytally/shared";
 import type { ApiForm } from "@/components/form";
+import { bankAccount } from "@/features/accounts";
 
 /** Each order's share, by the order's id. */
 export type Shares = Record<string, number | null | undefined>;
@@ -51,18 +52,16 @@ export function valuesOf({
   return { version, amountCents, accountId, categoryId, occurredAt, note: note ?? "", shares: toShares(allocations) };
 }
 
-/** Customers mostly pay into the bank, and hardly ever into a driver's cash. */
 export function newValues(
   fleet: { accounts: readonly Account[]; categories: readonly Category[] },
   occurredAt: Instant,
   refundCents: number,
 ): PaymentValues {
-  const accounts = fleet.accounts.filter(({ hidden, authorizedDriverId }) => !hidden && !authorizedDriverId);
   const categories = paymentCategories(fleet.categories);
   return {
     version: undefined,
     amountCents: refundCents > 0 ? Math.min(refundCents, MAX_AMOUNT_CENTS) : null,
-    accountId: (accounts.find(({ kind }) => kind === "bank") ?? accounts[0])?.id ?? null,
+    accountId: bankAccount(fleet.accounts)?.id ?? null,
     categoryId: (categories.find(({ key }) => key === "freight") ?? categories[0])?.id ?? null,
     occurredAt,
     note: "",

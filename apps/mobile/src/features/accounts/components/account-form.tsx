@@ -9,14 +9,13 @@ import {
   TextField,
   useApiForm,
 } from "@/components/form";
-import { accountGlyphs, confirm } from "@/components/ui";
+import { accountGlyphs, confirm, useMemberOptions } from "@/components/ui";
 import { useApiMutation, useLookups, useNewId } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { changesOf } from "@/lib/changes";
 import { pettyCashName } from "@/lib/petty-cash-name";
 import { useGoBack, useNavigation } from "@/navigation";
 import { hasErrorCode } from "@/services/api";
-import { useMemberOptions } from "../hooks/use-member-options";
 
 type Props = { account?: Account; driverMemberId?: string };
 

@@ -6,16 +6,16 @@ import {
   Banner,
   Button,
   Card,
-  categoryGlyphs,
   DetailRow,
   Pair,
   QueryState,
   Sheet,
   Spinner,
+  useCategoryOption,
 } from "@/components/ui";
 import { categoriesToOffer } from "@/features/entries";
 import { useUnsentCount } from "@/features/sync";
-import { useCategoryName, useFormat } from "@/hooks";
+import { useFormat } from "@/hooks";
 import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useBalanceCheck } from "../hooks/use-balance-check";
@@ -25,7 +25,7 @@ type Props = { account: Account; initialDay: Day; onClose: () => void };
 export function BalanceCheck({ account, initialDay, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const categoryName = useCategoryName();
+  const categoryOption = useCategoryOption();
   const { categories } = useLookups();
   const unsent = useUnsentCount();
   const { form, countedCents, books } = useBalanceCheck(account, initialDay, onClose);
@@ -33,12 +33,7 @@ export function BalanceCheck({ account, initialDay, onClose }: Props): ReactNode
   const differs = surplusCents !== null && surplusCents !== 0;
   const options = entryTypes
     .flatMap((type) => categoriesToOffer(categories, type, true))
-    .map((category) => ({
-      value: category.id,
-      label: categoryName(category),
-      icon: categoryGlyphs[category.icon],
-      detail: t(`common.${category.type}`),
-    }));
+    .map((category) => ({ ...categoryOption(category), detail: t(`common.${category.type}`) }));
 
   const footer = differs ? (
     <SaveBar form={form} saveLabel={t("accounts.check.book")} />

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Button, Pair, PickerSheet, Screen, SplitView } from "@/components/ui";
+import { Button, Pair, PickerSheet, Screen, SplitView, useMemberOptions } from "@/components/ui";
 import { useDisclosure } from "@/hooks";
 import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
@@ -8,7 +8,6 @@ import { useCan } from "@/store/session-store";
 import { useSplit } from "@/theme";
 import { AccountList } from "../components/account-list";
 import { AccountStatement } from "../components/account-statement";
-import { useMemberOptions } from "../hooks/use-member-options";
 import { payingAccount } from "../usual-accounts";
 
 function MoveButtons(): ReactNode {

@@ -9,7 +9,7 @@ import {
 } from "@waytally/shared";
 import { useMemo, type ReactNode } from "react";
 import { AmountField, DateTimeField, FormScreen, SelectField, TextField } from "@/components/form";
-import { accountGlyphs, Banner, ChipRow, Pair, PillButton, Stack } from "@/components/ui";
+import { Banner, ChipRow, Pair, PillButton, Stack, useAccountOptions, useCategoryOption } from "@/components/ui";
 import { RecordHistory } from "@/features/history";
 import { EntryPhotos } from "@/features/photos";
 import { useCategoryName, useFormat } from "@/hooks";
@@ -30,7 +30,8 @@ export function PaymentEditor({ customer, payment, refund }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const categoryName = useCategoryName();
-  const { accounts, categories, categoryById, closedMonths } = useLookups();
+  const categoryOption = useCategoryOption();
+  const { categories, categoryById, closedMonths } = useLookups();
   const remove = useApiMutation(routes.entries.remove);
   const orders = useMemo(
     () => (refund ? [] : payableOrders(customer.openOrders, payment?.allocations ?? [])),
@@ -42,14 +43,9 @@ export function PaymentEditor({ customer, payment, refund }: Props): ReactNode {
   const dueCents = sumOf(orders, (order) => order.unreceivedCents);
   const closed = payment && closedMonths.has(monthOf(payment.day));
   const bound = { form, disabled: closed };
-  const categoryOptions = paymentCategories(categories).map((category) => ({
-    value: category.id,
-    label: categoryName(category),
-  }));
+  const categoryOptions = paymentCategories(categories).map(categoryOption);
   const bookedAs = categoryById.get(payment?.categoryId ?? "");
-  const accountOptions = accounts
-    .filter(({ id, hidden }) => !hidden || id === payment?.accountId)
-    .map(({ id, name, kind }) => ({ value: id, label: name, icon: accountGlyphs[kind] }));
+  const accountOptions = useAccountOptions({ keep: payment?.accountId });
 
   return (
     <FormScreen

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { categoryGlyphs, Chip, ChipRow, ErrorLine, PickerSheet, PillButton } from "@/components/ui";
+import { Chip, ChipRow, ErrorLine, PickerSheet, PillButton, useCategoryOption } from "@/components/ui";
 import { useDisclosure } from "@/hooks";
 import { useTranslation } from "@/i18n";
 import { useWide } from "@/theme";
@@ -17,11 +17,7 @@ const MOST_CHIPS = 8;
 export function CategoryChips({ choice: { offered, chosenId, error, choose }, compact }: Props): ReactNode {
   const { t } = useTranslation();
   const picker = useDisclosure();
-  const options = offered.map(({ category, name }) => ({
-    value: category.id,
-    label: name,
-    icon: categoryGlyphs[category.icon],
-  }));
+  const options = offered.map(({ category }) => category).map(useCategoryOption());
   const cut = !useWide() && options.length > MOST_CHIPS;
   const shown = options.filter(({ value }, at) => !cut || at < MOST_CHIPS - 2 || value === chosenId);
   return (

@@ -2,8 +2,7 @@ import { field } from "@waytally/shared";
 import type { ReactNode } from "react";
 import * as z from "zod";
 import { DateTimeField, FormSheet, useApiForm } from "@/components/form";
-import { accountGlyphs, Amount, PickerSheet, type Option } from "@/components/ui";
-import { useLookups } from "@/hooks/api";
+import { PickerSheet, useAccountOptions, useMemberOptions, useVehicleOptions, type Option } from "@/components/ui";
 import { useTranslation } from "@/i18n";
 import { useWide } from "@/theme";
 import { linksOf } from "../choices";
@@ -34,18 +33,16 @@ function WhenSheet({ values: { occurredAt }, onChange, onClose }: Props): ReactN
 /** The sheet in which one part of an entry is chosen. */
 export function PartSheet({ part, ...props }: Props & { part: Part }): ReactNode {
   const { t } = useTranslation();
-  const { accounts, vehicles, members } = useLookups();
   const { values, onChange, onClose } = props;
+  const accounts = useAccountOptions({ keep: values.accountId, withBalance: true });
+  const vehicles = useVehicleOptions({ keep: values.vehicleId });
+  const members = useMemberOptions({ keep: values.driverMemberId });
 
-  /** What is no longer in use is offered only to the entry that already names it. */
-  const picker = (
-    name: "accountId" | "vehicleId" | "driverMemberId",
-    options: (Option & { inUse: boolean })[],
-  ): ReactNode => (
+  const picker = (name: "accountId" | "vehicleId" | "driverMemberId", options: Option[]): ReactNode => (
     <PickerSheet
       visible
       title={t(`entries.part.${part}`)}
-      options={options.filter(({ inUse, value }) => inUse || value === values[name])}
+      options={options}
       // With an order and no vehicle or driver, the server would take the order's.
       noneLabel={name === "accountId" || values.orderId ? undefined : t("common.none")}
       value={values[name]}
@@ -56,36 +53,11 @@ export function PartSheet({ part, ...props }: Props & { part: Part }): ReactNode
 
   switch (part) {
     case "account":
-      return picker(
-        "accountId",
-        accounts.map(({ id, name, kind, hidden, balanceCents }) => ({
-          value: id,
-          label: name,
-          icon: accountGlyphs[kind],
-          trailing: <Amount variant="small" color="muted" cents={balanceCents} />,
-          inUse: !hidden,
-        })),
-      );
+      return picker("accountId", accounts);
     case "vehicle":
-      return picker(
-        "vehicleId",
-        vehicles.map(({ id, plate, model, archived }) => ({
-          value: id,
-          label: plate,
-          detail: model,
-          inUse: !archived,
-        })),
-      );
+      return picker("vehicleId", vehicles);
     case "driver":
-      return picker(
-        "driverMemberId",
-        members.map(({ id, displayName, role, active }) => ({
-          value: id,
-          label: displayName,
-          detail: t(`common.role.${role}`),
-          inUse: active,
-        })),
-      );
+      return picker("driverMemberId", members);
     case "order":
       return (
         <OrderPicker

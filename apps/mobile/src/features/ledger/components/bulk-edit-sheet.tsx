@@ -2,15 +2,16 @@ import { routes, type Entry, type Order } from "@waytally/shared";
 import { useState, type ReactNode } from "react";
 import { FormSheet, SelectField, useApiForm, useField } from "@/components/form";
 import {
-  accountOption,
   IconButton,
   Row,
   SelectBox,
   Stack,
   toast,
-  type Option,
+  useAccountOptions,
   useCategoryOption,
-  vehicleOption,
+  useMemberOptions,
+  useVehicleOptions,
+  type Option,
 } from "@/components/ui";
 import { categoriesToOffer, OrderPicker } from "@/features/entries";
 import { useDisclosure } from "@/hooks";
@@ -30,7 +31,10 @@ type Props = { entries: readonly Entry[]; onClose: () => void; onSaved: () => vo
 export function BulkEditSheet({ entries, onClose, onSaved }: Props): ReactNode {
   const { t } = useTranslation();
   const categoryOption = useCategoryOption();
-  const { categories, accounts, vehicles, members } = useLookups();
+  const { categories } = useLookups();
+  const accounts = useAccountOptions();
+  const vehicles = useVehicleOptions();
+  const members = useMemberOptions();
   const updateMany = useApiMutation(routes.entries.updateMany);
   const orderPicker = useDisclosure();
   const [orderText, setOrderText] = useState<string>();
@@ -76,12 +80,7 @@ export function BulkEditSheet({ entries, onClose, onSaved }: Props): ReactNode {
         hint={otherType && t("ledger.bulk.mixed")}
         options={offered.map(categoryOption)}
       />
-      <SelectField
-        {...keep}
-        name="accountId"
-        label={t("common.account")}
-        options={accounts.filter(({ hidden }) => !hidden).map(accountOption)}
-      />
+      <SelectField {...keep} name="accountId" label={t("common.account")} options={accounts} />
       <Row gap="none" align="flex-end">
         <Stack grow>
           <SelectBox
@@ -115,17 +114,14 @@ export function BulkEditSheet({ entries, onClose, onSaved }: Props): ReactNode {
         name="vehicleId"
         label={t("common.vehicle")}
         valueLabel={t("ledger.bulk.asOrder")}
-        options={[unlink, ...vehicles.filter(({ archived }) => !archived).map(vehicleOption)]}
+        options={[unlink, ...vehicles]}
       />
       <SelectField
         {...keep}
         name="driverMemberId"
         label={t("common.driver")}
         valueLabel={t("ledger.bulk.asOrder")}
-        options={[
-          unlink,
-          ...members.filter(({ active }) => active).map(({ id, displayName }) => ({ value: id, label: displayName })),
-        ]}
+        options={[unlink, ...members]}
       />
     </FormSheet>
   );

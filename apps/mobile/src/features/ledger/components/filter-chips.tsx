@@ -1,12 +1,14 @@
 import type { ReactNode } from "react";
 import {
-  accountOption,
   ChipRow,
+  everyRecord,
   FilterChip,
   PillButton,
   RangePicker,
+  RemovableChip,
+  useAccountOptions,
   useCategoryOption,
-  vehicleOption,
+  useVehicleOptions,
 } from "@/components/ui";
 import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
@@ -22,7 +24,9 @@ export function FilterChips({ filter, setFilter, children }: FilterProps & { chi
   const { t } = useTranslation();
   const categoryOption = useCategoryOption();
   const words = useFilterWords(filter);
-  const { categories, categoryById, accounts, vehicles } = useLookups();
+  const { categories, categoryById } = useLookups();
+  const accounts = useAccountOptions(everyRecord);
+  const vehicles = useVehicleOptions(everyRecord);
   const category = categoryById.get(filter.categoryId ?? "");
   const ofTransfers = filter.type === "transfer";
 
@@ -38,14 +42,7 @@ export function FilterChips({ filter, setFilter, children }: FilterProps & { chi
       {linkedFilters.map((name) => {
         const label = words[name];
         return label ? (
-          <PillButton
-            key={name}
-            variant="primary"
-            label={label}
-            aria-label={t("ledger.filter.remove", { name: label })}
-            trailingIcon="close"
-            onPress={() => setFilter({ [name]: undefined })}
-          />
+          <RemovableChip key={name} label={label} onRemove={() => setFilter({ [name]: undefined })} />
         ) : null;
       })}
       <FilterChip
@@ -69,19 +66,19 @@ export function FilterChips({ filter, setFilter, children }: FilterProps & { chi
       )}
       <FilterChip
         label={t("common.account")}
-        options={accounts.map(accountOption)}
+        options={accounts}
         value={filter.accountId}
         onChange={(accountId) => setFilter({ accountId })}
       />
       {!ofTransfers && (
         <FilterChip
           label={t("common.vehicle")}
-          options={vehicles.map(vehicleOption)}
+          options={vehicles}
           value={filter.vehicleId}
           onChange={(vehicleId) => setFilter({ vehicleId, hasVehicle: undefined })}
         />
       )}
-      <RangePicker value={filter} onChange={setFilter} onClear={() => setFilter({ from: undefined, to: undefined })} />
+      <RangePicker value={filter} onChange={setFilter} onClear={setFilter} />
       {isFiltered(filter) && (
         <PillButton variant="text" label={t("common.clearFilters")} onPress={() => setFilter(noFilter)} />
       )}

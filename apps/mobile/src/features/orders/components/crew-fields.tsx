@@ -2,6 +2,8 @@ import { routes, type Order } from "@waytally/shared";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { SelectField, SwitchField } from "@/components/form";
+import type { Option } from "@/components/ui";
+import { useMemberOptions, useVehicleOptions } from "@/components/ui";
 import { AddDriverDialog } from "@/features/members";
 import { AddVehicleDialog } from "@/features/vehicles";
 import { useApiQuery, useLookups } from "@/hooks/api";
@@ -15,24 +17,21 @@ type Props = { form: OrderForm };
 const byUser = { shouldDirty: true, shouldValidate: true };
 
 /** Tells a dispatcher which trucks and drivers are already on the road. */
-function useBusyNote(link: "vehicleId" | "driverMemberId"): (id: string) => string | undefined {
+function useBusyNote(link: "vehicleId" | "driverMemberId"): (option: Option) => Option {
   const { t } = useTranslation();
   const { runningOrders } = useLookups();
-  return (id) => {
-    const running = runningOrders.find((order) => order[link] === id);
-    return running && t("orders.form.busy", { orderNo: running.orderNo });
+  return (option) => {
+    const running = runningOrders.find((order) => order[link] === option.value);
+    return { ...option, detail: dotted(option.detail, running && t("orders.form.busy", { orderNo: running.orderNo })) };
   };
 }
 
 export function VehicleField({ form, disabled }: Props & { disabled?: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { vehicles, vehicleById } = useLookups();
   const busyNote = useBusyNote("vehicleId");
   const chosenId = useWatch({ control: form.control, name: "vehicleId" });
   const [newPlate, setNewPlate] = useState<string>();
-  const options = vehicles
-    .filter((vehicle) => !vehicle.archived)
-    .map(({ id, plate, model }) => ({ value: id, label: plate, detail: dotted(model, busyNote(id)) }));
+  const options = useVehicleOptions({ keep: chosenId }).map(busyNote);
   return (
     <>
       <SelectField
@@ -40,7 +39,6 @@ export function VehicleField({ form, disabled }: Props & { disabled?: boolean })
         name="vehicleId"
         label={t("common.vehicle")}
         options={options}
-        valueLabel={vehicleById.get(chosenId ?? "")?.plate}
         disabled={disabled}
         add={{ label: t("vehicles.add"), onPress: setNewPlate }}
       />
@@ -57,19 +55,10 @@ export function VehicleField({ form, disabled }: Props & { disabled?: boolean })
 export function DriverField({ form }: Props): ReactNode {
   const { t } = useTranslation();
   const can = useCan();
-  const { members, memberById } = useLookups();
   const busyNote = useBusyNote("driverMemberId");
   const chosenId = useWatch({ control: form.control, name: "driverMemberId" });
   const [newName, setNewName] = useState<string>();
-  // In a small fleet the owner drives too, so the office follows the drivers.
-  const options = members
-    .filter((member) => member.active)
-    .sort((a, b) => Number(b.role === "driver") - Number(a.role === "driver"))
-    .map(({ id, displayName, role }) => ({
-      value: id,
-      label: displayName,
-      detail: dotted(role !== "driver" && t(`common.role.${role}`), busyNote(id)),
-    }));
+  const options = useMemberOptions({ keep: chosenId }).map(busyNote);
   return (
     <>
       <SelectField
@@ -77,7 +66,6 @@ export function DriverField({ form }: Props): ReactNode {
         name="driverMemberId"
         label={t("common.driver")}
         options={options}
-        valueLabel={memberById.get(chosenId ?? "")?.displayName}
         add={can("fleet.manage") ? { label: t("orders.form.addDriver"), onPress: setNewName } : undefined}
       />
       <AddDriverDialog

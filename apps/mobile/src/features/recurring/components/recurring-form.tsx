@@ -1,7 +1,8 @@
 import { routes, type RecurringExpense } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { AmountField, DayField, FormScreen, NumberField, SelectField, TextField, useApiForm } from "@/components/form";
-import { accountOption, Pair, useCategoryOption, vehicleOption } from "@/components/ui";
+import { Pair, useAccountOptions, useCategoryOption, useVehicleOptions } from "@/components/ui";
+import { bankAccount } from "@/features/accounts";
 import { categoriesToOffer } from "@/features/entries";
 import { useCategoryName, useToday } from "@/hooks";
 import { useApiMutation, useLookups, useNewId } from "@/hooks/api";
@@ -16,14 +17,14 @@ export function RecurringForm({ expense }: Props): ReactNode {
   const today = useToday();
   const categoryOption = useCategoryOption();
   const categoryName = useCategoryName();
-  const { categories, accounts, vehicles, categoryById, accountById, vehicleById } = useLookups();
+  const { categories, categoryById, accounts } = useLookups();
+  const accountOptions = useAccountOptions({ keep: expense?.accountId });
+  const vehicleOptions = useVehicleOptions({ keep: expense?.vehicleId });
   const id = useNewId();
   const create = useApiMutation(routes.recurring.create);
   const update = useApiMutation(routes.recurring.update);
   const remove = useApiMutation(routes.recurring.remove);
   const offered = categoriesToOffer(categories, "expense", true);
-  const shownAccounts = accounts.filter(({ hidden }) => !hidden);
-  const usualAccount = shownAccounts.find(({ kind }) => kind === "bank") ?? shownAccounts[0];
 
   const form = useApiForm({
     // On an existing expense, an end before the next instalment is how it is stopped.
@@ -39,7 +40,7 @@ export function RecurringForm({ expense }: Props): ReactNode {
       title: expense?.title ?? "",
       amountCents: expense?.amountCents ?? null,
       categoryId: expense?.categoryId ?? offered.find(({ key }) => key === "loan")?.id ?? null,
-      accountId: expense?.accountId ?? usualAccount?.id ?? null,
+      accountId: expense?.accountId ?? bankAccount(accounts)?.id ?? null,
       vehicleId: expense?.vehicleId ?? null,
       dueDate: expense?.dueDate ?? today,
       repeatMonths: expense?.repeatMonths ?? 1,
@@ -76,20 +77,13 @@ export function RecurringForm({ expense }: Props): ReactNode {
         />
       </Pair>
       <Pair min={200}>
-        <SelectField
-          form={form}
-          name="accountId"
-          label={t("recurring.form.account")}
-          valueLabel={accountById.get(expense?.accountId ?? "")?.name}
-          options={shownAccounts.map(accountOption)}
-        />
+        <SelectField form={form} name="accountId" label={t("recurring.form.account")} options={accountOptions} />
         <SelectField
           form={form}
           name="vehicleId"
           label={t("common.vehicle")}
           noneLabel={t("common.none")}
-          valueLabel={vehicleById.get(expense?.vehicleId ?? "")?.plate}
-          options={vehicles.filter(({ archived }) => !archived).map(vehicleOption)}
+          options={vehicleOptions}
         />
       </Pair>
       <Pair min={160}>

@@ -12,7 +12,7 @@ import {
   TextField,
   useApiForm,
 } from "@/components/form";
-import { Pair, PillButton } from "@/components/ui";
+import { Pair, PillButton, useVehicleOptions } from "@/components/ui";
 import { useFormat } from "@/hooks";
 import { useApiMutation, useLookups, useNewId } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
@@ -36,7 +36,8 @@ export function ReminderForm({ reminder, vehicleId: startVehicleId }: Props): Re
   const format = useFormat();
   const goBack = useGoBack();
   const markDone = useMarkDone();
-  const { vehicles, vehicleById } = useLookups();
+  const { vehicleById } = useLookups();
+  const vehicleOptions = useVehicleOptions({ keep: reminder?.vehicleId ?? startVehicleId });
   const id = useNewId();
   const create = useApiMutation(routes.reminders.create);
   const update = useApiMutation(routes.reminders.update);
@@ -99,10 +100,7 @@ export function ReminderForm({ reminder, vehicleId: startVehicleId }: Props): Re
         name="vehicleId"
         label={t("common.vehicle")}
         noneLabel={t("reminders.form.wholeFleet")}
-        valueLabel={vehicle?.plate}
-        options={vehicles
-          .filter((each) => !each.archived)
-          .map((each) => ({ value: each.id, label: each.plate, detail: each.model }))}
+        options={vehicleOptions}
       />
       <DayField form={form} name="dueDate" label={t("reminders.form.dueDate")} />
       <ChipsField

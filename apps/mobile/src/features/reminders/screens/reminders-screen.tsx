@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
-import { Chip, ChipRow, FilterChip, Screen } from "@/components/ui";
-import { useLookups } from "@/hooks/api";
+import { Chip, ChipRow, FilterChip, Screen, useVehicleOptions } from "@/components/ui";
 import { useTranslation } from "@/i18n";
 import { useNavigation, useParams } from "@/navigation";
 import { DoneReminders } from "../components/done-reminders";
@@ -10,7 +9,7 @@ export function RemindersScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [{ vehicleId, done = false }, setParams] = useParams("Reminders");
-  const { vehicles } = useLookups();
+  const vehicles = useVehicleOptions({ keep: vehicleId });
   const add = () => navigation.navigate("ReminderEdit", { vehicleId });
   return (
     <Screen
@@ -21,9 +20,7 @@ export function RemindersScreen(): ReactNode {
         <ChipRow>
           <FilterChip
             label={t("common.vehicle")}
-            options={vehicles
-              .filter((each) => !each.archived)
-              .map((each) => ({ value: each.id, label: each.plate, detail: each.model }))}
+            options={vehicles}
             value={vehicleId}
             onChange={(picked) => setParams({ vehicleId: picked })}
           />

@@ -1,7 +1,15 @@
 import { cashAccountsOf, plateKey, routes, totalBalance } from "@waytally/shared";
 import { useState, type ReactNode } from "react";
-import { CardSlice, EmptyState, ListRow, PagedList, Screen, SearchField } from "@/components/ui";
-import { useMemberOptions } from "@/features/accounts";
+import {
+  CardSlice,
+  EmptyState,
+  everyRecord,
+  ListRow,
+  PagedList,
+  Screen,
+  SearchField,
+  useMemberOptions,
+} from "@/components/ui";
 import { useFormat } from "@/hooks";
 import { useApiList, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
@@ -17,7 +25,7 @@ export function DriverStep({ onPick }: Props): ReactNode {
   const { accounts } = useLookups();
   const members = useApiList(routes.members.list, {}, { essential: true });
   const [q, setQ] = useState<string>();
-  const everyone = useMemberOptions({ withFormer: true });
+  const everyone = useMemberOptions(everyRecord);
   const drivers = everyone.filter(({ label }) => plateKey(label).includes(plateKey(q ?? "")));
 
   const cashOf = (driverMemberId: string) => {

@@ -1,9 +1,8 @@
 import { payBases, type PayTerms } from "@waytally/shared";
 import { useEffect, type ReactNode } from "react";
 import { AmountField, NumberField, SelectField, type ApiForm } from "@/components/form";
-import { Amount, Card, Segmented, Stack } from "@/components/ui";
+import { Amount, Card, Segmented, Stack, useVehicleOptions } from "@/components/ui";
 import { AccountField } from "@/features/accounts";
-import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { soleVehicleId, type Outcome, type SettlementValues } from "../draft";
 import { useTermsText } from "../hooks/use-terms-text";
@@ -13,11 +12,11 @@ type Props = { form: ApiForm<SettlementValues>; values: SettlementValues; outcom
 export function PayFields({ form, values: { payBasis, payRate, truckPicked }, outcome, lastTerms }: Props): ReactNode {
   const { t } = useTranslation();
   const termsText = useTermsText();
-  const { vehicles } = useLookups();
   const { setValue } = form;
   const { trips, payCents, keptCents } = outcome;
 
   const tripsTruck = soleVehicleId(trips);
+  const vehicles = useVehicleOptions({ keep: tripsTruck });
   useEffect(() => {
     if (!truckPicked) setValue("vehicleId", tripsTruck);
   }, [truckPicked, tripsTruck, setValue]);
@@ -63,9 +62,7 @@ export function PayFields({ form, values: { payBasis, payRate, truckPicked }, ou
           label={t("common.vehicle")}
           hint={t("settlements.vehicleHint")}
           noneLabel={t("common.none")}
-          options={vehicles
-            .filter(({ id, archived }) => !archived || id === tripsTruck)
-            .map(({ id, plate, model }) => ({ value: id, label: plate, detail: model }))}
+          options={vehicles}
           onPicked={() => setValue("truckPicked", true)}
         />
       </Stack>

@@ -5,13 +5,14 @@ import {
   CardBand,
   CardSlice,
   EmptyState,
+  everyRecord,
   FilterChip,
   ListRow,
   PagedList,
   Screen,
   SplitView,
+  useMemberOptions,
 } from "@/components/ui";
-import { useMemberOptions } from "@/features/accounts";
 import { useFormat } from "@/hooks";
 import { useApiPages, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
@@ -25,7 +26,7 @@ export function SettlementsScreen(): ReactNode {
   const format = useFormat();
   const { navigate } = useNavigation();
   const { memberById } = useLookups();
-  const drivers = useMemberOptions({ withFormer: true });
+  const drivers = useMemberOptions(everyRecord);
   const split = useSplit();
   const [{ selected, ...filter }, setParams] = useParams("Settlements");
   const settlements = useApiPages(routes.settlements.list, filter);

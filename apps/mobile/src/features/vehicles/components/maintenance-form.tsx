@@ -12,7 +12,8 @@ import {
   TextField,
   useApiForm,
 } from "@/components/form";
-import { accountGlyphs, confirm, OverflowMenu, Pair, toast } from "@/components/ui";
+import { confirm, OverflowMenu, Pair, toast, useAccountOptions } from "@/components/ui";
+import { bankAccount } from "@/features/accounts";
 import { useToday } from "@/hooks";
 import { useApiMutation, useLookups, useNewId } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
@@ -51,12 +52,11 @@ export function MaintenanceForm({ vehicle, record }: Props): ReactNode {
   const today = useToday();
   const goBack = useGoBack();
   const checkOdometer = useOdometerCheck();
-  const { accounts, accountById } = useLookups();
+  const { accounts } = useLookups();
+  const accountOptions = useAccountOptions({ keep: record?.expenseAccountId });
   const id = useNewId();
   const create = useApiMutation(routes.maintenance.create);
   const update = useApiMutation(routes.maintenance.update);
-  const usable = accounts.filter((account) => !account.hidden);
-  const usualAccount = usable.find((account) => account.kind === "bank") ?? usable[0];
   const blank = {
     vehicleId: vehicle.id,
     kind: "maintenance" as const,
@@ -73,7 +73,7 @@ export function MaintenanceForm({ vehicle, record }: Props): ReactNode {
       ...(record ?? blank),
       note: record?.note ?? "",
       book: !record || record.entryId !== null || record.costCents === 0,
-      expenseAccountId: record?.expenseAccountId ?? usualAccount?.id ?? null,
+      expenseAccountId: record?.expenseAccountId ?? bankAccount(accounts)?.id ?? null,
     },
     prepare: (values) => ({
       ...values,
@@ -129,12 +129,7 @@ export function MaintenanceForm({ vehicle, record }: Props): ReactNode {
           form={form}
           name="expenseAccountId"
           label={t("vehicles.records.paidFrom")}
-          valueLabel={accountById.get(record?.expenseAccountId ?? "")?.name}
-          options={usable.map((account) => ({
-            value: account.id,
-            label: account.name,
-            icon: accountGlyphs[account.kind],
-          }))}
+          options={accountOptions}
         />
       )}
       <TextField multiline form={form} name="note" label={t("common.note")} />
