@@ -1,5 +1,6 @@
 export { ChipsField, FieldError, SelectField, SwitchField } from "./choice-fields";
 export { DateTimeField, DayField } from "./date-fields";
+export { FormLoader } from "./form-loader";
 export { FormScreen, FormSheet, SaveBar } from "./form-screen";
 export { AmountField, DistanceField, NumberField } from "./number-fields";
 export { RadioCard, RadioField } from "./radio-field";
@@ -7,3 +8,4 @@ export { PasswordField, TextField } from "./text-fields";
 export { SaveDeclined, useApiForm, type ApiForm } from "./use-api-form";
 export { useField, useTypedField, type FieldProps } from "./use-field";
 export { mayLeave, useLeaveGuard } from "./use-leave-guard";
+export { useRemoveOrHide } from "./use-remove-or-hide";

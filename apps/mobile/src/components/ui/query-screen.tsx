@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { errorCode } from "@/hooks";
-import { useLookups } from "@/hooks/api";
+import { useLookupsQuery } from "@/hooks/api";
 import { QueryState, type QueryLike } from "./query-state";
 import { Screen, type ScreenProps } from "./screen";
 
@@ -19,8 +19,7 @@ export function QueryScreen<Data>({ query, children, ...screen }: Props<Data>): 
   );
 }
 
-/** For a form that takes its first values from the fleet's accounts, vehicles or members. */
+/** For a screen that cannot do without the fleet's accounts, vehicles or members. */
 export function LookupsScreen(props: Omit<Props<true>, "query">): ReactNode {
-  const { ready, error, refetch } = useLookups();
-  return <QueryScreen {...props} query={{ data: ready || undefined, error, refetch, fetchStatus: "idle" }} />;
+  return <QueryScreen {...props} query={useLookupsQuery()} />;
 }

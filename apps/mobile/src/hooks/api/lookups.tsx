@@ -85,3 +85,11 @@ export function useLookups(): Lookups {
   if (!lookups) throw new Error("useLookups is used outside DataProvider.");
   return lookups;
 }
+
+type LookupsQuery = Pick<Lookups, "error" | "refetch"> & { data: true | undefined; fetchStatus: "idle" };
+
+/** The lookups' state in the shape of a query, for a screen that waits for them. */
+export function useLookupsQuery(): LookupsQuery {
+  const { ready, error, refetch } = useLookups();
+  return { data: ready || undefined, error, refetch, fetchStatus: "idle" };
+}

@@ -8,14 +8,13 @@ import {
   SwitchField,
   TextField,
   useApiForm,
+  useRemoveOrHide,
 } from "@/components/form";
-import { accountGlyphs, confirm, useMemberOptions } from "@/components/ui";
-import { useApiMutation, useLookups, useNewId } from "@/hooks/api";
+import { accountGlyphs, useMemberOptions } from "@/components/ui";
+import { useLookups, useSaveRecord } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
-import { changesOf } from "@/lib/changes";
 import { pettyCashName } from "@/lib/petty-cash-name";
 import { useGoBack, useNavigation } from "@/navigation";
-import { hasErrorCode } from "@/services/api";
 
 type Props = { account?: Account; driverMemberId?: string };
 
@@ -24,10 +23,8 @@ export function AccountForm({ account, driverMemberId }: Props): ReactNode {
   const navigation = useNavigation();
   const driver = useLookups().memberById.get(account?.authorizedDriverId ?? driverMemberId ?? "");
   const drivers = useMemberOptions();
-  const id = useNewId();
-  const create = useApiMutation(routes.accounts.create);
-  const update = useApiMutation(routes.accounts.update);
-  const remove = useApiMutation(routes.accounts.remove);
+  const save = useSaveRecord(routes.accounts, account);
+  const removeOrHide = useRemoveOrHide("accounts");
   const usualKind: AccountKind = driver ? "petty_cash" : "bank";
 
   const form = useApiForm({
@@ -41,27 +38,10 @@ export function AccountForm({ account, driverMemberId }: Props): ReactNode {
       hidden: account?.hidden ?? false,
     },
     prepare: (values) => ({ ...values, openingBalanceCents: values.openingBalanceCents ?? 0 }),
-    submit: (input, { version, hidden }) =>
-      account
-        ? update.mutateAsync({ ...changesOf(account, { ...input, hidden }), id: account.id, version })
-        : create.mutateAsync({ ...input, id }),
+    submit: (input, values) => save(input, values, { hidden: values.hidden }),
     fieldOf: { name_taken: "name" },
     onSaved: useGoBack(),
   });
-
-  const removeOrHide = async ({ id: ownId, name, hidden }: Account) => {
-    try {
-      await remove.mutateAsync({ id: ownId });
-    } catch (error) {
-      const offer = {
-        title: t("accounts.inUse.title", { name }),
-        message: t("accounts.inUse.message"),
-        confirmLabel: t("common.hide"),
-      };
-      if (!hasErrorCode(error, "in_use") || hidden || !(await confirm(offer))) throw error;
-      await update.mutateAsync({ id: ownId, hidden: true });
-    }
-  };
 
   return (
     <FormScreen

@@ -2,9 +2,8 @@ import { routes, type Member, type Order, type Transfer } from "@waytally/shared
 import { useState } from "react";
 import { useApiForm, type ApiForm } from "@/components/form";
 import { toast } from "@/components/ui";
-import { useApiMutation, useLookups, useNewId } from "@/hooks/api";
+import { useLookups, useSaveRecord } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
-import { changesOf } from "@/lib/changes";
 import { useGoBack } from "@/navigation";
 import { driverAccount, payingAccount } from "../usual-accounts";
 
@@ -23,9 +22,7 @@ export function useTransferForm({ transfer, order, driver, fromAccountId }: Tran
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { accounts } = useLookups();
-  const id = useNewId();
-  const create = useApiMutation(routes.transfers.create);
-  const update = useApiMutation(routes.transfers.update);
+  const save = useSaveRecord(routes.transfers, transfer);
   const [fresh] = useState<Values>(() => ({
     amountCents: null,
     fromAccountId: fromAccountId ?? payingAccount(accounts)?.id ?? null,
@@ -40,10 +37,7 @@ export function useTransferForm({ transfer, order, driver, fromAccountId }: Tran
   return useApiForm({
     check: routes.transfers.create,
     defaultValues,
-    submit: (input, { version }) =>
-      transfer
-        ? update.mutateAsync({ ...changesOf(transfer, input), id: transfer.id, version })
-        : create.mutateAsync({ ...input, id }),
+    submit: save,
     onSaved() {
       toast.success(t(driver ? "accounts.advance.saved" : "accounts.transfer.saved"));
       goBack();

@@ -1,14 +1,11 @@
 import { costColumns, entryTypes, routes, type Category, type EntryType } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { ChipsField, FormScreen, SwitchField, TextField, useApiForm } from "@/components/form";
-import { confirm } from "@/components/ui";
+import { ChipsField, FormScreen, SwitchField, TextField, useApiForm, useRemoveOrHide } from "@/components/form";
 import { useCategoryName } from "@/hooks";
-import { useApiMutation, useNewId } from "@/hooks/api";
+import { useSaveRecord } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
-import { changesOf } from "@/lib/changes";
 import { useGoBack } from "@/navigation";
-import { hasErrorCode } from "@/services/api";
 import { IconField } from "./icon-field";
 
 type Props = { category?: Category; startType: EntryType };
@@ -16,12 +13,10 @@ type Props = { category?: Category; startType: EntryType };
 export function CategoryForm({ category, startType }: Props): ReactNode {
   const { t } = useTranslation();
   const categoryName = useCategoryName();
-  const id = useNewId();
-  const create = useApiMutation(routes.categories.create);
-  const update = useApiMutation(routes.categories.update);
-  const remove = useApiMutation(routes.categories.remove);
   // Changes are measured from the name as it reads here, so that a translation is never saved as a new name.
   const shown = category && { ...category, name: categoryName(category) };
+  const save = useSaveRecord(routes.categories, shown);
+  const removeOrHide = useRemoveOrHide("categories");
 
   const form = useApiForm({
     check: routes.categories.create,
@@ -34,28 +29,11 @@ export function CategoryForm({ category, startType }: Props): ReactNode {
       outsideTrading: shown?.outsideTrading ?? false,
       hidden: shown?.hidden ?? false,
     },
-    submit: (input, { version, hidden }) =>
-      shown
-        ? update.mutateAsync({ ...changesOf(shown, { ...input, hidden }), id: shown.id, version })
-        : create.mutateAsync({ ...input, id }),
+    submit: (input, values) => save(input, values, { hidden: values.hidden }),
     fieldOf: { name_taken: "name" },
     onSaved: useGoBack(),
   });
   const [type, outsideTrading] = useWatch({ control: form.control, name: ["type", "outsideTrading"] });
-
-  const removeOrHide = async ({ id: ownId, name }: Category) => {
-    try {
-      await remove.mutateAsync({ id: ownId });
-    } catch (error) {
-      const offer = {
-        title: t("categories.inUse.title", { name }),
-        message: t("categories.inUse.message"),
-        confirmLabel: t("categories.inUse.hide"),
-      };
-      if (!hasErrorCode(error, "in_use") || shown?.hidden || !(await confirm(offer))) throw error;
-      await update.mutateAsync({ id: ownId, hidden: true });
-    }
-  };
 
   return (
     <FormScreen

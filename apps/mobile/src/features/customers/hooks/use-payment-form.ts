@@ -2,9 +2,8 @@ import { field, routes, type CustomerDetail, type Entry, type PayableOrder } fro
 import { useState } from "react";
 import { useApiForm } from "@/components/form";
 import { toast } from "@/components/ui";
-import { useApiMutation, useLookups, useNewId } from "@/hooks/api";
+import { useLookups, useSaveRecord } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
-import { changesOf } from "@/lib/changes";
 import { useGoBack } from "@/navigation";
 import { fromShares, newValues, valuesOf, type PaymentForm } from "../payment-values";
 
@@ -14,9 +13,7 @@ export function usePaymentForm({ customer, payment, refund, orders }: Options): 
   const { t } = useTranslation();
   const goBack = useGoBack();
   const lookups = useLookups();
-  const newId = useNewId();
-  const create = useApiMutation(routes.entries.create);
-  const update = useApiMutation(routes.entries.update);
+  const save = useSaveRecord(routes.entries, payment);
   const [openedAt] = useState(() => new Date().toISOString());
 
   const { input: anyEntry } = routes.entries.create;
@@ -31,10 +28,7 @@ export function usePaymentForm({ customer, payment, refund, orders }: Options): 
       customerId: customer.id,
       allocations: fromShares(shares, orders),
     }),
-    submit: (input, { version }) =>
-      payment
-        ? update.mutateAsync({ ...changesOf(payment, input), id: payment.id, version })
-        : create.mutateAsync({ ...input, id: newId }),
+    submit: save,
     onSaved: () => {
       toast.success(t("common.saved"));
       goBack();

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { QueryScreen } from "@/components/ui";
-import { useLookups } from "@/hooks/api";
+import { useLookupsQuery } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useParams } from "@/navigation";
 import { useOutbox } from "@/store/outbox-store";
@@ -10,9 +10,9 @@ import { NewEntry } from "../components/new-entry";
 export function EntryEditScreen(): ReactNode {
   const { t } = useTranslation();
   const [params] = useParams("EntryEdit");
-  const { ready, error, refetch } = useLookups();
+  const lookups = useLookupsQuery();
   const outboxLoaded = useOutbox((state) => state.loaded);
-  const query = { data: (ready && outboxLoaded) || undefined, error, refetch, fetchStatus: "idle" } as const;
+  const query = { ...lookups, data: outboxLoaded ? lookups.data : undefined };
   return (
     <QueryScreen leading="close" title={t("common.quickEntry")} query={query}>
       {() => (params.id ? <ExistingEntry key={params.id} id={params.id} /> : <NewEntry params={params} />)}

@@ -1,9 +1,9 @@
 import { routes, type Member } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { FormScreen, RadioField, SaveDeclined, useApiForm } from "@/components/form";
-import { confirm, QueryScreen, Text } from "@/components/ui";
-import { useApiMutation, useApiQuery } from "@/hooks/api";
+import { FormLoader, FormScreen, RadioField, SaveDeclined, useApiForm } from "@/components/form";
+import { confirm, Text } from "@/components/ui";
+import { useApiMutation } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { changesOf } from "@/lib/changes";
 import { useGoBack, useNavigation, useParams } from "@/navigation";
@@ -67,11 +67,9 @@ function ExistingMember({ member }: { member: Member }): ReactNode {
 export function MemberEditScreen(): ReactNode {
   const { t } = useTranslation();
   const [{ id }] = useParams("MemberEdit");
-  const query = useApiQuery(routes.members.get, id ? { id } : null);
-  if (!id) return <NewMember />;
   return (
-    <QueryScreen query={query} title={t("members.edit")} leading="close" width="form">
-      {(member) => <ExistingMember member={member} />}
-    </QueryScreen>
+    <FormLoader title={t("members.member")} route={routes.members.get} id={id}>
+      {(member) => (member ? <ExistingMember member={member} /> : <NewMember />)}
+    </FormLoader>
   );
 }

@@ -13,9 +13,8 @@ import { AmountField, ChipsField, DayField, FormScreen, TextField, useApiForm } 
 import { Banner, Button, HeroCard, Pair } from "@/components/ui";
 import { RecordHistory } from "@/features/history";
 import { useFormat } from "@/hooks";
-import { useApiMutation, useLookups, useNewId } from "@/hooks/api";
+import { useApiMutation, useLookups, useSaveRecord } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
-import { changesOf } from "@/lib/changes";
 import { dotted } from "@/lib/dotted";
 import { useGoBack } from "@/navigation";
 import { owedCents } from "../shown-order";
@@ -31,9 +30,7 @@ export function AdjustmentEditor({ order, adjustment }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { closedMonths } = useLookups();
-  const newId = useNewId();
-  const create = useApiMutation(routes.adjustments.create);
-  const update = useApiMutation(routes.adjustments.update);
+  const save = useSaveRecord(routes.adjustments, adjustment);
   const remove = useApiMutation(routes.adjustments.remove);
   const form = useApiForm({
     check: typedAdjustment,
@@ -44,12 +41,8 @@ export function AdjustmentEditor({ order, adjustment }: Props): ReactNode {
       day: adjustment?.day ?? format.today,
       note: adjustment?.note ?? "",
     },
-    submit: (typed, { version }) => {
-      const input = { ...typed, orderId: order.id, amountCents: typed.amountCents * adjustmentSigns[typed.reason] };
-      return adjustment
-        ? update.mutateAsync({ ...changesOf(adjustment, input), id: adjustment.id, version })
-        : create.mutateAsync({ ...input, id: newId });
-    },
+    submit: (typed, values) =>
+      save({ ...typed, orderId: order.id, amountCents: typed.amountCents * adjustmentSigns[typed.reason] }, values),
     onSaved: useGoBack(),
   });
 

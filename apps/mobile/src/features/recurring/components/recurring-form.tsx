@@ -5,9 +5,8 @@ import { Pair, useAccountOptions, useCategoryOption, useVehicleOptions } from "@
 import { bankAccount } from "@/features/accounts";
 import { categoriesToOffer } from "@/features/entries";
 import { useCategoryName, useToday } from "@/hooks";
-import { useApiMutation, useLookups, useNewId } from "@/hooks/api";
+import { useApiMutation, useLookups, useSaveRecord } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
-import { changesOf } from "@/lib/changes";
 import { useGoBack } from "@/navigation";
 
 type Props = { expense?: RecurringExpense };
@@ -20,9 +19,7 @@ export function RecurringForm({ expense }: Props): ReactNode {
   const { categories, categoryById, accounts } = useLookups();
   const accountOptions = useAccountOptions({ keep: expense?.accountId });
   const vehicleOptions = useVehicleOptions({ keep: expense?.vehicleId });
-  const id = useNewId();
-  const create = useApiMutation(routes.recurring.create);
-  const update = useApiMutation(routes.recurring.update);
+  const save = useSaveRecord(routes.recurring, expense);
   const remove = useApiMutation(routes.recurring.remove);
   const offered = categoriesToOffer(categories, "expense", true);
 
@@ -46,10 +43,7 @@ export function RecurringForm({ expense }: Props): ReactNode {
       repeatMonths: expense?.repeatMonths ?? 1,
       lastDate: expense?.lastDate ?? null,
     },
-    submit: (input, { version }) =>
-      expense
-        ? update.mutateAsync({ ...changesOf(expense, input), id: expense.id, version })
-        : create.mutateAsync({ ...input, id }),
+    submit: save,
     onSaved: useGoBack(),
   });
 

@@ -14,7 +14,7 @@ import {
 } from "@/components/form";
 import { Pair, PillButton, useVehicleOptions } from "@/components/ui";
 import { useFormat } from "@/hooks";
-import { useApiMutation, useLookups, useNewId } from "@/hooks/api";
+import { useApiMutation, useLookups, useSaveRecord } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useGoBack } from "@/navigation";
 import { useMarkDone } from "../hooks/use-mark-done";
@@ -38,9 +38,7 @@ export function ReminderForm({ reminder, vehicleId: startVehicleId }: Props): Re
   const markDone = useMarkDone();
   const { vehicleById } = useLookups();
   const vehicleOptions = useVehicleOptions({ keep: reminder?.vehicleId ?? startVehicleId });
-  const id = useNewId();
-  const create = useApiMutation(routes.reminders.create);
-  const update = useApiMutation(routes.reminders.update);
+  const save = useSaveRecord(routes.reminders, reminder);
   const remove = useApiMutation(routes.reminders.remove);
   const kinds = reminderKinds.map((value) => ({ value, label: t(`reminders.kind.${value}`), icon: kindGlyphs[value] }));
   const titleOf = (kind: string) => (kind === "custom" ? undefined : kinds.find(({ value }) => value === kind)?.label);
@@ -59,10 +57,7 @@ export function ReminderForm({ reminder, vehicleId: startVehicleId }: Props): Re
       repeatMonths: repeat === "months" ? (values.repeatMonths ?? 0) : null,
       ...(!values.vehicleId && { dueOdometerKm: null, repeatKm: null }),
     }),
-    submit: (input, { version, done }) =>
-      reminder
-        ? update.mutateAsync({ ...input, id: reminder.id, version, done })
-        : create.mutateAsync({ ...input, id }),
+    submit: (input, values) => save(input, values, { done: values.done }),
     onSaved() {
       goBack();
       void askForNotifications();

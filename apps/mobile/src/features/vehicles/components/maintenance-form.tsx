@@ -15,9 +15,8 @@ import {
 import { confirm, OverflowMenu, Pair, toast, useAccountOptions } from "@/components/ui";
 import { bankAccount } from "@/features/accounts";
 import { useToday } from "@/hooks";
-import { useApiMutation, useLookups, useNewId } from "@/hooks/api";
+import { useApiMutation, useLookups, useSaveRecord } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
-import { changesOf } from "@/lib/changes";
 import { useGoBack } from "@/navigation";
 import { useOdometerCheck } from "../hooks/use-odometer-check";
 
@@ -54,9 +53,7 @@ export function MaintenanceForm({ vehicle, record }: Props): ReactNode {
   const checkOdometer = useOdometerCheck();
   const { accounts } = useLookups();
   const accountOptions = useAccountOptions({ keep: record?.expenseAccountId });
-  const id = useNewId();
-  const create = useApiMutation(routes.maintenance.create);
-  const update = useApiMutation(routes.maintenance.update);
+  const save = useSaveRecord(routes.maintenance, record);
   const blank = {
     vehicleId: vehicle.id,
     kind: "maintenance" as const,
@@ -80,13 +77,11 @@ export function MaintenanceForm({ vehicle, record }: Props): ReactNode {
       costCents: values.costCents ?? 0,
       expenseAccountId: values.book ? values.expenseAccountId : null,
     }),
-    async submit(input, { version }) {
+    async submit(input, values) {
       // A correction of the vehicle's latest reading has nothing sound to be held against.
       const isNewFigure = input.odometerKm !== record?.odometerKm && vehicle.odometerKm !== record?.odometerKm;
       if (isNewFigure) await checkOdometer(vehicle, { day: input.date, odometerKm: input.odometerKm });
-      return record
-        ? update.mutateAsync({ ...changesOf(record, input), id: record.id, version })
-        : create.mutateAsync({ ...input, id });
+      return save(input, values);
     },
     fieldOf: { month_closed: "date" },
     onSaved: goBack,

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { DistanceField, FormSheet, useApiForm } from "@/components/form";
 import { Banner, Button } from "@/components/ui";
 import { useErrorText, useFormat } from "@/hooks";
-import { useApiMutation, useNewId } from "@/hooks/api";
+import { useApiMutation, useSaveRecord } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useOdometerCheck } from "../hooks/use-odometer-check";
 
@@ -19,17 +19,14 @@ export function OdometerSheet({ vehicle, reading, onClose }: Props): ReactNode {
   const format = useFormat();
   const errorText = useErrorText();
   const check = useOdometerCheck();
-  const id = useNewId();
-  const create = useApiMutation(routes.odometer.create);
-  const update = useApiMutation(routes.odometer.update);
+  const save = useSaveRecord(routes.odometer, reading);
   const remove = useApiMutation(routes.odometer.remove);
   const form = useApiForm({
     check: routes.odometer.create,
     defaultValues: { vehicleId: vehicle.id, odometerKm: reading?.odometerKm ?? null, version: reading?.version },
-    async submit(input, { version }) {
-      if (reading) return update.mutateAsync({ ...input, id: reading.id, version });
-      await check(vehicle, { odometerKm: input.odometerKm, day: format.today });
-      return create.mutateAsync({ ...input, id });
+    async submit(input, values) {
+      if (!reading) await check(vehicle, { odometerKm: input.odometerKm, day: format.today });
+      return save(input, values);
     },
     onSaved: onClose,
   });

@@ -1,7 +1,6 @@
 import { routes, type Vehicle } from "@waytally/shared";
 import { useApiForm, type ApiForm } from "@/components/form";
-import { useApiMutation, useNewId } from "@/hooks/api";
-import { changesOf } from "@/lib/changes";
+import { useSaveRecord } from "@/hooks/api";
 
 type Figures = Record<"capacityTons" | "odometerKm" | "maintIntervalKm" | "maintIntervalDays", number | null>;
 export type VehicleValues = Figures & Record<"plate" | "model" | "note", string> & { version?: number };
@@ -9,9 +8,7 @@ export type VehicleValues = Figures & Record<"plate" | "model" | "note", string>
 type Options = { vehicle?: Vehicle; plate?: string; onSaved: (vehicle: Vehicle) => void };
 
 export function useVehicleForm({ vehicle, plate = "", onSaved }: Options): ApiForm<VehicleValues> {
-  const id = useNewId();
-  const create = useApiMutation(routes.vehicles.create);
-  const update = useApiMutation(routes.vehicles.update);
+  const save = useSaveRecord(routes.vehicles, vehicle);
   const blank = {
     plate,
     model: "",
@@ -25,10 +22,7 @@ export function useVehicleForm({ vehicle, plate = "", onSaved }: Options): ApiFo
     check: routes.vehicles.create,
     defaultValues,
     // The odometer moves without the record's version, so an edit leaves it to the readings.
-    submit: ({ odometerKm, ...input }, { version }) =>
-      vehicle
-        ? update.mutateAsync({ ...changesOf(vehicle, input), id: vehicle.id, version })
-        : create.mutateAsync({ ...input, odometerKm, id }),
+    submit: (input, values) => save({ ...input, odometerKm: vehicle?.odometerKm ?? input.odometerKm }, values),
     onSaved,
   });
 }

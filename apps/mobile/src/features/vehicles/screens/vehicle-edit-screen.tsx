@@ -1,8 +1,7 @@
 import { routes, type Vehicle } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { DistanceField, FormScreen, NumberField, TextField } from "@/components/form";
-import { Card, Pair, QueryScreen, Text } from "@/components/ui";
-import { useApiQuery } from "@/hooks/api";
+import { DistanceField, FormLoader, FormScreen, NumberField, TextField } from "@/components/form";
+import { Card, Pair, Text } from "@/components/ui";
 import { useTranslation } from "@/i18n";
 import { useGoBack, useParams } from "@/navigation";
 import { VehicleFields } from "../components/vehicle-fields";
@@ -31,11 +30,9 @@ function VehicleForm({ vehicle }: { vehicle?: Vehicle }): ReactNode {
 export function VehicleEditScreen(): ReactNode {
   const { t } = useTranslation();
   const [{ id }] = useParams("VehicleEdit");
-  const query = useApiQuery(routes.vehicles.get, id ? { id } : null);
-  if (!id) return <VehicleForm />;
   return (
-    <QueryScreen query={query} title={t("vehicles.edit")} leading="close" width="form">
+    <FormLoader title={t("common.vehicle")} route={routes.vehicles.get} id={id}>
       {(vehicle) => <VehicleForm vehicle={vehicle} />}
-    </QueryScreen>
+    </FormLoader>
   );
 }

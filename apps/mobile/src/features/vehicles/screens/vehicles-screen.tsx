@@ -15,7 +15,7 @@ import {
 import { useAgenda } from "@/features/reminders";
 import { SyncBanner } from "@/features/sync";
 import { useFormat } from "@/hooks";
-import { useApiQuery, useLookups } from "@/hooks/api";
+import { useApiQuery, useLookupsQuery } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
 import { useNavigation, useParams } from "@/navigation";
@@ -37,7 +37,7 @@ export function VehiclesScreen(): ReactNode {
   const office = useCan()("vehicles.manage");
   const [{ selected, q, archived: wantsArchived }, setParams] = useParams("Vehicles");
   const [reading, setReading] = useState<Vehicle | null>(null);
-  const { ready, error, refetch } = useLookups();
+  const query = useLookupsQuery();
   const own = useOwnVehicles();
   const agenda = useAgenda();
   const month = monthOf(format.today);
@@ -117,7 +117,7 @@ export function VehiclesScreen(): ReactNode {
       }
     >
       <PagedList
-        query={{ data: ready || undefined, error, refetch, fetchStatus: "idle" }}
+        query={query}
         items={shown}
         keyOf={({ id }) => id}
         header={header}
