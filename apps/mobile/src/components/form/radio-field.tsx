@@ -1,40 +1,13 @@
 import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
-import { View } from "react-native";
-import { Card, FieldFrame, RadioRow, type Option } from "@/components/ui";
+import { Card, FieldFrame, RadioGroup, type ChoiceProps, type Option } from "@/components/ui";
 import { useField, type FieldProps } from "./use-field";
 
-type Props<Value extends string> = {
-  label: string;
-  options: readonly Option<Value>[];
-  value: Value | null | undefined;
-  onChange: (value: Value) => void;
-  disabled?: boolean;
-};
-
 /** A few choices on a card, each with a line that explains it. */
-export function RadioCard<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-  disabled,
-}: Props<Value>): ReactNode {
+export function RadioCard<Value extends string>(props: ChoiceProps<Value>): ReactNode {
   return (
     <Card flush>
-      <View role="radiogroup" aria-label={label}>
-        {options.map((option) => (
-          <RadioRow
-            key={option.value}
-            label={option.label}
-            hint={option.detail}
-            trailing={option.trailing}
-            disabled={disabled}
-            value={option.value === value}
-            onSelect={() => onChange(option.value)}
-          />
-        ))}
-      </View>
+      <RadioGroup {...props} />
     </Card>
   );
 }

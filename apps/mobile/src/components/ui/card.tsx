@@ -50,6 +50,15 @@ export function Card({ title, aside, flush, selected, grow, style, children, ...
   );
 }
 
+/** A quiet line among the rows of a flush card, or in their place. */
+export function CardNote({ children }: { children: string }): ReactNode {
+  return (
+    <Text variant="small" color="muted" style={useStyles().note}>
+      {children}
+    </Text>
+  );
+}
+
 /** One row of a card that a virtual list draws piece by piece, such as a day of the ledger. */
 export function CardSlice({
   first,
@@ -97,4 +106,5 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   body: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
   flush: { paddingVertical: space.xs },
+  note: { paddingHorizontal: space.lg, paddingVertical: space.md },
 }));

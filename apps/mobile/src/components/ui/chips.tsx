@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useTranslation } from "@/i18n";
 import { space, useWide } from "@/theme";
 import { PillButton, type ButtonProps } from "./button";
 import type { Option } from "./option";
@@ -8,6 +9,20 @@ type Props = Omit<ButtonProps, "pill" | "variant" | "role"> & { selected: boolea
 
 export function Chip({ selected, role = "checkbox", ...rest }: Props): ReactNode {
   return <PillButton role={role} aria-checked={selected} variant={selected ? "primary" : "neutral"} {...rest} />;
+}
+
+/** A filter that came with a link and has no control of its own. A tap takes it off. */
+export function RemovableChip({ label, onRemove }: { label: string; onRemove: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PillButton
+      variant="primary"
+      label={label}
+      aria-label={t("common.removeFilter", { label })}
+      trailingIcon="close"
+      onPress={onRemove}
+    />
+  );
 }
 
 type RowProps = {

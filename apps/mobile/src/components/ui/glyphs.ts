@@ -22,6 +22,10 @@ export const categoryGlyphs: Record<CategoryIcon, IconName> = {
   sale: "pricetag-outline",
 };
 
+/** For a category that was looked up, and may not have loaded yet. */
+export const categoryGlyph = (category: { icon: CategoryIcon } | undefined): IconName =>
+  categoryGlyphs[category?.icon ?? "other"];
+
 export const accountGlyphs: Record<AccountKind, IconName> = {
   cash: "cash-outline",
   bank: "business-outline",

@@ -1,6 +1,6 @@
 import { routes, type Customer } from "@waytally/shared";
 import { useState, type ReactNode } from "react";
-import { Banner, Button, QueryState, RadioRow, SearchField, Sheet, Spinner, Stack, Text } from "@/components/ui";
+import { Banner, Button, QueryState, RadioGroup, SearchField, Sheet, Spinner, Text } from "@/components/ui";
 import { useErrorText } from "@/hooks";
 import { useApiMutation, useApiQuery } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
@@ -42,17 +42,13 @@ export function MergeSheet({ customer: { id, name }, onClose, onMerged }: Props)
               {t(q ? "common.noMatches" : "common.nothingToChoose")}
             </Text>
           ) : (
-            <Stack gap="none" role="radiogroup" aria-label={t("customers.title")}>
-              {others.map((other) => (
-                <RadioRow
-                  bare
-                  key={other.id}
-                  label={other.name}
-                  value={other.id === into?.id}
-                  onSelect={() => setInto(other)}
-                />
-              ))}
-            </Stack>
+            <RadioGroup
+              bare
+              label={t("customers.title")}
+              options={others.map((other) => ({ value: other.id, label: other.name }))}
+              value={into?.id}
+              onChange={(picked) => setInto(others.find((other) => other.id === picked))}
+            />
           )
         }
       </QueryState>

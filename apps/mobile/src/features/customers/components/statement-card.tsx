@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import {
   Amount,
   Card,
+  CardNote,
   DetailRow,
   Divider,
   ListRow,
@@ -58,15 +59,9 @@ export function StatementCard({ customer: { id, name }, period, onPeriodChange }
             </DetailRow>
             <Divider />
             {lines.length > MOST_LINES_SHOWN && (
-              <Text variant="small" color="muted" style={styles.note}>
-                {t("customers.statement.earlier", { count: lines.length - MOST_LINES_SHOWN })}
-              </Text>
+              <CardNote>{t("customers.statement.earlier", { count: lines.length - MOST_LINES_SHOWN })}</CardNote>
             )}
-            {lines.length === 0 && (
-              <Text variant="small" color="muted" style={styles.note}>
-                {t("customers.statement.empty")}
-              </Text>
-            )}
+            {lines.length === 0 && <CardNote>{t("customers.statement.empty")}</CardNote>}
             {lines.slice(-MOST_LINES_SHOWN).map((line, index) => (
               <StatementRow key={index} line={line} customerId={id} />
             ))}
@@ -128,5 +123,4 @@ function StatementRow({ line, customerId }: { line: Line; customerId: string }):
 
 const styles = StyleSheet.create({
   inset: { rowGap: 0, paddingHorizontal: space.lg },
-  note: { paddingHorizontal: space.lg, paddingVertical: space.md },
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import {
   Banner,
   Card,
-  categoryGlyphs,
+  categoryGlyph,
   DetailRow,
   HeroCard,
   PlateChip,
@@ -57,7 +57,7 @@ export function EntryView({ entry, own }: Props): ReactNode {
         }
       />
       <Card flush>
-        {fact(categoryGlyphs[category?.icon ?? "other"], t("common.category"), categoryName(category))}
+        {fact(categoryGlyph(category), t("common.category"), categoryName(category))}
         {fact("wallet-outline", t("common.account"), accountById.get(entry.accountId)?.name)}
         {fact("time-outline", t("entries.part.when"), format.dateTime(entry.occurredAt))}
         {fact("document-text-outline", t("common.order"), entry.orderNo)}

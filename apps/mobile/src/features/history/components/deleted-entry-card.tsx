@@ -4,7 +4,7 @@ import {
   Amount,
   Badge,
   Card,
-  categoryGlyphs,
+  categoryGlyph,
   confirm,
   IconButton,
   ListRow,
@@ -54,7 +54,7 @@ export function DeletedEntryCard({ entry }: Props): ReactNode {
   return (
     <Card flush>
       <ListRow
-        icon={categoryGlyphs[category?.icon ?? "other"]}
+        icon={categoryGlyph(category)}
         title={dotted(title, entry.refund && t("common.refund"))}
         tags={plate ? <PlateChip plate={plate} /> : null}
         subtitle={dotted(

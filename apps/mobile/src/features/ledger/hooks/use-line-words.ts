@@ -1,5 +1,5 @@
 import type { LedgerLine } from "@waytally/shared";
-import { categoryGlyphs, type IconName } from "@/components/ui";
+import { categoryGlyph, type IconName } from "@/components/ui";
 import { useCategoryName } from "@/hooks";
 import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
@@ -24,7 +24,7 @@ export function useLineWords(): (line: LedgerLine) => LineWords {
     const category = categoryById.get(line.categoryId);
     const count = line.allocations.length;
     return {
-      icon: categoryGlyphs[category?.icon ?? "other"],
+      icon: categoryGlyph(category),
       title: categoryName(category),
       account: accountName(line.accountId),
       plate: vehicleById.get(line.vehicleId ?? "")?.plate,

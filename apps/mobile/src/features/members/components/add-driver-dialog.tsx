@@ -6,14 +6,14 @@ import { useNewMemberForm } from "../hooks/use-new-member-form";
 import { ContactFields, PettyCashField } from "./member-fields";
 
 type Props = {
-  visible: boolean;
   /** What was typed into the picker that found no such driver. */
   initialName?: string;
   onClose: () => void;
   onAdded: (driver: Member) => void;
 };
 
-function AddDriverForm({ initialName, onClose, onAdded }: Omit<Props, "visible">): ReactNode {
+/** Adds a driver without leaving the screen. It takes the permission "fleet.manage". */
+export function AddDriverDialog({ initialName, onClose, onAdded }: Props): ReactNode {
   const { t } = useTranslation();
   const form = useNewMemberForm((driver) => {
     onAdded(driver);
@@ -25,9 +25,4 @@ function AddDriverForm({ initialName, onClose, onAdded }: Omit<Props, "visible">
       <PettyCashField form={form} />
     </FormSheet>
   );
-}
-
-/** Adds a driver without leaving the screen. It takes the permission "fleet.manage". */
-export function AddDriverDialog({ visible, ...rest }: Props): ReactNode {
-  return visible && <AddDriverForm {...rest} />;
 }

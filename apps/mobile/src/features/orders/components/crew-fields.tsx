@@ -42,12 +42,13 @@ export function VehicleField({ form, disabled }: Props & { disabled?: boolean })
         disabled={disabled}
         add={{ label: t("vehicles.add"), onPress: setNewPlate }}
       />
-      <AddVehicleDialog
-        visible={newPlate !== undefined}
-        initialPlate={newPlate}
-        onClose={() => setNewPlate(undefined)}
-        onAdded={({ id }) => form.setValue("vehicleId", id, byUser)}
-      />
+      {newPlate !== undefined && (
+        <AddVehicleDialog
+          initialPlate={newPlate}
+          onClose={() => setNewPlate(undefined)}
+          onAdded={({ id }) => form.setValue("vehicleId", id, byUser)}
+        />
+      )}
     </>
   );
 }
@@ -68,12 +69,13 @@ export function DriverField({ form }: Props): ReactNode {
         options={options}
         add={can("fleet.manage") ? { label: t("orders.form.addDriver"), onPress: setNewName } : undefined}
       />
-      <AddDriverDialog
-        visible={newName !== undefined}
-        initialName={newName}
-        onClose={() => setNewName(undefined)}
-        onAdded={({ id }) => form.setValue("driverMemberId", id, byUser)}
-      />
+      {newName !== undefined && (
+        <AddDriverDialog
+          initialName={newName}
+          onClose={() => setNewName(undefined)}
+          onAdded={({ id }) => form.setValue("driverMemberId", id, byUser)}
+        />
+      )}
     </>
   );
 }

@@ -7,10 +7,9 @@ import {
   Card,
   ListRow,
   QueryState,
-  RadioRow,
+  RadioGroup,
   Sheet,
   Spinner,
-  Stack,
   Text,
   toast,
 } from "@/components/ui";
@@ -53,18 +52,17 @@ export function DeleteOrderSheet({ order: { id, orderNo }, onClose, onDeleted }:
           <>
             <Text color="muted">{t("orders.delete.message")}</Text>
             {entryCount > 0 && (
-              <Stack gap="none" role="radiogroup" aria-label={t("orders.entries")}>
-                {(["unlink", "delete"] as const).map((choice) => (
-                  <RadioRow
-                    bare
-                    key={choice}
-                    label={t(`orders.delete.${choice}`, { count: entryCount })}
-                    hint={t(`orders.delete.${choice}Hint`)}
-                    value={entries === choice}
-                    onSelect={() => setEntries(choice)}
-                  />
-                ))}
-              </Stack>
+              <RadioGroup
+                bare
+                label={t("orders.entries")}
+                options={(["unlink", "delete"] as const).map((value) => ({
+                  value,
+                  label: t(`orders.delete.${value}`, { count: entryCount }),
+                  detail: t(`orders.delete.${value}Hint`),
+                }))}
+                value={entries}
+                onChange={setEntries}
+              />
             )}
             {entries === "delete" && accounts.length > 0 && <BalanceChanges accounts={accounts} />}
             {creditCents > 0 && (

@@ -1,7 +1,7 @@
 import { routes, type Order } from "@waytally/shared";
 import { useMemo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Button, Card, PillButton, Row, Spinner, Text } from "@/components/ui";
+import { Button, Card, CardNote, PillButton, Row, Spinner, Text } from "@/components/ui";
 import { LedgerRow } from "@/features/ledger";
 import { useLinesWithUnsent } from "@/features/sync";
 import { useApiPages } from "@/hooks/api";
@@ -22,11 +22,7 @@ export function EntriesCard({ order: { id: orderId } }: Props): ReactNode {
       {lines.map((line) => (
         <LedgerRow showDate key={line.id} line={line} orderId={orderId} />
       ))}
-      {ledger.data && lines.length === 0 && (
-        <Text variant="small" color="muted" style={styles.empty}>
-          {t("orders.noEntries")}
-        </Text>
-      )}
+      {ledger.data && lines.length === 0 && <CardNote>{t("orders.noEntries")}</CardNote>}
       {/* One line, so that with no signal the proof of delivery below stays within reach. */}
       {!ledger.data &&
         (ledger.isFetching ? (
@@ -47,6 +43,5 @@ export function EntriesCard({ order: { id: orderId } }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  empty: { paddingHorizontal: space.lg, paddingVertical: space.md },
   failed: { paddingHorizontal: space.lg },
 });

@@ -1,6 +1,6 @@
 import { orderStatuses, routes, type OrderFilter } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { ChipRow, ChoiceChips, FilterChip, PillButton } from "@/components/ui";
+import { ChipRow, ChoiceChips, FilterChip, RemovableChip } from "@/components/ui";
 import { useApiQuery, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 
@@ -34,7 +34,6 @@ export function StatusFilter({ filter, onChange, folded }: Props & { folded: boo
   );
 }
 
-/** The filters that came with a link and have no control of their own. A tap takes one off. */
 export function RemovableFilters({ filter, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { vehicleById, memberById } = useLookups();
@@ -54,14 +53,7 @@ export function RemovableFilters({ filter, onChange }: Props): ReactNode {
   return (
     <ChipRow wrap>
       {chips.map(({ name, label }) => (
-        <PillButton
-          key={name}
-          variant="secondary"
-          label={label}
-          aria-label={t("orders.filter.remove", { label })}
-          trailingIcon="close"
-          onPress={() => onChange({ [name]: undefined })}
-        />
+        <RemovableChip key={name} label={label} onRemove={() => onChange({ [name]: undefined })} />
       ))}
     </ChipRow>
   );

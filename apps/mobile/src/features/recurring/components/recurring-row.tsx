@@ -1,6 +1,6 @@
 import type { RecurringExpense } from "@waytally/shared";
 import type { ComponentProps, ReactNode } from "react";
-import { Amount, categoryGlyphs, ListRow, PlateChip } from "@/components/ui";
+import { Amount, categoryGlyph, ListRow, PlateChip } from "@/components/ui";
 import { useFormat } from "@/hooks";
 import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
@@ -20,7 +20,7 @@ export function RecurringRow({ expense, ...rest }: Props): ReactNode {
   const every = repeatMonths === 1 ? t("recurring.monthly") : t("recurring.every", { months: repeatMonths });
   return (
     <ListRow
-      icon={categoryGlyphs[categoryById.get(expense.categoryId)?.icon ?? "other"]}
+      icon={categoryGlyph(categoryById.get(expense.categoryId))}
       title={title}
       tags={plate ? <PlateChip plate={plate} /> : null}
       subtitle={dotted(

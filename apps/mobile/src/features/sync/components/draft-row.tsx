@@ -1,6 +1,6 @@
 import { cashEffectCents } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { Amount, categoryGlyphs, ListRow, PlateChip } from "@/components/ui";
+import { Amount, categoryGlyph, ListRow, PlateChip } from "@/components/ui";
 import { useCategoryName, useFormat } from "@/hooks";
 import { useLookups } from "@/hooks/api";
 import { dotted } from "@/lib/dotted";
@@ -17,7 +17,7 @@ export function DraftRow({ entry: { draft, orderNo }, badge, ...row }: Props): R
   const plate = vehicleById.get(draft.vehicleId ?? "")?.plate;
   return (
     <ListRow
-      icon={categoryGlyphs[category?.icon ?? "other"]}
+      icon={categoryGlyph(category)}
       title={categoryName(category)}
       tags={
         <>

@@ -6,14 +6,14 @@ import { useVehicleForm } from "../hooks/use-vehicle-form";
 import { VehicleFields } from "./vehicle-fields";
 
 type Props = {
-  visible: boolean;
   /** What was typed into the picker that found no such truck. */
   initialPlate?: string;
   onClose: () => void;
   onAdded: (vehicle: Vehicle) => void;
 };
 
-function AddVehicleForm({ initialPlate, onClose, onAdded }: Props): ReactNode {
+/** Adds a truck without leaving the screen. */
+export function AddVehicleDialog({ initialPlate, onClose, onAdded }: Props): ReactNode {
   const { t } = useTranslation();
   const form = useVehicleForm({
     plate: initialPlate,
@@ -27,9 +27,4 @@ function AddVehicleForm({ initialPlate, onClose, onAdded }: Props): ReactNode {
       <VehicleFields isNew form={form} />
     </FormSheet>
   );
-}
-
-/** Adds a truck without leaving the screen. */
-export function AddVehicleDialog(props: Props): ReactNode {
-  return props.visible && <AddVehicleForm {...props} />;
 }

@@ -1,8 +1,6 @@
 import { useState, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { Button, Text } from "@/components/ui";
+import { Button, CardNote } from "@/components/ui";
 import { useTranslation } from "@/i18n";
-import { space } from "@/theme";
 
 const AT_FIRST = 4;
 const EACH_TIME = 20;
@@ -23,12 +21,7 @@ export function ShortList<Item>({ items, paging, empty, children }: Props<Item>)
     setCount(count + EACH_TIME);
     if (count + EACH_TIME > items.length) paging?.loadMore();
   };
-  if (items.length === 0)
-    return (
-      <Text variant="small" color="muted" style={styles.empty}>
-        {empty}
-      </Text>
-    );
+  if (items.length === 0) return <CardNote>{empty}</CardNote>;
   return (
     <>
       {items.slice(0, count).map(children)}
@@ -38,5 +31,3 @@ export function ShortList<Item>({ items, paging, empty, children }: Props<Item>)
     </>
   );
 }
-
-const styles = StyleSheet.create({ empty: { paddingHorizontal: space.lg, paddingVertical: space.sm } });
