@@ -60,6 +60,6 @@ test("a driver updates their truck's odometer in two taps, and a leap is questio
   await expect(update).toContainText("100,450 km");
   await type("1004600");
   await expect(page.getByText("Is 1,004,600 km right?")).toBeVisible();
-  await page.getByRole("button", { name: "Cancel" }).click();
+  await page.getByRole("button", { name: "Keep editing" }).click();
   expect((await fleet.admin.vehicles.get({ id: fleet.truck.id })).odometerKm).toBe(100_450);
 });

@@ -2,6 +2,7 @@ import {
   amountWriter,
   decimalSignOf,
   fromKm,
+  mlInVolumeUnit,
   shiftDay,
   wallClock,
   type Day,
@@ -37,6 +38,8 @@ export type Format = FormatSettings & {
   number: (value: Figure) => string;
   /** "12,400 km", or the same distance in miles. */
   distance: (km: Figure) => string;
+  /** "210.5 L", or the same volume in gallons. */
+  volume: (ml: Figure) => string;
   /** "9 Jun", with the year when it is not this one. */
   day: (day: Day) => string;
   /** "9 Jun 2026" */
@@ -51,8 +54,8 @@ export type Format = FormatSettings & {
   month: (month: Month) => string;
   /** "Jun" */
   shortMonth: (month: Month) => string;
-  /** "1 – 30 Jun 2026" */
-  range: (range: DayRange) => string;
+  /** "1 – 30 Jun 2026", or the words for a range that lacks an end. */
+  range: (range: Partial<DayRange>) => string;
   /** "14:10" */
   time: (instant: Instant) => string;
   /** "Today 14:10" or "8 Jun 11:42" */
@@ -95,6 +98,9 @@ export function createFormat(settings: FormatSettings, t: TFunction): Format {
     distance: orNoValue(
       (km) => `${numbers.format(fromKm(km, distanceUnit))} ${t(`common.distanceUnit.${distanceUnit}`)}`,
     ),
+    volume: orNoValue(
+      (ml) => `${numbers.format(ml / mlInVolumeUnit[distanceUnit])} ${t(`common.volumeUnit.${distanceUnit}`)}`,
+    ),
     day,
     fullDay,
     relativeDay,
@@ -102,8 +108,11 @@ export function createFormat(settings: FormatSettings, t: TFunction): Format {
     dayHeading: (value) => t("common.dayHeading", { name: nearby[value] ?? weekday(value), day: day(value) }),
     month: writer(calendar({ month: "long", year: "numeric" })),
     shortMonth: writer(calendar({ month: "short" })),
-    range: ({ from, to }) =>
-      readable(from) && readable(to) ? fullDates.formatRange(new Date(from), new Date(to)) : NO_VALUE,
+    range({ from, to }) {
+      if (!from) return to ? t("common.dates.until", { day: fullDay(to) }) : t("common.dates.all");
+      if (!to) return t("common.dates.since", { day: fullDay(from) });
+      return readable(from) && readable(to) ? fullDates.formatRange(new Date(from), new Date(to)) : NO_VALUE;
+    },
     time: (instant) => wallClock(instant, timeZone).time,
     dateTime: (instant) => {
       const shown = wallClock(instant, timeZone);

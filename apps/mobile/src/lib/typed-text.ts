@@ -1,7 +1,13 @@
-import { field, type Day, type DecimalSign } from "@waytally/shared";
+import { field, readTypedAmount, type Day, type DecimalSign } from "@waytally/shared";
 
 /** What typed text means, or the code of the reason why it means nothing. */
 export type Reading<Value> = { value: Value } | { problem: string };
+
+export function readAmount(typed: string, decimalSign: DecimalSign, signed = false): Reading<number> {
+  const reading = readTypedAmount(typed, decimalSign);
+  if ("problem" in reading) return reading;
+  return reading.cents < 0 && !signed ? { problem: "amount_negative" } : { value: reading.cents };
+}
 
 export function readNumber(typed: string, decimalSign: DecimalSign, decimals: number): Reading<number> {
   const [whole = "", fraction = "", ...rest] = typed

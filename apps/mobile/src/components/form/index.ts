@@ -8,4 +8,5 @@ export { PasswordField, TextField } from "./text-fields";
 export { SaveDeclined, useApiForm, type ApiForm } from "./use-api-form";
 export { useField, useTypedField, type FieldProps } from "./use-field";
 export { mayLeave, useLeaveGuard } from "./use-leave-guard";
+export { useOdometerCheck } from "./use-odometer-check";
 export { useRemoveOrHide } from "./use-remove-or-hide";

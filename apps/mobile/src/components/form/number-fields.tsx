@@ -1,11 +1,11 @@
-import { centsToDecimal, fromKm, readTypedAmount, toKm } from "@waytally/shared";
+import { centsToDecimal, fromKm, toKm } from "@waytally/shared";
 import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import { Platform } from "react-native";
 import { Input, type InputProps } from "@/components/ui";
 import { useFormat } from "@/hooks";
 import { useTranslation } from "@/i18n";
-import { readNumber, type Reading } from "@/lib/typed-text";
+import { readAmount, readNumber, type Reading } from "@/lib/typed-text";
 import { useFleet } from "@/store/session-store";
 import { useTypedField, type FieldProps } from "./use-field";
 
@@ -42,14 +42,9 @@ export function AmountField<Values extends FieldValues>({
   ...rest
 }: Props<Values> & { signed?: boolean }): ReactNode {
   const { decimalSign } = useFormat();
-  const read = (typed: string): Reading<number> => {
-    const reading = readTypedAmount(typed, decimalSign);
-    if ("problem" in reading) return reading;
-    return reading.cents < 0 && !signed ? { problem: "amount_negative" } : { value: reading.cents };
-  };
   return (
     <FigureField
-      read={read}
+      read={(typed) => readAmount(typed, decimalSign, signed)}
       write={(cents) => centsToDecimal(cents, decimalSign)}
       keyboardType={signed ? signedKeypad : "decimal-pad"}
       trailing={useFleet().currency}

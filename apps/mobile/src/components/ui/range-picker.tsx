@@ -16,8 +16,8 @@ import { RadioRow } from "./toggle-rows";
 type Props = {
   value: Partial<DayRange>;
   onChange: (range: DayRange) => void;
-  /** Offers "All dates". */
-  onClear?: () => void;
+  /** Offers "All dates", and is handed the range that has neither end. */
+  onClear?: (range: Partial<DayRange>) => void;
 };
 
 /** A pill that names a span of days, and opens the common spans and a calendar. */
@@ -31,19 +31,14 @@ export function RangePicker({ value: { from, to }, onChange, onClear }: Props): 
   const preset = presetNames.find((name) => presets[name].from === from && presets[name].to === to);
   const drawn = custom?.from ? { from: custom.from, to: custom.to ?? custom.from } : null;
 
-  const describe = () => {
-    if (preset) return t(`common.dates.${preset}`);
-    if (from && to) return format.range({ from, to });
-    if (from) return t("common.dates.since", { day: format.fullDay(from) });
-    return to ? t("common.dates.until", { day: format.fullDay(to) }) : t("common.dates.all");
-  };
+  const words = preset ? t(`common.dates.${preset}`) : format.range({ from, to });
   const open = () => {
     setCustom(null);
     sheet.open();
   };
   const pick = (range: DayRange | null) => {
     if (range) onChange(range);
-    else onClear?.();
+    else onClear?.({ from: undefined, to: undefined });
     sheet.close();
   };
 
@@ -51,8 +46,8 @@ export function RangePicker({ value: { from, to }, onChange, onClear }: Props): 
     <>
       <PillButton
         icon="calendar-outline"
-        label={describe()}
-        aria-label={`${t("common.dates.period")}: ${describe()}`}
+        label={words}
+        aria-label={`${t("common.dates.period")}: ${words}`}
         onPress={open}
       />
       <Sheet flush scroll={!custom} title={t("common.dates.period")} visible={sheet.visible} onClose={sheet.close}>

@@ -79,7 +79,7 @@ function Statement({ id, range, onRange, account }: Props & { account: Account }
       scroll={false}
       actions={
         <>
-          <RangePicker value={range} onChange={onRange} onClear={() => onRange({ from: undefined, to: undefined })} />
+          <RangePicker value={range} onChange={onRange} onClear={onRange} />
           <IconButton
             icon="create-outline"
             label={t("accounts.edit")}

@@ -25,7 +25,7 @@ export function FuelSheet({
     onSaved: onClose,
   });
   const lastReading = vehicle
-    ? t("entries.fuel.lastReading", { last: format.distance(vehicle.odometerKm), day: format.day(vehicle.odometerDay) })
+    ? t("common.reading.last", { last: format.distance(vehicle.odometerKm), day: format.day(vehicle.odometerDay) })
     : t("entries.fuel.needsVehicle");
   return (
     <FormSheet form={form} title={t("entries.part.fuel")} saveLabel={t("common.done")} onClose={onClose}>
@@ -36,7 +36,7 @@ export function FuelSheet({
         label={t("entries.fuel.volume")}
         decimals={3}
         scale={mlInVolumeUnit[format.distanceUnit]}
-        trailing={t(`entries.fuel.unit.${format.distanceUnit}`)}
+        trailing={t(`common.volumeUnit.${format.distanceUnit}`)}
       />
       <DistanceField form={form} name="odometerKm" label={t("common.odometer")} hint={lastReading} />
       <SwitchField

@@ -4,6 +4,7 @@ import { PickerSheet, StatusBadge } from "@/components/ui";
 import { useApiQuery, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
+import { matchesTyped } from "@/lib/search";
 
 type Props = { value: string | null; onPick: (order: Order | undefined) => void; onClose: () => void };
 
@@ -16,7 +17,7 @@ export function OrderPicker({ value, onPick, onClose }: Props): ReactNode {
   const { runningOrders } = useLookups();
   const [q, setQ] = useState("");
   const found = useApiQuery(routes.orders.list, { q: q.slice(0, 100) || undefined }, { keepPrevious: false });
-  const running = runningOrders.filter((order) => plateKey(order.orderNo + detailOf(order)).includes(plateKey(q)));
+  const running = runningOrders.filter((order) => matchesTyped(order.orderNo + detailOf(order), q));
   const orders = new Map([...running, ...(found.data?.items ?? [])].map((order) => [order.id, order]));
   // Typing a whole number and Enter must pick that order, and not a running one whose number only contains it.
   const isExact = (order: Order): number => Number(plateKey(order.orderNo) === plateKey(q));

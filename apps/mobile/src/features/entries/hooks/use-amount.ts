@@ -1,8 +1,9 @@
-import { centsToDecimal, readTypedAmount } from "@waytally/shared";
+import { centsToDecimal } from "@waytally/shared";
 import { useRef } from "react";
 import type { RefCallBack } from "react-hook-form";
 import { useTypedField } from "@/components/form";
 import { useFormat } from "@/hooks";
+import { readAmount } from "@/lib/typed-text";
 import type { EntryForm, EntryValues } from "../entry-values";
 import { afterKey, ERASE } from "../keypad-text";
 
@@ -19,12 +20,7 @@ export function useAmount(form: EntryForm): AmountControl {
   const { decimalSign } = useFormat();
   const lastTyped = useRef("");
   const field = useTypedField<number, string, EntryValues>(form, "amountCents", {
-    read(text) {
-      if (!text.trim()) return { value: null };
-      const reading = readTypedAmount(text, decimalSign);
-      if ("problem" in reading) return reading;
-      return reading.cents < 0 ? { problem: "amount_negative" } : { value: reading.cents };
-    },
+    read: (text) => (text.trim() ? readAmount(text, decimalSign) : { value: null }),
     write: (cents) => (cents === null ? "" : centsToDecimal(cents, decimalSign)),
   });
 

@@ -1,4 +1,4 @@
-import { mlInVolumeUnit, type Entry } from "@waytally/shared";
+import type { Entry } from "@waytally/shared";
 import { useFormat } from "@/hooks";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
@@ -10,9 +10,9 @@ export function useFuelText({
   fullTank,
 }: Pick<Entry, "volumeMl" | "odometerKm" | "fullTank">): string {
   const { t } = useTranslation();
-  const { number, distance, distanceUnit } = useFormat();
+  const { volume, distance } = useFormat();
   return dotted(
-    volumeMl !== null && `${number(volumeMl / mlInVolumeUnit[distanceUnit])} ${t(`entries.fuel.unit.${distanceUnit}`)}`,
+    volumeMl !== null && volume(volumeMl),
     odometerKm !== null && distance(odometerKm),
     fullTank && t("entries.fuel.full"),
   );

@@ -1,13 +1,12 @@
-import {
-  mlInVolumeUnit,
-  type AccountKind,
-  type AdjustmentReason,
-  type Allocation,
-  type CategoryIcon,
-  type CostColumn,
-  type EntryType,
-  type OrderStatus,
-  type Stop,
+import type {
+  AccountKind,
+  AdjustmentReason,
+  Allocation,
+  CategoryIcon,
+  CostColumn,
+  EntryType,
+  OrderStatus,
+  Stop,
 } from "@waytally/shared";
 import { useCategoryName, useFormat } from "@/hooks";
 import { useLookups } from "@/hooks/api";
@@ -19,7 +18,7 @@ type Named = { id: string; name: string };
 
 export function useWriteField(customers: readonly Named[] | undefined): WriteField {
   const { t } = useTranslation();
-  const { amount, dateTime, fullDay, distance, number, distanceUnit } = useFormat();
+  const { amount, dateTime, fullDay, distance, number, volume } = useFormat();
   const categoryName = useCategoryName();
   const { categoryById, accountById, vehicleById, memberById } = useLookups();
 
@@ -59,7 +58,7 @@ export function useWriteField(customers: readonly Named[] | undefined): WriteFie
     photoIds: howMany,
     trips: howMany,
     odometerKm: distance,
-    volumeMl: (ml: number) => `${number(ml / mlInVolumeUnit[distanceUnit])} ${t(`entries.fuel.unit.${distanceUnit}`)}`,
+    volumeMl: volume,
     categoryId: (id: string) => (categoryById.has(id) ? categoryName(categoryById.get(id)) : gone),
     vehicleId: (id: string) => vehicleById.get(id)?.plate ?? gone,
     customerId: (id: string) => (customers ? (customers.find((customer) => customer.id === id)?.name ?? gone) : "…"),

@@ -15,14 +15,10 @@ export function useFilterWords(filter: LedgerFilter): FilterWords {
   const { categoryById, accountById, vehicleById, memberById } = useLookups();
   const order = useApiQuery(routes.orders.get, orderId ? { id: orderId } : null).data;
 
-  const dates = () => {
-    if (!from) return to && t("common.dates.until", { day: format.fullDay(to) });
-    if (!to) return t("common.dates.since", { day: format.fullDay(from) });
-    const month = monthRange(monthOf(from));
-    return month.from === from && month.to === to ? format.month(monthOf(from)) : format.range({ from, to });
-  };
+  const month = from && monthOf(from);
+  const wholeMonth = month && monthRange(month).from === from && monthRange(month).to === to;
   return {
-    dates: dates(),
+    dates: wholeMonth ? format.month(month) : (from ?? to) && format.range({ from, to }),
     type: type && t(`common.${type}`),
     categoryId: categoryId && categoryName(categoryById.get(categoryId)),
     costColumn: costColumn && t("ledger.filter.costColumn", { name: t(`common.costColumn.${costColumn}`) }),

@@ -29,9 +29,7 @@ export function ListFrame({ filter, onChange, behindTotal, blank, children }: Pr
     can("orders.write") && { label: t("orders.new"), onPress: () => navigation.navigate("OrderEdit") };
   const customers = !behindTotal &&
     can("books.read") && { label: t("customers.title"), onPress: () => navigation.navigate("Receivables") };
-  const dates = (
-    <RangePicker value={filter} onChange={onChange} onClear={() => onChange({ from: undefined, to: undefined })} />
-  );
+  const dates = <RangePicker value={filter} onChange={onChange} onClear={onChange} />;
   const status = <StatusFilter filter={filter} onChange={onChange} folded={wide} />;
   const exportButton = can("books.read") && <ExportButton kind="orders" filter={filter} />;
 

@@ -2,18 +2,15 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useMutation } from "@tanstack/react-query";
 import { routes } from "@waytally/shared";
 import { useEffect } from "react";
-import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
 import { useApiQuery, useOnline } from "@/hooks/api";
+import { remembered } from "@/lib/remembered";
 import { callApi } from "@/services/api";
 import { useMember } from "@/store/session-store";
 
 /** `sentAt` is null until the server has the choice. */
 type Choice = { columns: string[]; sentAt: number | null };
 
-const useChoices = create<Partial<Record<string, Choice>>>()(
-  persist(() => ({}), { name: "waytally.columns", storage: createJSONStorage(() => AsyncStorage) }),
-);
+const useChoices = remembered<Choice>("columns");
 
 /** The member's columns for a table, or null for all. A change holds at once and is sent when there is a signal. */
 export function useColumnChoice(table: string): [chosen: string[] | null, choose: (columns: string[]) => void] {

@@ -1,4 +1,4 @@
-import { COST_TABLE, costFigures, plateKey, routes, visibleCostColumns } from "@waytally/shared";
+import { COST_TABLE, costFigures, routes, visibleCostColumns } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { DataTable, EmptyState, RangePicker, Row, Screen, SearchField, sortRows, type Sort } from "@/components/ui";
@@ -7,6 +7,7 @@ import { useToday } from "@/hooks";
 import { useApiQuery } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { rangePresets } from "@/lib/range-presets";
+import { matchesTyped } from "@/lib/search";
 import { useNavigation, useParams } from "@/navigation";
 import { space, useWide } from "@/theme";
 import { ColumnsButton } from "../components/columns-button";
@@ -29,7 +30,7 @@ export function VehicleCostsScreen(): ReactNode {
   const report = useApiQuery(routes.reports.vehicleCosts, range);
   const [chosen, choose] = useColumnChoice(COST_TABLE);
 
-  const found = report.data?.rows.filter(({ plate }) => plateKey(plate).includes(plateKey(q))) ?? [];
+  const found = report.data?.rows.filter(({ plate }) => matchesTyped(plate, q)) ?? [];
   const totals = costFigures(found);
   const all = useCostColumns(range, totals, !q);
   const visible = visibleCostColumns(chosen);

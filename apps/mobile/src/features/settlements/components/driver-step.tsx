@@ -1,4 +1,4 @@
-import { cashAccountsOf, plateKey, routes, totalBalance } from "@waytally/shared";
+import { cashAccountsOf, routes, totalBalance } from "@waytally/shared";
 import { useState, type ReactNode } from "react";
 import {
   CardSlice,
@@ -14,6 +14,7 @@ import { useFormat } from "@/hooks";
 import { useApiList, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
+import { matchesTyped } from "@/lib/search";
 
 type Props = { onPick: (driverMemberId: string) => void };
 
@@ -26,7 +27,7 @@ export function DriverStep({ onPick }: Props): ReactNode {
   const members = useApiList(routes.members.list, {}, { essential: true });
   const [q, setQ] = useState<string>();
   const everyone = useMemberOptions(everyRecord);
-  const drivers = everyone.filter(({ label }) => plateKey(label).includes(plateKey(q ?? "")));
+  const drivers = everyone.filter(({ label }) => matchesTyped(label, q));
 
   const cashOf = (driverMemberId: string) => {
     const cents = totalBalance(cashAccountsOf(driverMemberId, accounts));

@@ -11,6 +11,7 @@ import {
   SwitchField,
   TextField,
   useApiForm,
+  useOdometerCheck,
 } from "@/components/form";
 import { confirm, OverflowMenu, Pair, toast, useAccountOptions } from "@/components/ui";
 import { bankAccount } from "@/features/accounts";
@@ -18,7 +19,6 @@ import { useToday } from "@/hooks";
 import { useApiMutation, useLookups, useSaveRecord } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useGoBack } from "@/navigation";
-import { useOdometerCheck } from "../hooks/use-odometer-check";
 
 type Props = { vehicle: Vehicle; record?: MaintenanceRecord };
 

@@ -1,11 +1,10 @@
 import { routes, type OdometerReading, type Vehicle } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { DistanceField, FormSheet, useApiForm } from "@/components/form";
+import { DistanceField, FormSheet, useApiForm, useOdometerCheck } from "@/components/form";
 import { Banner, Button } from "@/components/ui";
 import { useErrorText, useFormat } from "@/hooks";
 import { useApiMutation, useSaveRecord } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
-import { useOdometerCheck } from "../hooks/use-odometer-check";
 
 type Props = {
   vehicle: Vehicle;
@@ -30,7 +29,7 @@ export function OdometerSheet({ vehicle, reading, onClose }: Props): ReactNode {
     },
     onSaved: onClose,
   });
-  const last = { distance: format.distance(vehicle.odometerKm), day: format.day(vehicle.odometerDay) };
+  const last = { last: format.distance(vehicle.odometerKm), day: format.day(vehicle.odometerDay) };
   return (
     <FormSheet form={form} title={vehicle.plate} onClose={onClose}>
       <DistanceField
@@ -38,7 +37,7 @@ export function OdometerSheet({ vehicle, reading, onClose }: Props): ReactNode {
         form={form}
         name="odometerKm"
         label={t("common.odometer")}
-        hint={reading ? format.fullDay(reading.day) : t("vehicles.odometer.last", last)}
+        hint={reading ? format.fullDay(reading.day) : t("common.reading.last", last)}
       />
       {remove.error && <Banner tone="negative" text={errorText(remove.error)} />}
       {reading?.source === "manual" && (

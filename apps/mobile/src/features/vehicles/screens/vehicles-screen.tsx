@@ -1,4 +1,4 @@
-import { monthOf, monthRange, plateKey, routes, type Vehicle } from "@waytally/shared";
+import { monthOf, monthRange, routes, type Vehicle } from "@waytally/shared";
 import { useState, type ReactNode } from "react";
 import {
   Button,
@@ -18,6 +18,7 @@ import { useFormat } from "@/hooks";
 import { useApiQuery, useLookupsQuery } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
+import { matchesTyped } from "@/lib/search";
 import { useNavigation, useParams } from "@/navigation";
 import { useCan } from "@/store/session-store";
 import { useSplit } from "@/theme";
@@ -46,7 +47,7 @@ export function VehiclesScreen(): ReactNode {
   const hasArchived = office && own.some((vehicle) => vehicle.archived);
   const archived = hasArchived && wantsArchived === true;
   const shown = own.filter(
-    (vehicle) => vehicle.archived === archived && plateKey(vehicle.plate + vehicle.model).includes(plateKey(q ?? "")),
+    (vehicle) => vehicle.archived === archived && matchesTyped(vehicle.plate + vehicle.model, q),
   );
   const beside = split ? (own.find(({ id }) => id === selected) ?? shown[0])?.id : undefined;
   const add = () => navigation.navigate("VehicleEdit", {});
