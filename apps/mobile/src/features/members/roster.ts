@@ -1,4 +1,4 @@
-import { plateKey, type Account, type Invite, type Member } from "@waytally/shared";
+import { plateKey, type Invite, type Member } from "@waytally/shared";
 
 type Group = "invites" | "office" | "drivers" | "inactive";
 type Listed = { kind: "member"; member: Member } | { kind: "invite"; invite: Invite };
@@ -32,19 +32,3 @@ export function roster(members: readonly Member[], invites: readonly Invite[], s
     ),
   ];
 }
-
-/** What is in a member's petty-cash accounts, or null if they have none. */
-export function pettyCashOf(memberId: string, accounts: readonly Account[]): number | null {
-  const own = accounts.filter(
-    ({ kind, authorizedDriverId }) => kind === "petty_cash" && authorizedDriverId === memberId,
-  );
-  return own.length > 0 ? own.reduce((sum, { balanceCents }) => sum + balanceCents, 0) : null;
-}
-
-/** A driver books expenses only on an account that is authorized to them. */
-export function hasAccount(memberId: string, accounts: readonly Account[]): boolean {
-  return accounts.some(({ authorizedDriverId, hidden }) => authorizedDriverId === memberId && !hidden);
-}
-
-/** In groups of five, to be read aloud. The server ignores the hyphen. */
-export const spokenCode = (code: string): string => code.replace(/(.{5})(?=.)/g, "$1-");

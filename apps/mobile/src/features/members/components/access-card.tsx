@@ -4,7 +4,7 @@ import { Card, confirm, ListRow, toast } from "@/components/ui";
 import { useDisclosure, useFormat } from "@/hooks";
 import { useApiList, useApiMutation, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
-import { pettyCashOf } from "../roster";
+import { pettyCashOf } from "../driver-accounts";
 import { InviteSheet } from "./invite-sheet";
 import { RecoverySheet } from "./recovery-sheet";
 

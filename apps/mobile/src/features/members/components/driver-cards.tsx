@@ -1,10 +1,11 @@
 import type { Member } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { accountGlyphs, Amount, Badge, Banner, Button, Card, HeroCard, ListRow, Pair } from "@/components/ui";
+import { useOpenDriverCash } from "@/features/accounts";
 import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useNavigation, useOpenTab } from "@/navigation";
-import { hasAccount, pettyCashOf } from "../roster";
+import { hasAccount, pettyCashOf } from "../driver-accounts";
 
 type Props = { member: Member };
 
@@ -14,7 +15,7 @@ export function DriverMoney({ member: { id: driverMemberId, active } }: Props): 
   const { accounts, ready } = useLookups();
   const own = accounts.filter(({ authorizedDriverId }) => authorizedDriverId === driverMemberId);
   const mayBook = hasAccount(driverMemberId, accounts);
-  const [float, ...moreFloats] = own.filter(({ kind }) => kind === "petty_cash");
+  const openCash = useOpenDriverCash(driverMemberId);
   const cents = pettyCashOf(driverMemberId, accounts);
 
   return (
@@ -23,7 +24,7 @@ export function DriverMoney({ member: { id: driverMemberId, active } }: Props): 
         <HeroCard
           label={cents < 0 ? t("members.driver.owed") : t("members.driver.holds")}
           cents={Math.abs(cents)}
-          onPress={float && moreFloats.length === 0 ? () => navigate("AccountStatement", { id: float.id }) : undefined}
+          onPress={openCash}
         />
       )}
       {ready && active && !mayBook && (

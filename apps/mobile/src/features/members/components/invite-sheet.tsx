@@ -11,7 +11,7 @@ import { usePlatform } from "@/platform";
 import { hasErrorCode } from "@/services/api";
 import { useFleet } from "@/store/session-store";
 import { useRoleOptions } from "../hooks/use-role-options";
-import { spokenCode } from "../roster";
+import { spokenCode } from "../spoken-code";
 import { CodeToShare } from "./code-to-share";
 
 function InviteForm({ member, onMade }: { member?: Member; onMade: (invite: Invite) => void }): ReactNode {

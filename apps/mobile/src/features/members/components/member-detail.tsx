@@ -7,7 +7,7 @@ import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
 import { useNavigation } from "@/navigation";
 import { useCan, useMember } from "@/store/session-store";
-import { pettyCashOf } from "../roster";
+import { pettyCashOf } from "../driver-accounts";
 import { AccessCard } from "./access-card";
 import { DriverMoney, DriverWork } from "./driver-cards";
 import { PersonCard } from "./person-card";

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Sheet, Text } from "@/components/ui";
 import { useTranslation } from "@/i18n";
 import { usePlatform } from "@/platform";
-import { spokenCode } from "../roster";
+import { spokenCode } from "../spoken-code";
 import { CodeToShare } from "./code-to-share";
 
 type Props = { name: string; recovery: OutputOf<typeof routes.members.recoveryCode>; onClose: () => void };

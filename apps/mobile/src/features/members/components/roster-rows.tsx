@@ -6,7 +6,7 @@ import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
 import { useMember } from "@/store/session-store";
-import { hasAccount, pettyCashOf } from "../roster";
+import { hasAccount, pettyCashOf } from "../driver-accounts";
 import { Avatar } from "./avatar";
 
 type Props = { member: Member; selected: boolean; onPress: () => void };

@@ -1,8 +1,7 @@
-import { cashAccountsOf } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { Amount, Card, DetailRow, ListRow, Text } from "@/components/ui";
+import { useOpenDriverCash } from "@/features/accounts";
 import { useFormat } from "@/hooks";
-import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useNavigation } from "@/navigation";
 import { useCan } from "@/store/session-store";
@@ -15,15 +14,11 @@ export function PettyCashCard({ order }: Props): ReactNode {
   const format = useFormat();
   const navigation = useNavigation();
   const office = useCan()("books.read");
-  const [account, ...otherAccounts] = cashAccountsOf(order.driverMemberId, useLookups().accounts);
+  const openAccounts = useOpenDriverCash(order.driverMemberId);
   const { pettyCash, driverBalanceCents } = order;
   if (pettyCash === undefined) return null;
 
   const openLines = () => navigation.navigate("LedgerDrill", { orderId: order.id });
-  const openAccounts = () =>
-    office && account && otherAccounts.length === 0
-      ? navigation.navigate("AccountStatement", { id: account.id })
-      : navigation.navigate("Accounts");
 
   return (
     <Card flush>

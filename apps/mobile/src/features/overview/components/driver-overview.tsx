@@ -1,6 +1,7 @@
 import { cashAccountsOf, routes, totalBalance } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { Banner, Columns, HeroCard, LookupsScreen, Screen } from "@/components/ui";
+import { useOpenDriverCash } from "@/features/accounts";
 import { SyncBanner } from "@/features/sync";
 import { useToday } from "@/hooks";
 import { useApiQuery, useLookups } from "@/hooks/api";
@@ -16,13 +17,12 @@ export function DriverOverview(): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { accounts, refetch } = useLookups();
-  const cash = cashAccountsOf(useMember().id, accounts);
+  const me = useMember();
+  const cash = cashAccountsOf(me.id, accounts);
   const cashCents = totalBalance(cash);
   const spending = { ...rangePresets(useToday()).thisMonth, type: "expense" } as const;
   const spent = useApiQuery(routes.ledger.totals, spending, { essential: true });
-  const [only, ...others] = cash;
-  const openCash = () =>
-    only && others.length === 0 ? navigate("LedgerDrill", { accountId: only.id }) : navigate("Accounts");
+  const openCash = useOpenDriverCash(me.id);
 
   const frame = { title: t("common.tabs.Overview"), width: "full" } as const;
   return (
@@ -34,7 +34,7 @@ export function DriverOverview(): ReactNode {
             <>
               <HeroCard
                 label={t(cashCents < 0 ? "overview.driver.owed" : "overview.driver.cash")}
-                cents={only && Math.abs(cashCents)}
+                cents={cash[0] && Math.abs(cashCents)}
                 accent={cashCents < 0}
                 onPress={openCash}
                 side={[

@@ -1,19 +1,15 @@
-import { cashAccountsOf, type DayRange, type DriverCash } from "@waytally/shared";
+import type { DayRange, DriverCash } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { Amount, Card, DetailRow, Divider, PillButton } from "@/components/ui";
-import { useLookups } from "@/hooks/api";
+import { useOpenDriverCash } from "@/features/accounts";
 import { useTranslation } from "@/i18n";
-import { useNavigation } from "@/navigation";
 
 type Props = { driverMemberId: string; period: DayRange; cash: DriverCash; children?: ReactNode };
 
 /** The driver's cash from the start of the period to its end. `children` carry the sum on. */
 export function CashCard({ driverMemberId, period: { from, to }, cash, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
-  const [account, ...others] = cashAccountsOf(driverMemberId, useLookups().accounts);
-  const open = () =>
-    account && others.length === 0 ? navigate("AccountStatement", { id: account.id, from, to }) : navigate("Accounts");
+  const open = useOpenDriverCash(driverMemberId, { from, to });
   const moves = [
     ["advanced", cash.advancedCents],
     ["collected", cash.collectedCents],
