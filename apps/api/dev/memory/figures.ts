@@ -3,6 +3,7 @@ import {
   cashEffectCents,
   costFigures,
   earnedCents,
+  groupBy,
   monthOf,
   signedCents,
   sumOf,
@@ -144,6 +145,19 @@ export function vehicleSums(books: Books, { from, to }: DayRange): VehicleSums[]
     const adjustmentCents = sumOf(adjustments, (row) => row.amountCents);
     return parts.length > 0 ? [{ ...costFigures(parts), vehicleId, adjustmentCents }] : [];
   });
+}
+
+export function vehicleMonths(books: Books, vehicleId: string, range: DayRange): (VehicleSums & { month: string })[] {
+  const days = [...books("orders"), ...books("adjustments"), ...books("entries")].map((row) => row.day).sort();
+  const daysOf = groupBy(
+    days.filter((day) => range.from <= day && day <= range.to),
+    monthOf,
+  );
+  return [...daysOf].flatMap(([month, own]) =>
+    vehicleSums(books, { from: own[0] ?? "", to: own.at(-1) ?? "" })
+      .filter((sums) => sums.vehicleId === vehicleId)
+      .map((sums) => ({ ...sums, month })),
+  );
 }
 
 export function pettyCash(books: Books, orderId: string): number | null {

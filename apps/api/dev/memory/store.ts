@@ -4,7 +4,17 @@ import type { SessionRow, UserRow } from "../../src/repositories/rows";
 import { reachOf, type Scope } from "../../src/repositories/scope";
 import type { FleetRepos, LoginRepos, Store, Sums } from "../../src/repositories/store";
 import type { Where } from "../../src/repositories/table";
-import { charges, entryFact, moves, orderFact, pettyCash, readers, vehicleSums, type Books } from "./figures";
+import {
+  charges,
+  entryFact,
+  moves,
+  orderFact,
+  pettyCash,
+  readers,
+  vehicleMonths,
+  vehicleSums,
+  type Books,
+} from "./figures";
 import { matches, scanningSummer } from "./scan";
 import { memoryTable, type Shelves } from "./table";
 
@@ -53,6 +63,7 @@ function memoryFleet(shelves: Shelves, scope: Scope): FleetRepos {
     moves: scanningSummer(() => moves(books)),
     charges: scanningSummer(() => charges(books)),
     vehicles: async (range) => vehicleSums(books, range),
+    vehicleMonths: async (vehicleId, range) => vehicleMonths(books, vehicleId, range),
     pettyCash: async (orderId) => pettyCash(books, orderId),
   };
   const tables = (others: Record<string, unknown>): unknown =>

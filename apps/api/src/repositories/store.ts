@@ -1,4 +1,4 @@
-import type { CostSums, DayRange } from "@waytally/shared";
+import type { CostSums, DayRange, Month } from "@waytally/shared";
 import type { RateLimiterAbstract } from "rate-limiter-flexible";
 import type { ImportQueries } from "./import-queries";
 import type * as Rows from "./rows";
@@ -61,6 +61,8 @@ export type Sums = {
   charges: Summer<Rows.Charge>;
   /** Each vehicle's orders, adjustments and trading expenses in a range. Its freight includes the adjustments. */
   vehicles(range: DayRange): Promise<VehicleSums[]>;
+  /** The same for one vehicle, in each month that has any. */
+  vehicleMonths(vehicleId: string, range: DayRange): Promise<(CostSums & { month: Month })[]>;
   /** What came into petty-cash accounts for an order less what left them, whoever booked it. Null if nothing did. */
   pettyCash(orderId: string): Promise<number | null>;
 };

@@ -131,3 +131,15 @@ it("gives the same sums for each vehicle", async () => {
     inAnyOrder((await repos.sums.vehicles(days)).map(({ totalCostCents, profitCents, ...sums }) => sums)),
   );
 });
+
+it("gives the same sums for each month of a vehicle", async () => {
+  const question = fc.tuple(
+    fc.constantFrom(...rows.vehicles.map(({ id }) => id)),
+    range.filter(({ from, to }) => from && to),
+  );
+  await expectAgreement(question, async (repos, [id, days]) =>
+    inAnyOrder(
+      (await repos.sums.vehicleMonths(id, days)).map(({ totalCostCents, profitCents, vehicleId, ...sums }) => sums),
+    ),
+  );
+});

@@ -14,6 +14,8 @@ export type Rollup = Source & {
   spans: Span[];
   keys: string[];
   measures: string[];
+  /** The key with which its index starts. It serves only the sums that narrow by it. */
+  leadingKey?: string;
   /** Picks out its rows, where it shares a table. */
   only?: Record<string, unknown>;
 };
@@ -55,6 +57,7 @@ function ordersOfEach(party: typeof orderSums.$inferSelect.party, spans: Span[])
     from,
     fields: { [`${party}Id`]: partyId, ...fields },
     spans,
+    leadingKey: `${party}Id`,
     keys: ["status", "cancelled", "owedSign", ...(party === "fleet" ? [] : [`${party}Id`])],
     measures: [...Object.keys(orderMeasures), "receivedCents", "expenseCents"],
     only: { party, partyId: party === "fleet" ? NIL : undefined },
@@ -73,6 +76,7 @@ export const vehicleMeasureNames = Object.keys(vehicleMeasures);
 const byAccount: Omit<Rollup, keyof Source> = {
   spans: ["year", "day"],
   keys: ["accountId", "type"],
+  leadingKey: "accountId",
   measures: ["cents"],
 };
 

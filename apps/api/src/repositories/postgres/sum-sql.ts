@@ -29,7 +29,8 @@ function rangeOf(clauses: Clause[]): DayRange {
 function rollupFor({ rollups }: Fact, { clauses, by, of }: Sum): Rollup | undefined {
   const needed = [...fieldsIn(undated(clauses)), ...by.filter((field) => field !== "day" && field !== "month")];
   return rollups.find(
-    ({ keys, measures }) =>
+    ({ keys, measures, leadingKey = "fleetId" }) =>
+      fieldsIn(clauses).includes(leadingKey) &&
       needed.every((field) => field === "fleetId" || keys.includes(field)) &&
       of.every((field) => measures.includes(field)),
   );

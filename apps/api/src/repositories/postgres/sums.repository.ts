@@ -42,6 +42,8 @@ export function postgresSums(db: Connection, scope: Scope): Sums {
     charges: (query) => sum(facts.charges, query),
     vehicles: (day) =>
       sum<VehicleSums>(facts.vehicleLines, { where: { day }, by: ["vehicleId"], of: vehicleMeasureNames }),
+    vehicleMonths: (vehicleId, day) =>
+      sum(facts.vehicleLines, { where: { vehicleId, day }, by: ["month"], of: vehicleMeasureNames }),
     async pettyCash(orderId) {
       const query = statement((parameters) => pettyCashSql(fleetId, orderId, parameters));
       return (await db.query<{ cents: number | null }>(query)).rows[0]?.cents ?? null;

@@ -5,11 +5,11 @@ import type { FleetRepos } from "../../repositories/store";
 /** The entries of a range, summed by type, by whether they are trading, and by day or month. */
 export async function flowParts<By extends "day" | "month">(
   { sums, categories }: FleetRepos,
-  where: { day: DayRange; vehicleId?: string },
+  day: DayRange,
   by: By,
 ): Promise<(FlowPart & Pick<EntryFact, By>)[]> {
   const sum = (categoryId?: { in: string[] }): Promise<Pick<EntryFact, By | "type" | "cents">[]> =>
-    sums.entries({ where: { ...where, categoryId }, by: [by, "type"], of: ["cents"] });
+    sums.entries({ where: { day, categoryId }, by: [by, "type"], of: ["cents"] });
   const [everything, outside] = await Promise.all([
     sum(),
     categories.ids({ outsideTrading: true }).then((ids) => (ids.length > 0 ? sum({ in: ids }) : [])),

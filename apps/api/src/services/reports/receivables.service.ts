@@ -1,14 +1,21 @@
-import { ageing, groupBy, sumOf, type Routes } from "@waytally/shared";
+import { ageBandDays, ageing, groupBy, sumOf, type Day, type OpenAmount, type Routes } from "@waytally/shared";
+import type { Sums } from "../../repositories/store";
 import { todayOf, type Service } from "../core/context";
+
+/** Orders of one age band are summed together, and one of its days stands for them all. */
+async function openAmounts(sums: Sums, today: Day): Promise<(OpenAmount & { customerId: string })[]> {
+  const of = ["unpaidCount", "unreceivedCents", "overpaidCents"] as const;
+  const bands = Object.values(ageBandDays(today)).map(async (days) => {
+    const amounts = await sums.orders({ where: { owedSign: { in: [-1, 1] }, day: days }, by: ["customerId"], of });
+    return amounts.map((amount) => ({ day: days.to ?? today, ...amount }));
+  });
+  return (await Promise.all(bands)).flat();
+}
 
 export const receivables: Service<Routes["reports"]["receivables"]> = async (ctx) => {
   const { sums, customers } = ctx.repos;
   const [open, credits] = await Promise.all([
-    sums.orders({
-      where: { owedSign: { in: [-1, 1] } },
-      by: ["customerId", "day"],
-      of: ["unpaidCount", "unreceivedCents", "overpaidCents"],
-    }),
+    openAmounts(sums, todayOf(ctx)),
     sums.entries({
       where: { customerId: { not: null }, creditCents: { not: 0 } },
       by: ["customerId"],

@@ -24,7 +24,7 @@ export const reportService: Services<Routes["reports"]> = {
   vehicleEconomy,
 
   async periods({ repos }, { by, from, to }) {
-    const parts = await flowParts(repos, { day: { from, to } }, by);
+    const parts = await flowParts(repos, { from, to }, by);
     return { rows: flowsByPeriod(parts.map((part) => ({ ...part, period: part[by] }))), totals: flowOf(parts) };
   },
 
