@@ -53,3 +53,14 @@ export async function inTransaction<Result>(
     client.release(broken);
   }
 }
+
+/** Runs reads that all see one moment. They have nothing to lose, so they wait for neither the BEGIN nor the COMMIT. */
+export function inSnapshot<Result>(pool: Pool, work: (connection: Connection) => Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    inTransaction(pool, [], async (connection) => {
+      const begun = connection.query({ text: "begin isolation level repeatable read read only" });
+      const [, result] = await Promise.all([begun, Promise.resolve(connection).then(work)]);
+      resolve(result);
+    }).catch(reject);
+  });
+}

@@ -1,6 +1,6 @@
 // Works every stored total and copy out again from the rows, without the triggers that keep them.
 import type { Pool } from "../../db/pool";
-import { inTransaction } from "../../db/transaction";
+import { inSnapshot } from "../../db/transaction";
 import type { Where } from "../table";
 import { clausesOf } from "./clauses";
 import { facts, signedCents, type Fact } from "./facts";
@@ -129,7 +129,7 @@ function discrepanciesOf({ figures }: Check, { unequal }: Comparison): Discrepan
 
 /** Checks one fleet or all of them, as they stand at one moment, so it may run beside a working server. */
 export function checkBooks(pool: Pool, fleetId?: string): Promise<CheckedTotals[]> {
-  return inTransaction(pool, [{ text: "begin isolation level repeatable read read only" }], async (db) => {
+  return inSnapshot(pool, async (db) => {
     const results: CheckedTotals[] = [];
     for (const check of [...copyChecks, ...Object.entries<Fact>(facts).flatMap(rollupChecks)]) {
       const { rows } = await db.query<Comparison>(statement((parameters) => comparisonSql(check, fleetId, parameters)));

@@ -2,7 +2,7 @@ import pLimit from "p-limit";
 import { RateLimiterPostgres } from "rate-limiter-flexible";
 import { pooledConnection } from "../../db/connection";
 import { POOL_SIZE, type Pool } from "../../db/pool";
-import { inTransaction } from "../../db/transaction";
+import { inSnapshot, inTransaction } from "../../db/transaction";
 import { limitByKey } from "../../utils/limit-by-key";
 import type { Store } from "../store";
 import { postgresFleet } from "./fleet.repository";
@@ -16,10 +16,8 @@ export function createPostgresStore(pool: Pool): Store {
   const fleetSnapshots = limitByKey(2);
   const allSnapshots = pLimit(POOL_SIZE / 2);
   const begin = { text: "begin" };
-  const beginSnapshot = { text: "begin isolation level repeatable read read only" };
   const lockFleet = { name: "lock_fleet", text: "select pg_advisory_xact_lock(hashtextextended($1, 0))" };
-  const snapshot: Store["snapshot"] = (scope, work) =>
-    inTransaction(pool, [beginSnapshot], (db) => work(postgresFleet(db, scope)));
+  const snapshot: Store["snapshot"] = (scope, work) => inSnapshot(pool, (db) => work(postgresFleet(db, scope)));
 
   return {
     logins: postgresLogins(pooled),
