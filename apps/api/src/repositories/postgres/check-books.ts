@@ -83,10 +83,19 @@ const copyChecks: Check[] = [
     figures: ["odometerKm", "odometerDay", "servicedKm", "servicedDay"],
     expected: `
       select fleet_id, vehicle_id, latest.odometer_km, latest.day,
-        coalesce(service.odometer_km, added.odometer_km), coalesce(service.date, added.day)
+        coalesce(service.odometer_km, nullif(added.odometer_km, 0), (
+          select odometer_km from odometer_readings
+          where fleet_id = added.fleet_id and vehicle_id = added.id and source = 'fuel' and day < added.day
+          order by day desc, odometer_km desc limit 1
+        ), 0),
+        coalesce(service.date, added.day)
       from (select * from odometer_readings where id = vehicle_id) added
       join (
-        select distinct on (fleet_id, vehicle_id) * from odometer_readings
+        select distinct on (fleet_id, vehicle_id) * from (
+          select *, lag(odometer_km, 1, 0) over (partition by fleet_id, vehicle_id order by day, odometer_km) as km_before
+          from odometer_readings
+        ) readings
+        where source <> 'added' or odometer_km >= km_before
         order by fleet_id, vehicle_id, day desc, odometer_km desc
       ) latest using (fleet_id, vehicle_id)
       left join (
