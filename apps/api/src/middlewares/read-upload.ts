@@ -1,6 +1,7 @@
 import { mkdtemp, readFile, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { unescape } from "node:querystring";
 import { promisify } from "node:util";
 import type { Route } from "@waytally/shared";
 import type { Request, Response } from "express";
@@ -39,8 +40,11 @@ async function spool(upload: Upload, dest: string): Promise<Express.Multer.File[
   throw new Refusal("invalid_input", [{ field, code: "required", message: "No file was sent." }]);
 }
 
+/** React Native sends a file's name percent-encoded, and a browser sends it as it is. */
+const decodedName = (sent: string): string => (/^[\w.!~*'()%-]*$/.test(sent) ? unescape(sent) : sent);
+
 async function load({ originalname, path }: Express.Multer.File): Promise<UploadedFile> {
-  return { name: originalname.replace(/[\p{Cc}\p{Cs}]/gu, ""), bytes: await readFile(path) };
+  return { name: decodedName(originalname).replace(/[\p{Cc}\p{Cs}]/gu, ""), bytes: await readFile(path) };
 }
 
 /**

@@ -21,7 +21,7 @@ export function DraftRow({ entry: { draft, orderNo }, badge, ...row }: Props): R
       title={categoryName(category)}
       tags={
         <>
-          {plate && <PlateChip plate={plate} />}
+          {plate ? <PlateChip plate={plate} /> : null}
           {badge}
         </>
       }
