@@ -1,11 +1,4 @@
 export { useTranslation } from "react-i18next";
 export { codeText } from "./code-text";
 export { i18n } from "./i18n";
-export {
-  chooseLanguage,
-  currentLanguage,
-  languageNames,
-  restoreLanguage,
-  useLanguage,
-  useLanguageChoice,
-} from "./language";
+export { chooseLanguage, languageNames, restoreLanguage, useLanguage, useLanguageChoice } from "./language";

@@ -48,6 +48,5 @@ export async function chooseLanguage(choice: Language | null): Promise<void> {
   await AsyncStorage.setItem(STORAGE_KEY, choice ?? "");
 }
 
-export const currentLanguage = (): Language => useLanguageStore.getState().language;
 export const useLanguage = (): Language => useLanguageStore((state) => state.language);
 export const useLanguageChoice = (): Language | null => useLanguageStore((state) => state.choice);

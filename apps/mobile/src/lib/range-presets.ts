@@ -10,7 +10,7 @@ export const presetNames = [
   "last12Months",
   "lastYear",
 ] as const;
-export type PresetName = (typeof presetNames)[number];
+type PresetName = (typeof presetNames)[number];
 
 const yearRange = (year: number): DayRange => ({ from: `${year}-01-01`, to: `${year}-12-31` });
 

@@ -20,7 +20,7 @@ export function readNumber(typed: string, decimalSign: DecimalSign, decimals: nu
   return { value: Number(`${whole.replace(/[.,]/g, "")}.${fraction}0`) };
 }
 
-export type DayPart = "year" | "month" | "day";
+type DayPart = "year" | "month" | "day";
 const isoOrder: DayPart[] = ["year", "month", "day"];
 
 /** The order in which people write a date in figures. */

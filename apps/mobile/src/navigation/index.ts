@@ -1,2 +1,2 @@
 export { useGoBack, useNavigation, useOpenTab, useParams, useSignInExtra } from "./hooks";
-export type { ParamsIn, ParamsOf, ScreenName } from "./params";
+export type { ParamsOf, ScreenName } from "./params";

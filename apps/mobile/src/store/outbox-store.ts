@@ -67,7 +67,7 @@ export function sendOutboxNow(): void {
   void current?.send();
 }
 
-export const errorOfRefusal = ({ status, code, details }: Refusal): ApiError =>
+const errorOfRefusal = ({ status, code, details }: Refusal): ApiError =>
   new ApiError(status, code as ErrorCode, details);
 
 /** Waits a moment, when online, to learn what became of an item that was just stored. */

@@ -38,7 +38,7 @@ const light = {
 };
 
 export type ColorName = keyof typeof light;
-export type Colors = Record<ColorName, string>;
+type Colors = Record<ColorName, string>;
 
 const dark: Colors = {
   ...light,

@@ -8,26 +8,23 @@ import { fitScale } from "./scale";
 import { LABEL_HEIGHT, Slots } from "./slots";
 
 /** `values` holds one figure for each series. */
-export type BarGroup = { key: string; label: string; values: readonly number[]; onPress?: () => void };
+type BarGroup = { key: string; label: string; values: readonly number[]; onPress?: () => void };
 
 type Props = {
   series: readonly { label: string; color: ColorName }[];
   groups: readonly BarGroup[];
-  /** How a value is written, where it is not cents. */
-  write?: (value: number) => string;
   height?: number;
 };
 
 const WIDEST_BAR = 28;
 
 /** Upright bars, side by side in each group. Negative ones hang below the line. */
-export function BarChart({ series, groups, write, height = 150 }: Props): ReactNode {
+export function BarChart({ series, groups, height = 150 }: Props): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { amount } = useFormat();
   if (groups.length === 0) return null;
 
-  const written = write ?? amount;
   const values = groups.flatMap((group) => group.values);
   const { zero, lengthOf } = fitScale(values, height);
 
@@ -53,13 +50,13 @@ export function BarChart({ series, groups, write, height = 150 }: Props): ReactN
     </Canvas>
   );
   const spoken = (group: BarGroup) =>
-    `${group.label}: ${series.map(({ label }, index) => `${label} ${written(group.values[index] ?? 0)}`).join(", ")}`;
+    `${group.label}: ${series.map(({ label }, index) => `${label} ${amount(group.values[index] ?? 0)}`).join(", ")}`;
 
   return (
     <Stack gap="xs">
       <Row wrap gap="md">
         <Text tabular variant="caption" color="muted" style={styles.peak}>
-          {written(Math.max(0, ...values))}
+          {amount(Math.max(0, ...values))}
         </Text>
         {series.map(({ label, color }) => (
           <Row key={label} gap="xs">

@@ -5,7 +5,7 @@ import { Amount, Tap, Text } from "@/components/ui";
 import { layout, makeStyles, radius, space, useTheme, useWide, type ColorName } from "@/theme";
 import { Canvas, Ring } from "./canvas";
 
-export type Slice = { key: string; label: string; cents: number; color?: ColorName; onPress?: () => void };
+type Slice = { key: string; label: string; cents: number; color?: ColorName; onPress?: () => void };
 
 type Props = {
   slices: readonly Slice[];

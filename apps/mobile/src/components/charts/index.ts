@@ -1,4 +1,4 @@
-export { BarChart, type BarGroup } from "./bar-chart";
-export { DonutChart, type Slice } from "./donut-chart";
+export { BarChart } from "./bar-chart";
+export { DonutChart } from "./donut-chart";
 export { RankBars } from "./rank-bars";
-export { TrendLine, type Point } from "./trend-line";
+export { TrendLine } from "./trend-line";

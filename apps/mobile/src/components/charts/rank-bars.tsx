@@ -7,13 +7,7 @@ import { fitScale } from "./scale";
 import type { Point } from "./trend-line";
 
 /** One bar to a line, running right from zero, or left and red for a loss. */
-export function RankBars({
-  points,
-  write,
-}: {
-  points: readonly Point[];
-  write?: (value: number) => string;
-}): ReactNode {
+export function RankBars({ points }: { points: readonly Point[] }): ReactNode {
   const styles = useStyles();
   const { amount } = useFormat();
   const { zero, lengthOf } = fitScale(
@@ -41,7 +35,7 @@ export function RankBars({
               maxFontSizeMultiplier={1.1}
               style={styles.end}
             >
-              {(write ?? amount)(value)}
+              {amount(value)}
             </Text>
           </Tap>
         );

@@ -1,4 +1,4 @@
-export type Scale = {
+type Scale = {
   /** How far zero lies above the foot of the plot. */
   zero: number;
   /** How far a value lies above zero, or below it. */

@@ -10,8 +10,6 @@ export type Point = { key: string; label: string; value: number; onPress?: () =>
 
 type Props = {
   points: readonly Point[];
-  /** How a value is written, where it is not cents. */
-  write?: (value: number) => string;
   height?: number;
 };
 
@@ -19,7 +17,7 @@ type Props = {
 const MARGIN = 8;
 
 /** A line for the navy card. */
-export function TrendLine({ points, write, height = 80 }: Props): ReactNode {
+export function TrendLine({ points, height = 80 }: Props): ReactNode {
   const styles = useStyles();
   const { amount } = useFormat();
   if (points.length === 0) return null;
@@ -34,7 +32,7 @@ export function TrendLine({ points, write, height = 80 }: Props): ReactNode {
       <Canvas height={height}>{(width) => <Line width={width} height={height} heights={heights} />}</Canvas>
       <Slots
         color="onHeroMuted"
-        slots={points.map((point) => ({ ...point, spoken: `${point.label}: ${(write ?? amount)(point.value)}` }))}
+        slots={points.map((point) => ({ ...point, spoken: `${point.label}: ${amount(point.value)}` }))}
       />
     </View>
   );

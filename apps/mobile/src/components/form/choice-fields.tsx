@@ -16,7 +16,6 @@ import { useTranslation } from "@/i18n";
 import { useField, type FieldProps } from "./use-field";
 
 type SelectProps = PickerChoices<string> & {
-  placeholder?: string;
   /** Names a value that is not among the options, such as an archived truck. */
   valueLabel?: string;
   /** Called after the user has picked, to fill in what follows from it. */
@@ -30,7 +29,6 @@ export function SelectField<Values extends FieldValues>({
   hint,
   hideLabel,
   disabled,
-  placeholder,
   valueLabel,
   onPicked,
   ...choices
@@ -54,7 +52,7 @@ export function SelectField<Values extends FieldValues>({
         {...{ ref, label, hint, hideLabel, error, disabled }}
         icon={chosen?.icon}
         text={value ? (chosen?.label ?? valueLabel) : undefined}
-        placeholder={placeholder ?? choices.noneLabel ?? t("common.choose")}
+        placeholder={choices.noneLabel ?? t("common.choose")}
         onPress={picker.open}
       />
       <PickerSheet

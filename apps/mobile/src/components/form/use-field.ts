@@ -43,7 +43,7 @@ export function useField<Value, Values extends FieldValues = FieldValues>(
   };
 }
 
-export type Codec<Value, Typed> = {
+type Codec<Value, Typed> = {
   read: (typed: Typed) => Reading<Value | null>;
   write: (value: Value | null) => Typed;
 };

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View, type StyleProp, type ViewStyle } from "react-native";
+import { View } from "react-native";
 import { makeStyles, radius, space } from "@/theme";
 import { Tap } from "./tap";
 import { Text, TextSlot } from "./text";
@@ -15,8 +15,6 @@ type Props = {
   /** As tall as the column it stands in. */
   grow?: boolean;
   onPress?: () => void;
-  style?: StyleProp<ViewStyle>;
-  testID?: string;
   children?: ReactNode;
 };
 
@@ -36,13 +34,13 @@ export function CardBand({ title, aside }: { title: string; aside?: ReactNode })
   );
 }
 
-export function Card({ title, aside, flush, selected, grow, style, children, ...rest }: Props): ReactNode {
+export function Card({ title, aside, flush, selected, grow, onPress, children }: Props): ReactNode {
   const styles = useStyles();
   return (
     <Tap
       aria-current={selected}
-      style={[styles.slice, styles.card, selected && styles.selected, grow && styles.grow, style]}
-      {...rest}
+      style={[styles.slice, styles.card, selected && styles.selected, grow && styles.grow]}
+      onPress={onPress}
     >
       {title !== undefined && <CardBand title={title} aside={aside} />}
       <View style={flush ? styles.flush : styles.body}>{children}</View>

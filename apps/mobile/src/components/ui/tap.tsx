@@ -23,12 +23,7 @@ export type TapProps = Omit<PressableProps, "style" | "children" | "onPress"> & 
 export function Tap({ onPress, style, face, children, role = "button", disabled, ...rest }: TapProps): ReactNode {
   const styles = useStyles();
   const shaped = (content: ReactNode) => (face ? <View style={face}>{content}</View> : content);
-  if (!onPress)
-    return (
-      <View style={style} testID={rest.testID}>
-        {shaped(children)}
-      </View>
-    );
+  if (!onPress) return <View style={style}>{shaped(children)}</View>;
 
   const { borderRadius } = StyleSheet.flatten(face ?? style) ?? {};
   // In a browser, the space bar presses only what has the role of a button.

@@ -1,6 +1,6 @@
 import type { BalanceBasis, OrderFigures } from "@waytally/shared";
 
-export type Balance = { kind: Exclude<BalanceBasis, "both">; cents: number };
+type Balance = { kind: Exclude<BalanceBasis, "both">; cents: number };
 
 /** The balances that the fleet has chosen to see, of one order or of many. */
 export function balancesOf(figures: OrderFigures, basis: BalanceBasis): [Balance, ...Balance[]] {

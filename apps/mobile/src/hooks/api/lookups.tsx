@@ -6,7 +6,7 @@ import { useApiList } from "./use-api-list";
 import { useApiQuery } from "./use-api-query";
 
 /** The fleet's short lists. They include hidden, archived and inactive records, which old rows still name. */
-export type Lookups = {
+type Lookups = {
   /** Every list has been loaded, now or on an earlier run. */
   ready: boolean;
   /** Why they are not ready. */

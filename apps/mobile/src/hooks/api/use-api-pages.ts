@@ -6,7 +6,7 @@ import { firstPages, keyOf, MOST_PAGES_REFETCHED, queryClient, STALE_AFTER_MS, t
 import { fetchPage, itemsOnce, type ItemOf, type ListRoute, type PageOf } from "./pages";
 import { useReadOptions, type ReadOptions } from "./use-read-options";
 
-export type PagesResult<R extends ListRoute> = UseInfiniteQueryResult<InfiniteData<PageOf<R>>, ApiError> & {
+type PagesResult<R extends ListRoute> = UseInfiniteQueryResult<InfiniteData<PageOf<R>>, ApiError> & {
   items: ItemOf<R>[];
   /** For a list's `onEndReached`. It does nothing at the end of the list. */
   loadMore: () => void;

@@ -2,5 +2,5 @@ export { ApiError, hasErrorCode, type ErrorCode } from "./api-error";
 export { callApi, callWithToken, photoSource } from "./call-api";
 export { connection, setOnline } from "./connection";
 export { downloadFile, type FileRoute } from "./download";
-export type { Call, CallOptions } from "./request";
+export type { CallOptions } from "./request";
 export { changeServerAddress } from "./server-address";

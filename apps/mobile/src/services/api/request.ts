@@ -7,7 +7,7 @@ const TIMEOUT_MS = 20_000;
 const UPLOAD_TIMEOUT_MS = 300_000;
 
 /** Where a request goes, and as whom. */
-export type Caller = { server: string; token: string | null; adapter?: AxiosAdapter };
+type Caller = { server: string; token: string | null; adapter?: AxiosAdapter };
 
 export type CallOptions = {
   files?: readonly UploadPart[];

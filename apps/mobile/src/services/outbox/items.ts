@@ -22,8 +22,8 @@ const draftSchema = z.object({
   fullTank: z.boolean(),
 });
 export type EntryDraft = z.infer<typeof draftSchema>;
-export const draftFields = draftSchema.keyof().options;
-export type DraftField = keyof EntryDraft;
+const draftFields = draftSchema.keyof().options;
+type DraftField = keyof EntryDraft;
 
 const refusalSchema = z.object({
   status: z.number(),

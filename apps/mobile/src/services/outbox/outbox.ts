@@ -6,7 +6,7 @@ import { createShelf, type Owner } from "./shelf";
 
 export type Outbox = Commands & Sender;
 
-export type OutboxParts = Omit<SenderParts, "shelf"> & {
+type OutboxParts = Omit<SenderParts, "shelf"> & {
   owner: Owner;
   storage: OutboxStorage;
   onItems(items: readonly OutboxItem[]): void;

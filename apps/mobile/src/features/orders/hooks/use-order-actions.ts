@@ -1,7 +1,7 @@
 import { nextStatus, previousStatus, routes, type Order, type OrderStatus } from "@waytally/shared";
 import { useState } from "react";
 import { confirm, toast, type MenuItem } from "@/components/ui";
-import { useChangeOrderStatus, useOrderStatus } from "@/features/sync";
+import { changeOrderStatus, useOrderStatus } from "@/features/sync";
 import { useApiMutation, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useNavigation } from "@/navigation";
@@ -22,7 +22,7 @@ type Name =
   | "reinstate";
 
 /** Each is false where the role may not do it, or where it makes no sense for the order as it stands. */
-export type OrderActions = Record<Name, MenuItem | false> & { moving: boolean };
+type OrderActions = Record<Name, MenuItem | false> & { moving: boolean };
 
 /** The status button offers the next stage at once, and the second half of a double tap must not take it. */
 const DOUBLE_TAP_MS = 600;
@@ -33,7 +33,6 @@ export function useOrderActions(order: Order): OrderActions {
   const can = useCan();
   const { accounts } = useLookups();
   const { status } = useOrderStatus(order);
-  const changeStatus = useChangeOrderStatus();
   const update = useApiMutation(routes.orders.update);
   const [moving, setMoving] = useState(false);
 
@@ -45,7 +44,7 @@ export function useOrderActions(order: Order): OrderActions {
   const moveTo = async (to: OrderStatus) => {
     setMoving(true);
     await Promise.all([
-      changeStatus(order, status, to).catch(toast.failure),
+      changeOrderStatus(order, status, to).catch(toast.failure),
       new Promise((done) => setTimeout(done, DOUBLE_TAP_MS)),
     ]);
     setMoving(false);

@@ -13,7 +13,8 @@ import { useSplit } from "@/theme";
 import { AttentionCard } from "./attention-card";
 import { ExpensesCard } from "./expenses-card";
 import { OrderTotalCard } from "./order-total-card";
-import { ReportButtons, StandingCard } from "./ways-on";
+import { ReportButtons } from "./report-buttons";
+import { StandingCard } from "./standing-card";
 
 export function FleetOverview(): ReactNode {
   const { t } = useTranslation();

@@ -18,7 +18,12 @@ export function useOrderStatus(order: Pick<Order, "id" | "status">): { status: O
   return { status: statusWithUnsent(order, queued), unsent: queued.length > 0 };
 }
 
-async function changeStatus(order: Pick<Order, "id" | "orderNo">, from: OrderStatus, to: OrderStatus): Promise<void> {
+/** Queues a move of one stage. It throws if the device cannot store it, or if the server refuses it straight away. */
+export async function changeOrderStatus(
+  order: Pick<Order, "id" | "orderNo">,
+  from: OrderStatus,
+  to: OrderStatus,
+): Promise<void> {
   if (queuedFor(useOutbox.getState().items, order.id).at(-1)?.to === to) return;
   const id = getPlatform().newId();
   await outbox().changeStatus({ id, orderId: order.id, orderNo: order.orderNo, from, to });
@@ -28,6 +33,3 @@ async function changeStatus(order: Pick<Order, "id" | "orderNo">, from: OrderSta
   await outbox().discard(id);
   throw verdict;
 }
-
-/** Queues a move of one stage. It throws if the device cannot store it, or if the server refuses it straight away. */
-export const useChangeOrderStatus = (): typeof changeStatus => changeStatus;

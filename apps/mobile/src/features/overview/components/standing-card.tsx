@@ -1,11 +1,9 @@
-import { routes, totalBalance, type DayRange } from "@waytally/shared";
+import { routes, totalBalance } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { Amount, Button, Card, ListRow, Pair } from "@/components/ui";
+import { Amount, Card, ListRow } from "@/components/ui";
 import { useApiQuery, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useNavigation } from "@/navigation";
-
-type Props = { range: DayRange };
 
 /** What is owed and what is held today, whichever month is shown. */
 export function StandingCard(): ReactNode {
@@ -32,26 +30,5 @@ export function StandingCard(): ReactNode {
         onPress={() => navigate("Accounts")}
       />
     </Card>
-  );
-}
-
-export function ReportButtons({ range }: Props): ReactNode {
-  const { t } = useTranslation();
-  const { navigate } = useNavigation();
-  return (
-    <Pair min={150}>
-      <Button
-        variant="secondary"
-        icon="bar-chart-outline"
-        label={t("reports.title")}
-        onPress={() => navigate("Reports", range)}
-      />
-      <Button
-        variant="secondary"
-        icon="calculator-outline"
-        label={t("reports.costs.title")}
-        onPress={() => navigate("VehicleCosts", range)}
-      />
-    </Pair>
   );
 }
