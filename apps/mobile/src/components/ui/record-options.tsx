@@ -46,7 +46,7 @@ export function useMemberOptions(offer?: Offer<Member>): Option[] {
     .map(({ id, displayName, role, active }) => ({
       value: id,
       label: displayName,
-      detail: t(active ? `common.role.${role}` : "accounts.formerMember"),
+      detail: t(active ? `common.role.${role}` : "common.noLongerActive"),
     }));
 }
 

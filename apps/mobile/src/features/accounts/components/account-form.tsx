@@ -49,7 +49,7 @@ export function AccountForm({ account, driverMemberId }: Props): ReactNode {
       title={t(account ? "accounts.edit" : "accounts.new")}
       remove={
         account && {
-          title: t("accounts.deleteQuestion", { name: account.name }),
+          title: t("common.deleteQuestion", { name: account.name }),
           run: () => removeOrHide(account),
           // The statement beneath this form would have nothing left to show.
           onRemoved: () => navigation.popTo("Accounts"),
@@ -71,7 +71,7 @@ export function AccountForm({ account, driverMemberId }: Props): ReactNode {
         signed
         form={form}
         name="openingBalanceCents"
-        label={t("accounts.opening")}
+        label={t("common.openingBalance")}
         hint={t("accounts.openingHint")}
       />
       <SelectField

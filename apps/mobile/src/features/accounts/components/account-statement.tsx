@@ -39,7 +39,7 @@ function Statement({ id, range, onRange, account }: Props & { account: Account }
       <HeroCard
         label={pastEnd ? t("accounts.balanceOn", { day: format.day(pastEnd) }) : t("accounts.balance")}
         cents={sums?.closingCents}
-        side={[{ label: t("accounts.opening"), cents: sums?.openingCents }]}
+        side={[{ label: t("common.openingBalance"), cents: sums?.openingCents }]}
       />
       <Pair>
         <Button variant="secondary" icon="checkmark-done" label={t("accounts.check.title")} onPress={check.open} />
@@ -55,13 +55,13 @@ function Statement({ id, range, onRange, account }: Props & { account: Account }
           <Button
             variant="neutral"
             icon="wallet-outline"
-            label={t("accounts.advance.title")}
+            label={t("common.giveAdvance")}
             onPress={() => navigate("TransferEdit", { driverMemberId: driver.id })}
           />
           <Button
             variant="neutral"
             icon="calculator-outline"
-            label={t("accounts.settle")}
+            label={t("common.settleUp")}
             onPress={() => navigate("SettlementEdit", { driverMemberId: driver.id })}
           />
         </Pair>

@@ -39,7 +39,7 @@ export function TransferForm({ driverMemberId, ...start }: Props): ReactNode {
   return (
     <FormScreen
       form={form}
-      title={t(driver ? "accounts.advance.title" : plainTitle)}
+      title={t(driver ? "common.giveAdvance" : plainTitle)}
       subtitle={driver?.displayName}
       saveLabel={t(driver ? "accounts.advance.save" : "accounts.transfer.save")}
       remove={

@@ -24,7 +24,7 @@ function MoveButtons(): ReactNode {
           label={t("common.transfer")}
           onPress={() => navigate("TransferEdit")}
         />
-        <Button variant="secondary" icon="wallet-outline" label={t("accounts.advance.title")} onPress={picker.open} />
+        <Button variant="secondary" icon="wallet-outline" label={t("common.giveAdvance")} onPress={picker.open} />
       </Pair>
       <PickerSheet
         title={t("accounts.advance.toWhom")}

@@ -39,7 +39,7 @@ export function CategoryForm({ category, startType }: Props): ReactNode {
     <FormScreen
       form={form}
       title={t(shown ? "categories.edit" : "categories.new")}
-      remove={shown && { title: t("categories.deleteQuestion", { name: shown.name }), run: () => removeOrHide(shown) }}
+      remove={shown && { title: t("common.deleteQuestion", { name: shown.name }), run: () => removeOrHide(shown) }}
     >
       {!shown?.key && (
         <ChipsField

@@ -39,7 +39,7 @@ export function SharesField({ form, orders }: Props): ReactNode {
         <ShareRow key={order.id} form={form} order={order} shareCents={shares[order.id] ?? 0} />
       ))}
       {orders.length > rows && (
-        <Button variant="text" label={t("customers.showMore")} onPress={() => setRows(rows + ROWS_AT_A_TIME)} />
+        <Button variant="text" label={t("common.showMore")} onPress={() => setRows(rows + ROWS_AT_A_TIME)} />
       )}
     </Card>
   );

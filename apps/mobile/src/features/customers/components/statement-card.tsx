@@ -49,12 +49,12 @@ export function StatementCard({ customer: { id, name }, period, onPeriodChange }
     <Card flush title={t("customers.statement.title")}>
       <Row wrap justify="space-between" style={styles.inset}>
         <RangePicker value={period} onChange={onPeriodChange} />
-        <PillButton icon="share-outline" label={t("customers.statement.pdf")} loading={pdf.isPending} onPress={print} />
+        <PillButton icon="share-outline" label={t("common.sharePdf")} loading={pdf.isPending} onPress={print} />
       </Row>
       <QueryState query={statement} skeleton={<Spinner />}>
         {({ openingCents, lines, closingCents }) => (
           <>
-            <DetailRow label={t("customers.statement.opening")}>
+            <DetailRow label={t("common.openingBalance")}>
               <Amount cents={openingCents} />
             </DetailRow>
             <Divider />

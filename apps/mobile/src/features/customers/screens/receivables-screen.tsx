@@ -92,7 +92,7 @@ export function ReceivablesScreen(): ReactNode {
         {query.hasNextPage && (
           <Button
             variant="text"
-            label={t("customers.showMore")}
+            label={t("common.showMore")}
             loading={query.isFetchingNextPage}
             onPress={() => query.loadMore?.()}
           />

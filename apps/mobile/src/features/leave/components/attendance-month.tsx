@@ -25,7 +25,7 @@ function DayCell({ day, leave, orderCount }: AttendanceDay): ReactNode {
   const spoken = dotted(
     format.day(day),
     leave && t(`leave.type.${leave}`),
-    orderCount > 0 && t("leave.orders", { count: orderCount }),
+    orderCount > 0 && t("common.orderCount", { count: orderCount }),
   );
   return (
     <View accessible role="img" aria-label={spoken} style={styles.slot}>

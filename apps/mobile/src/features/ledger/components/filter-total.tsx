@@ -20,7 +20,7 @@ export function FilterTotal({ filter, setFilter }: FilterProps): ReactNode {
   if (only) return <HeroCard label={dotted(t(`ledger.total.${only}`), dates)} cents={data?.[`${only}Cents`]} />;
   return (
     <HeroCard
-      label={dotted(t("ledger.total.net"), dates)}
+      label={dotted(t("common.balance"), dates)}
       cents={data && data.incomeCents - data.expenseCents}
       side={(["income", "expense"] as const).map((type) => ({
         label: t(`common.${type}`),

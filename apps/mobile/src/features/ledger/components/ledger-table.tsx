@@ -32,7 +32,7 @@ export function LedgerTable({ ledger, selection, header, empty }: LinesProps): R
         size={20}
         icon={some ? "remove-circle" : "square-outline"}
         color={some ? "primary" : "muted"}
-        label={t(some ? "ledger.select.none" : "ledger.select.all")}
+        label={t(some ? "common.selectNone" : "common.selectAll")}
         onPress={some ? selection.clear : selection.selectAll}
       />
     ) : (

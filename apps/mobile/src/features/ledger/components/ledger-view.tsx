@@ -99,7 +99,7 @@ export function LedgerView({ title, subtitle, isTab, ...filtering }: Props): Rea
             },
             isTab && {
               icon: "swap-horizontal",
-              label: t("ledger.newTransfer"),
+              label: t("accounts.transfer.new"),
               onPress: () => navigation.navigate("TransferEdit", {}),
             },
             isTab && {

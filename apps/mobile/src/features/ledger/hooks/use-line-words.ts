@@ -29,7 +29,7 @@ export function useLineWords(): (line: LedgerLine) => LineWords {
       account: accountName(line.accountId),
       plate: vehicleById.get(line.vehicleId ?? "")?.plate,
       driver: memberById.get(line.driverMemberId ?? "")?.displayName,
-      orders: count > 1 ? t("ledger.orders", { count }) : (orders ?? line.allocations[0]?.orderNo),
+      orders: count > 1 ? t("common.orderCount", { count }) : (orders ?? line.allocations[0]?.orderNo),
     };
   };
 }

@@ -35,16 +35,16 @@ export function DriverMoney({ member: { id: driverMemberId, active } }: Props): 
       )}
       <Pair>
         {active && mayBook && (
-          <Button label={t("members.driver.advance")} onPress={() => navigate("TransferEdit", { driverMemberId })} />
+          <Button label={t("common.giveAdvance")} onPress={() => navigate("TransferEdit", { driverMemberId })} />
         )}
         <Button
           variant="secondary"
-          label={t("members.driver.settle")}
+          label={t("common.settleUp")}
           onPress={() => navigate("SettlementEdit", { driverMemberId })}
         />
       </Pair>
       {own.length > 0 && (
-        <Card flush title={t("members.driver.accounts")}>
+        <Card flush title={t("accounts.title")}>
           {own.map(({ id, name, kind, hidden, balanceCents }) => (
             <ListRow
               key={id}
@@ -78,7 +78,7 @@ export function DriverWork({ member: { id: driverMemberId } }: Props): ReactNode
       <ListRow
         chevron
         icon="receipt-outline"
-        title={t("members.driver.entries")}
+        title={t("common.entries")}
         onPress={() => navigate("LedgerDrill", theirs)}
       />
       <ListRow
@@ -90,7 +90,7 @@ export function DriverWork({ member: { id: driverMemberId } }: Props): ReactNode
       <ListRow
         chevron
         icon="calendar-outline"
-        title={t("members.driver.attendance")}
+        title={t("leave.attendance")}
         onPress={() => navigate("Attendance", theirs)}
       />
     </Card>

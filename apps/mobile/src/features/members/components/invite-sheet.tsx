@@ -102,7 +102,7 @@ export function InviteSheet({ invite: given, member, onClose }: Props): ReactNod
   const { t } = useTranslation();
   const [invite, setInvite] = useState(given);
   return (
-    <Sheet visible title={invite ? t("members.invite.code") : t("members.invite.title")} onClose={onClose}>
+    <Sheet visible title={invite ? t("auth.invite.label") : t("members.invite.title")} onClose={onClose}>
       {invite ? <OpenInvite invite={invite} onRevoked={onClose} /> : <InviteForm member={member} onMade={setInvite} />}
     </Sheet>
   );

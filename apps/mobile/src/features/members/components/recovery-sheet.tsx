@@ -13,7 +13,7 @@ export function RecoverySheet({ name, recovery, onClose }: Props): ReactNode {
   const link = `${usePlatform().server.get()}/reset-password?recovery=true`;
   const code = spokenCode(recovery.code);
   return (
-    <Sheet visible title={t("members.recovery.title")} onClose={onClose}>
+    <Sheet visible title={t("auth.reset.recoveryCode")} onClose={onClose}>
       <Text color="muted">{t("members.recovery.howTo", { name })}</Text>
       <CodeToShare
         label={recovery.identifier}

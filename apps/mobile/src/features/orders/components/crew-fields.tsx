@@ -67,7 +67,7 @@ export function DriverField({ form }: Props): ReactNode {
         name="driverMemberId"
         label={t("common.driver")}
         options={options}
-        add={can("fleet.manage") ? { label: t("orders.form.addDriver"), onPress: setNewName } : undefined}
+        add={can("fleet.manage") ? { label: t("members.addDriver"), onPress: setNewName } : undefined}
       />
       {newName !== undefined && (
         <AddDriverDialog

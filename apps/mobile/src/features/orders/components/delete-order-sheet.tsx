@@ -54,7 +54,7 @@ export function DeleteOrderSheet({ order: { id, orderNo }, onClose, onDeleted }:
             {entryCount > 0 && (
               <RadioGroup
                 bare
-                label={t("orders.entries")}
+                label={t("common.entries")}
                 options={(["unlink", "delete"] as const).map((value) => ({
                   value,
                   label: t(`orders.delete.${value}`, { count: entryCount }),

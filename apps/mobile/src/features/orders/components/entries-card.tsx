@@ -18,7 +18,7 @@ export function EntriesCard({ order: { id: orderId } }: Props): ReactNode {
   const ledger = useApiPages(routes.ledger.list, filter);
   const lines = useLinesWithUnsent(ledger.items, filter);
   return (
-    <Card flush title={t("orders.entries")}>
+    <Card flush title={t("common.entries")}>
       {lines.map((line) => (
         <LedgerRow showDate key={line.id} line={line} orderId={orderId} />
       ))}

@@ -18,7 +18,7 @@ export function FactsCard({ order }: Props): ReactNode {
   const office = useCan()("books.read");
   const { vehicleById, memberById } = useLookups();
   const vehicle = vehicleById.get(order.vehicleId);
-  const capacity = vehicle?.capacityTons ? t("orders.tons", { tons: format.number(vehicle.capacityTons) }) : null;
+  const capacity = vehicle?.capacityTons ? t("vehicles.tons", { tons: format.number(vehicle.capacityTons) }) : null;
   return (
     <Card flush>
       <ListRow

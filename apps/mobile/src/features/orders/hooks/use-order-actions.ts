@@ -94,11 +94,11 @@ export function useOrderActions(order: Order): OrderActions {
     giveAdvance:
       books &&
       !cancelled &&
-      action(t("orders.giveAdvance"), "wallet-outline", () => navigate("TransferEdit", { orderId, driverMemberId })),
+      action(t("common.giveAdvance"), "wallet-outline", () => navigate("TransferEdit", { orderId, driverMemberId })),
     adjust:
       books &&
       !cancelled &&
-      action(t("orders.adjust"), "options-outline", () => navigate("AdjustmentEdit", { orderId })),
+      action(t("orders.adjustment.title"), "options-outline", () => navigate("AdjustmentEdit", { orderId })),
     edit: office && action(t("orders.edit"), "create-outline", () => navigate("OrderEdit", { id: orderId })),
     copy: office && action(t("orders.copy"), "copy-outline", () => navigate("OrderEdit", { copyOf: orderId })),
     cancel: office && !cancelled && action(t("orders.cancel.action"), "ban-outline", cancel),

@@ -20,7 +20,7 @@ export function OwnLeaveCard(): ReactNode {
     <Card
       flush
       title={t("overview.driver.leave")}
-      aside={<PillButton variant="text" label={t("overview.driver.askLeave")} onPress={() => navigate("LeaveEdit")} />}
+      aside={<PillButton variant="text" label={t("leave.request")} onPress={() => navigate("LeaveEdit")} />}
     >
       {data.length === 0 && (
         <ListRow chevron icon="calendar-outline" title={t("overview.driver.noLeave")} onPress={open} />

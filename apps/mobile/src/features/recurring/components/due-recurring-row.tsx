@@ -30,9 +30,7 @@ export function DueRecurringRow({ expense }: Props): ReactNode {
               <Amount variant="label" cents={expense.amountCents} />
               <Text variant="caption" color="muted">
                 {dotted(
-                  dueDate === format.today
-                    ? t("recurring.dueToday")
-                    : t("recurring.dueOn", { day: format.day(dueDate) }),
+                  dueDate === format.today ? t("common.dueToday") : t("recurring.dueOn", { day: format.day(dueDate) }),
                   late && t("recurring.monthClosed", { month: format.month(monthOf(dueDate)) }),
                 )}
               </Text>

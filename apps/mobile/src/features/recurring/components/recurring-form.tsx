@@ -53,7 +53,7 @@ export function RecurringForm({ expense }: Props): ReactNode {
       title={t(expense ? "recurring.edit" : "recurring.new")}
       remove={
         expense && {
-          title: t("recurring.deleteQuestion", { title: expense.title }),
+          title: t("common.deleteQuestion", { name: expense.title }),
           message: t("recurring.deleteMessage"),
           run: () => remove.mutateAsync({ id: expense.id }),
         }
@@ -71,7 +71,7 @@ export function RecurringForm({ expense }: Props): ReactNode {
         />
       </Pair>
       <Pair min={200}>
-        <SelectField form={form} name="accountId" label={t("recurring.form.account")} options={accountOptions} />
+        <SelectField form={form} name="accountId" label={t("common.paidFrom")} options={accountOptions} />
         <SelectField
           form={form}
           name="vehicleId"
@@ -82,7 +82,7 @@ export function RecurringForm({ expense }: Props): ReactNode {
       </Pair>
       <Pair min={160}>
         <DayField form={form} name="dueDate" label={t("recurring.form.next")} />
-        <NumberField form={form} name="repeatMonths" label={t("recurring.form.months")} />
+        <NumberField form={form} name="repeatMonths" label={t("common.monthsBetween")} />
       </Pair>
       <DayField form={form} name="lastDate" label={t("recurring.form.last")} hint={t("recurring.form.lastHint")} />
     </FormScreen>

@@ -105,8 +105,8 @@ export function ReminderForm({ reminder, vehicleId: startVehicleId }: Props): Re
         label={t("reminders.form.repeat")}
         options={repeats.map((value) => ({ value, label: t(`reminders.form.repeats.${value}`) }))}
       />
-      {repeat === "months" && <NumberField form={form} name="repeatMonths" label={t("reminders.form.everyMonths")} />}
-      {repeat === "days" && <NumberField form={form} name="repeatDays" label={t("reminders.form.everyDays")} />}
+      {repeat === "months" && <NumberField form={form} name="repeatMonths" label={t("common.monthsBetween")} />}
+      {repeat === "days" && <NumberField form={form} name="repeatDays" label={t("common.daysBetween")} />}
       {vehicle && (
         <Pair>
           <DistanceField

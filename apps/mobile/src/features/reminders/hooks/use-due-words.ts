@@ -18,7 +18,7 @@ export function useDueWords(): DueWords {
   return useMemo(() => {
     const days = (left: number): string =>
       left === 0
-        ? t("reminders.dueToday")
+        ? t("common.dueToday")
         : t(left < 0 ? "reminders.daysOver" : "reminders.daysLeft", { count: Math.abs(left) });
     const distance = (left: number): string =>
       t(left < 0 ? "reminders.distanceOver" : "reminders.distanceLeft", { distance: format.distance(Math.abs(left)) });

@@ -28,8 +28,8 @@ export function ColumnsButton({ columns, visible, onChange }: Props): ReactNode 
       >
         <View style={styles.shortcuts}>
           <Pair>
-            <PillButton label={t("reports.columns.all")} onPress={() => onChange(keys)} />
-            <PillButton label={t("reports.columns.none")} onPress={() => onChange(keys.slice(0, 1))} />
+            <PillButton label={t("common.selectAll")} onPress={() => onChange(keys)} />
+            <PillButton label={t("common.selectNone")} onPress={() => onChange(keys.slice(0, 1))} />
           </Pair>
         </View>
         {columns.map(({ key, title }, index) => (

@@ -23,7 +23,7 @@ export function ProfitCards({ rows, totals, columns }: Props): ReactNode {
   const label = dotted(
     t("common.profit"),
     t("reports.costs.vehicles", { count: rows.length }),
-    t("reports.costs.orders", { count: totals.orderCount }),
+    t("common.orderCount", { count: totals.orderCount }),
   );
   return (
     <Columns weights={[1, 2.2]}>

@@ -75,7 +75,7 @@ export function VehicleCostsScreen(): ReactNode {
           costs.rows.length === 0 ? (
             <EmptyState
               icon="truck-outline"
-              title={t("reports.costs.empty.title")}
+              title={t("vehicles.empty.title")}
               message={t("reports.costs.empty.message")}
               action={{ label: t("start.truck.title"), icon: "add", onPress: () => navigate("VehicleEdit") }}
             />

@@ -19,7 +19,7 @@ export function DeleteFleet(): ReactNode {
         <FleetArchiveButton />
       </Card>
       <Input
-        label={t("settings.deletion.typeName")}
+        label={t("settings.fleet.name")}
         hint={t("settings.deletion.typeNameHint", { name })}
         value={typed}
         onChangeText={setTyped}

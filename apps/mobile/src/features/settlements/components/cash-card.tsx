@@ -20,9 +20,9 @@ export function CashCard({ driverMemberId, period: { from, to }, cash, children 
     <Card
       flush
       title={t("settlements.cash.title")}
-      aside={<PillButton variant="text" label={t("settlements.cash.lines")} onPress={open} />}
+      aside={<PillButton variant="text" label={t("common.entries")} onPress={open} />}
     >
-      <DetailRow label={t("settlements.cash.opening")}>
+      <DetailRow label={t("common.openingBalance")}>
         <Amount cents={cash.openingCents} />
       </DetailRow>
       {moves.map(([name, cents]) => (

@@ -53,7 +53,7 @@ export function PayFields({ form, values: { payBasis, payRate, truckPicked }, ou
         <AccountField
           form={form}
           name="payAccountId"
-          label={t("settlements.payAccount")}
+          label={t("common.paidFrom")}
           {...(keptCents > 0 && { hint: t("settlements.keptHint") })}
         />
         <SelectField

@@ -53,7 +53,7 @@ function Actions({ settlement, onUndone }: { settlement: Settlement; onUndone: (
         loading={remove.isPending}
         onPress={undo}
       />
-      <Button icon="share-outline" label={t("settlements.pdf")} loading={pdf.isPending} onPress={share} />
+      <Button icon="share-outline" label={t("common.sharePdf")} loading={pdf.isPending} onPress={share} />
     </Pair>
   );
 }

@@ -36,7 +36,7 @@ export function TripsField({ form, standing: { trips, earlier }, ticked }: Props
   const shortcut = trips.length > 0 && (
     <PillButton
       variant="text"
-      label={t(allTicked ? "settlements.trips.none" : "settlements.trips.all")}
+      label={t(allTicked ? "common.selectNone" : "common.selectAll")}
       onPress={() => tick(allTicked ? ticked : trips, !allTicked)}
     />
   );

@@ -120,12 +120,7 @@ export function MaintenanceForm({ vehicle, record }: Props): ReactNode {
       <AmountField form={form} name="costCents" label={t("vehicles.economy.cost")} />
       <SwitchField form={form} name="book" label={t("vehicles.records.book")} hint={t("vehicles.records.bookHint")} />
       {book && (
-        <SelectField
-          form={form}
-          name="expenseAccountId"
-          label={t("vehicles.records.paidFrom")}
-          options={accountOptions}
-        />
+        <SelectField form={form} name="expenseAccountId" label={t("common.paidFrom")} options={accountOptions} />
       )}
       <TextField multiline form={form} name="note" label={t("common.note")} />
     </FormScreen>

@@ -26,7 +26,7 @@ export function ShortList<Item>({ items, paging, empty, children }: Props<Item>)
     <>
       {items.slice(0, count).map(children)}
       {(items.length > count || paging?.hasNextPage) && (
-        <Button variant="text" label={t("vehicles.showMore")} onPress={showMore} />
+        <Button variant="text" label={t("common.showMore")} onPress={showMore} />
       )}
     </>
   );

@@ -16,7 +16,7 @@ function VehicleForm({ vehicle }: { vehicle?: Vehicle }): ReactNode {
       <Card title={t("vehicles.plan.title")}>
         <Pair>
           <DistanceField form={form} name="maintIntervalKm" label={t("vehicles.plan.distance")} />
-          <NumberField form={form} name="maintIntervalDays" label={t("vehicles.plan.days")} />
+          <NumberField form={form} name="maintIntervalDays" label={t("common.daysBetween")} />
         </Pair>
         <Text variant="caption" color="muted">
           {t("vehicles.plan.hint")}
