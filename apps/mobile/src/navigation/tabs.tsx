@@ -18,8 +18,13 @@ function BottomBar({ state, navigation, insets }: BottomTabBarProps): ReactNode 
   const { t } = useTranslation();
   const styles = useStyles();
   if (useWide()) return null;
+  const safe = {
+    paddingBottom: Math.max(insets.bottom, space.xs),
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.xs) }]}>
+    <View role="tablist" style={[styles.bar, safe]}>
       {tabItems.map(({ name, icon, Badge }) => {
         const active = state.routes[state.index]?.name === name;
         const color = active ? "primary" : "muted";

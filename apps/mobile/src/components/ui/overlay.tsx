@@ -33,8 +33,11 @@ function FocusReturn(): ReactNode {
 /** A panel over the screen. Escape, Android's Back and a tap outside all close it. */
 export function Overlay({ visible, label, place, onClose, onDismiss, children }: Props): ReactNode {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
-  const shapes = { sheet: [styles.sheet, { paddingBottom: bottom }], dialog: styles.dialog };
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const shapes = {
+    sheet: [styles.sheet, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }],
+    dialog: styles.dialog,
+  };
   const dimmed = typeof place === "string";
 
   const tapOutside = (event: GestureResponderEvent) => {

@@ -42,12 +42,15 @@ export type FrameProps = { title: string; lead?: string; children: ReactNode };
 export function AuthFrame({ title, lead, children }: FrameProps): ReactNode {
   const styles = useStyles();
   const wide = useWide();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const navigation = useNavigation();
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
       <StatusBar style="light" />
       {wide && <BrandPanel />}
       <ScrollView

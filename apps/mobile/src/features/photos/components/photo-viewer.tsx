@@ -19,7 +19,7 @@ const ZOOM = 2.5;
 
 export function PhotoViewer({ photos, startAt, onClose, onRemove }: Props): ReactNode {
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const [chosen, setChosen] = useState(startAt);
   const [zoomed, setZoomed] = useState(false);
   const [stage, setStage] = useState({ width: 0, height: 0 });
@@ -43,7 +43,7 @@ export function PhotoViewer({ photos, startAt, onClose, onRemove }: Props): Reac
       supportedOrientations={["portrait", "landscape"]}
       onRequestClose={onClose}
     >
-      <View style={[styles.window, { paddingTop: top, paddingBottom: bottom }]}>
+      <View style={[styles.window, { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
         <Row gap="xs" style={styles.bar}>
           <IconButton icon="close" color="onHero" label={t("common.close")} onPress={onClose} />
           <Row grow wrap>
