@@ -8,6 +8,7 @@ const untranspiled = [
   "(jest-)?expo",
   "@expo",
   "@formatjs",
+  "@mdi",
   "@shopify/flash-list",
   "toastify-react-native",
   "gifted-charts-core",

@@ -12,7 +12,7 @@ const { warnings } = await generateSW({
   globPatterns: ["**/*"],
   // Workbox leaves out "node_modules" by default, which is in the path of every exported font. The toast library
   // brings a dozen icon fonts that the app never shows.
-  globIgnores: ["metadata.json", "**/*.{br,gz,map}", "**/Fonts/!(Ionicons.*|MaterialCommunityIcons.*)"],
+  globIgnores: ["metadata.json", "**/*.{br,gz,map}", "**/Fonts/!(Ionicons.*)"],
   maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
   dontCacheBustURLsMatching: /[0-9a-f]{32}/,
   swDest: join(dist, "sw.js"),

@@ -1,5 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import truckOutline from "@mdi/svg/svg/truck-outline.svg";
+import truck from "@mdi/svg/svg/truck.svg";
+import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme, type ColorName } from "@/theme";
@@ -11,13 +13,19 @@ type Props = { name: IconName; size?: number; color?: ColorName };
 
 /** Always a decoration: the control around it carries the label. */
 export function Icon({ name, size = 20, color = "text" }: Props): ReactNode {
-  const glyph = { size, color: useTheme().colors[color] };
+  const ink = useTheme().colors[color];
   return (
     <View aria-hidden style={[styles.box, { width: size, height: size }]}>
       {name === "truck" || name === "truck-outline" ? (
-        <MaterialCommunityIcons name={name} {...glyph} />
+        // Ionicons has no truck, and the font that has one weighs over a megabyte.
+        <Image
+          alt=""
+          source={name === "truck" ? truck : truckOutline}
+          tintColor={ink}
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
-        <Ionicons name={name} {...glyph} />
+        <Ionicons name={name} size={size} color={ink} />
       )}
     </View>
   );
