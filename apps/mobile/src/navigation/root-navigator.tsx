@@ -1,6 +1,5 @@
 import { NavigationContainer, type NavigationState } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { can, type Role } from "@waytally/shared";
 import { useEffect, useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { QuietBoundary } from "@/components/ui";
@@ -9,22 +8,13 @@ import { onDemand } from "@/lib/on-demand";
 import { useSession } from "@/store/session-store";
 import { useTheme, useWide } from "@/theme";
 import { navigationTheme } from "@/theme/library-themes";
-import type { ScreenDefinition } from "./define-screen";
 import { linking } from "./linking";
 import { NotFoundScreen } from "./not-found-screen";
 import { screenComponent } from "./screen-component";
 import { allScreens, stackScreens } from "./screens";
 import { SideRail } from "./side-rail";
 import { Tabs } from "./tabs";
-
-type Visitor = "signedOut" | "noFleet" | Role;
-
-const isMember = (visitor: Visitor): visitor is Role => visitor !== "signedOut" && visitor !== "noFleet";
-
-const openTo =
-  (visitor: Visitor) =>
-  ({ access }: Pick<ScreenDefinition, "access">): boolean =>
-    access === "signedOut" || access === "noFleet" ? access === visitor : isMember(visitor) && can(visitor, access);
+import { isMember, openTo, type Visitor } from "./visitor";
 
 const Stack = createNativeStackNavigator();
 const routed = stackScreens.map((screen) => ({ ...screen, component: screenComponent(screen) }));

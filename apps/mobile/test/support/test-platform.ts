@@ -41,6 +41,8 @@ export class Refused {
 
 export type SeenRequest = { line: string; query: Record<string, string>; body: unknown; token?: string };
 
+const emptyList = { items: [], nextCursor: null, days: [], totals: null };
+
 function memoryStorage(): OutboxStorage {
   const texts = new Map<string, string>();
   const mutexes = { change: new Mutex(), send: new Mutex() };
@@ -56,7 +58,7 @@ function memoryStorage(): OutboxStorage {
 
 /**
  * A platform that lives in memory, signed in as `me` if one is given. `answers` maps a line such as "GET /orders" to
- * its data, or to a function of the request. Any other read is answered with an empty list.
+ * its data, or to a function of the request. "*" answers any other line, by default with an empty list.
  */
 export function testPlatform(me: Me | null = null, answers: Record<string, unknown> = {}) {
   const requests: SeenRequest[] = [];
@@ -76,9 +78,8 @@ export function testPlatform(me: Me | null = null, answers: Record<string, unkno
         token: config.headers.get("Authorization")?.toString().replace("Bearer ", ""),
       };
       requests.push(request);
-      const known: Record<string, unknown> = { "GET /me": me, ...answers };
-      const answer =
-        request.line in known ? known[request.line] : { items: [], nextCursor: null, days: [], totals: null };
+      const known: Record<string, unknown> = { "GET /me": me, "*": emptyList, ...answers };
+      const answer = known[request.line in known ? request.line : "*"];
       const data = typeof answer === "function" ? await answer(request) : answer;
       const reply = { config, headers: {}, statusText: "" };
       if (!(data instanceof Refused)) return { ...reply, status: 200, data: { success: true, data } };
