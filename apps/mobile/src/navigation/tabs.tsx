@@ -66,9 +66,7 @@ const useStyles = makeStyles(({ colors }) => ({
   bar: {
     flexDirection: "row",
     paddingTop: space.xs,
-    marginHorizontal: -1,
-    borderWidth: 1,
-    borderBottomWidth: 0,
+    borderTopWidth: 1,
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
     borderColor: colors.border,

@@ -1,3 +1,3 @@
 export { fonts, layout, radius, space, themes, typography } from "./tokens";
 export type { ColorName, TextVariant } from "./tokens";
-export { makeStyles, useSplit, useTheme, useWide } from "./use-theme";
+export { makeStyles, useCramped, useSplit, useTextScale, useTheme, useWide } from "./use-theme";

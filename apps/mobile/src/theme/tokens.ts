@@ -92,6 +92,10 @@ export const radius = { xs: 6, sm: 10, md: 14, lg: 20, xl: 24, pill: 999 } as co
 export const layout = {
   /** The least height and width of anything that can be tapped. */
   touch: 48,
+  /** How far text follows the system's text size. */
+  largestText: 2,
+  /** The window width under which a phone counts as small. */
+  small: 360,
   /** The window width from which the side rail shows. */
   wide: 768,
   /** The window width from which two panes fit beside the rail. */

@@ -25,3 +25,13 @@ export function useWide(): boolean {
 export function useSplit(): boolean {
   return useWindowDimensions().width >= layout.split;
 }
+
+/** The system's text size, by which to multiply any width that is meant to hold words. */
+export function useTextScale(): number {
+  return Math.min(useWindowDimensions().fontScale, layout.largestText);
+}
+
+/** True on a small phone or with large text, where words need the room that ornaments take. */
+export function useCramped(): boolean {
+  return useWindowDimensions().width / useTextScale() < layout.small;
+}

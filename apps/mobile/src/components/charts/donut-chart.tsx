@@ -2,7 +2,7 @@ import { wholePercentages } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Amount, Tap, Text } from "@/components/ui";
-import { layout, makeStyles, radius, space, useTheme, useWide, type ColorName } from "@/theme";
+import { layout, makeStyles, radius, space, useTextScale, useTheme, useWide, type ColorName } from "@/theme";
 import { Canvas, Ring } from "./canvas";
 
 type Slice = { key: string; label: string; cents: number; color?: ColorName; onPress?: () => void };
@@ -16,12 +16,14 @@ type Props = {
 
 const PHONE_RING = 104;
 const DESK_RING = 136;
+const LEAST_FOR_LEGEND = 190;
 
 /** A ring beside its legend. A slice that is not above zero stays in the legend, at 0%. */
 export function DonutChart({ slices, highlight, listed }: Props): ReactNode {
   const styles = useStyles();
   const { colors, series } = useTheme();
   const wide = useWide();
+  const textScale = useTextScale();
   const size = wide ? DESK_RING : PHONE_RING;
   const percents = wholePercentages(slices.map((slice) => slice.cents));
   const painted = slices.map((slice, index) => ({
@@ -45,7 +47,7 @@ export function DonutChart({ slices, highlight, listed }: Props): ReactNode {
           )
         }
       </Canvas>
-      <View style={styles.legend}>
+      <View style={[styles.legend, { flexBasis: LEAST_FOR_LEGEND * textScale }]}>
         {painted.slice(0, listed).map(({ key, label, cents, paint, onPress }, index) => {
           const variant = key === highlight ? "label" : "small";
           return (
@@ -77,7 +79,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.pill,
     borderColor: colors.border,
   },
-  legend: { flexGrow: 1, flexShrink: 1, flexBasis: 190, marginRight: -space.xs },
+  legend: { flexGrow: 1, flexShrink: 1, marginRight: -space.xs },
   entry: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -2,13 +2,17 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Tap, Text } from "@/components/ui";
 import { useFormat } from "@/hooks";
-import { layout, makeStyles, radius, space } from "@/theme";
+import { layout, makeStyles, radius, space, useCramped, useTextScale } from "@/theme";
 import { fitScale } from "./scale";
 import type { Point } from "./trend-line";
+
+const END_WIDTH = 96;
 
 /** One bar to a line, running right from zero, or left and red for a loss. */
 export function RankBars({ points }: { points: readonly Point[] }): ReactNode {
   const styles = useStyles();
+  const cramped = useCramped();
+  const textScale = useTextScale();
   const { amount } = useFormat();
   const { zero, lengthOf } = fitScale(
     points.map(({ value }) => value),
@@ -21,7 +25,7 @@ export function RankBars({ points }: { points: readonly Point[] }): ReactNode {
         const place = { marginLeft: `${zero + Math.min(length, 0)}%`, width: `${Math.abs(length)}%` } as const;
         return (
           <Tap key={key} onPress={onPress} style={[styles.line, onPress && styles.target]}>
-            <Text variant="tag" style={styles.end}>
+            <Text variant="tag" style={cramped ? styles.above : styles.end}>
               {label}
             </Text>
             <View style={styles.track}>
@@ -32,8 +36,7 @@ export function RankBars({ points }: { points: readonly Point[] }): ReactNode {
               variant="caption"
               align="right"
               color={value < 0 ? "negative" : "muted"}
-              maxFontSizeMultiplier={1.1}
-              style={styles.end}
+              style={{ width: END_WIDTH * textScale }}
             >
               {amount(value)}
             </Text>
@@ -47,13 +50,16 @@ export function RankBars({ points }: { points: readonly Point[] }): ReactNode {
 const useStyles = makeStyles(({ colors }) => ({
   line: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
+    alignContent: "center",
     gap: space.xs,
     paddingVertical: space.xs,
     borderRadius: radius.xs,
   },
   target: { minHeight: layout.touch },
-  end: { width: 96 },
+  end: { width: END_WIDTH },
+  above: { width: "100%" },
   track: { flex: 1 },
   bar: { height: 16, minWidth: 1 },
   gain: { borderTopRightRadius: 5, borderBottomRightRadius: 5, backgroundColor: colors.primary },

@@ -1,12 +1,13 @@
 import { instantAt, wallClock, type Day, type Instant } from "@waytally/shared";
 import { useMemo, type ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { FieldFrame, IconButton, Input, Row, Sheet, type InputProps } from "@/components/ui";
 import { CalendarFrame, Clock, DayCalendar } from "@/components/ui/calendars";
 import { useDisclosure, useFormat } from "@/hooks";
 import { useTranslation } from "@/i18n";
 import { dayOrder, readDay, readTime, writeDay, type Reading } from "@/lib/typed-text";
+import { useTextScale } from "@/theme";
 import { useTypedField, type FieldProps } from "./use-field";
 
 type Props<Values extends FieldValues> = FieldProps<Values> & { autoFocus?: boolean };
@@ -86,6 +87,7 @@ export function DateTimeField<Values extends FieldValues>({
   const { timeZone } = useFormat();
   const days = useDayText();
   const clock = useDisclosure();
+  const textScale = useTextScale();
   const { typed, type, error, input } = useTypedField<Instant, { day: string; time: string }, Values>(form, name, {
     read: (text) => {
       if (!text.day.trim() && !text.time.trim()) return { value: null };
@@ -120,7 +122,7 @@ export function DateTimeField<Values extends FieldValues>({
   return (
     <FieldFrame error={error} {...frame}>
       <Row wrap>
-        <View style={styles.day}>
+        <View style={{ flexGrow: 3, flexShrink: 1, flexBasis: 176 * textScale }}>
           <DayInput
             {...both}
             // Tidying the text now would write noon into the box that the user is about to type in.
@@ -131,7 +133,7 @@ export function DateTimeField<Values extends FieldValues>({
             onChangeText={(day) => type({ ...typed, day })}
           />
         </View>
-        <View style={styles.time}>
+        <View style={{ flexGrow: 2, flexBasis: 124 * textScale }}>
           <Input
             {...both}
             {...figures}
@@ -150,8 +152,3 @@ export function DateTimeField<Values extends FieldValues>({
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  day: { flexGrow: 3, flexBasis: 176 },
-  time: { flexGrow: 2, flexBasis: 124 },
-});

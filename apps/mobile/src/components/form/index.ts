@@ -4,7 +4,7 @@ export { FormLoader } from "./form-loader";
 export { FormScreen, FormSheet, SaveBar } from "./form-screen";
 export { AmountField, DistanceField, NumberField } from "./number-fields";
 export { RadioCard, RadioField } from "./radio-field";
-export { PasswordField, TextField } from "./text-fields";
+export { NoteField, PasswordField, TextField } from "./text-fields";
 export { SaveDeclined, useApiForm, type ApiForm } from "./use-api-form";
 export { useField, useTypedField, type FieldProps } from "./use-field";
 export { mayLeave, useLeaveGuard } from "./use-leave-guard";

@@ -12,6 +12,13 @@ export function TextField<Values extends FieldValues>({ form, name, ...rest }: P
   return <Input value={value ?? ""} onChangeText={onChange} error={error} {...input} {...rest} />;
 }
 
+export function NoteField<Values extends FieldValues>(
+  props: Omit<Props<Values>, "label"> & { label?: string },
+): ReactNode {
+  const { t } = useTranslation();
+  return <TextField multiline label={t("common.note")} placeholder={t("common.optional")} {...props} />;
+}
+
 export function PasswordField<Values extends FieldValues>({
   isNew,
   ...rest

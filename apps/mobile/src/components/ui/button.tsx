@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { layout, radius, space, useTheme, type ColorName } from "@/theme";
+import { layout, radius, space, useCramped, useTheme, type ColorName } from "@/theme";
 import { Icon, type IconName } from "./icon";
 import { Tap, type TapProps } from "./tap";
 import { Text } from "./text";
@@ -39,6 +39,7 @@ export function Button({
   ...rest
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
+  const roomy = !useCramped() || pill;
   const { fill, edge = fill, ink }: Look = looks[variant];
   const paint = { backgroundColor: fill && colors[fill], borderColor: edge ? colors[edge] : "transparent" };
   return (
@@ -53,7 +54,7 @@ export function Button({
       {loading ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
-        icon && <Icon name={icon} size={pill ? 16 : 19} color={ink} />
+        icon && roomy && <Icon name={icon} size={pill ? 16 : 19} color={ink} />
       )}
       <Text variant={pill ? "label" : "strong"} color={ink} align="center">
         {label}
@@ -112,6 +113,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   pillTarget: {
+    paddingVertical: 6,
     minHeight: layout.touch,
     minWidth: layout.touch,
     maxWidth: "100%",

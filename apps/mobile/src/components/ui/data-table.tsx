@@ -2,7 +2,7 @@ import { sumOf } from "@waytally/shared";
 import { useState, type ReactNode } from "react";
 import { Animated, Platform, useWindowDimensions, View, type ViewStyle } from "react-native";
 import { useFormat } from "@/hooks";
-import { layout, makeStyles, radius, space, useWide } from "@/theme";
+import { layout, makeStyles, radius, space, useTextScale, useWide } from "@/theme";
 import { CellContent, type Column } from "./table-cell";
 import { cellPadding, columnWidth, sortRows, type Sort } from "./table-layout";
 import { PAGE_ROWS, TablePager } from "./table-pager";
@@ -41,6 +41,7 @@ export function DataTable<Row>({
   const styles = useStyles();
   const format = useFormat();
   const window = useWindowDimensions();
+  const textScale = useTextScale();
   const wide = useWide();
   const ownSorting = useState(initialSort);
   const [sort, setSort] = sorting ?? ownSorting;
@@ -58,8 +59,7 @@ export function DataTable<Row>({
   const last = columns.length - 1;
   const widthsIf = (tight: boolean) =>
     columns.map((column, index) => {
-      const width =
-        columnWidth(column, rows, format, tight) * Math.min(window.fontScale, 2) + (index % last ? 0 : END_PADDING);
+      const width = columnWidth(column, rows, format, tight) * textScale + (index % last ? 0 : END_PADDING);
       return index === 0 ? Math.min(width, window.width * 0.4) : width;
     });
   const dense = !wide || sumOf(widthsIf(false), Number) > room;

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { useFormat } from "@/hooks";
-import { layout, makeStyles, radius, space } from "@/theme";
+import { layout, makeStyles, radius, space, useCramped, useWide } from "@/theme";
 import { Tap } from "./tap";
 import { Text } from "./text";
 
@@ -26,7 +26,6 @@ type Props = HeroFigure & {
 };
 
 const LONGEST_LARGE_FIGURE = 12;
-const SMALL_PHONE = 360;
 
 function Figure({
   label,
@@ -62,28 +61,23 @@ function Figure({
 /** The navy card with which a screen leads. */
 export function HeroCard({ side = [], foot = [], grow, children, ...figure }: Props): ReactNode {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
-  // At the desk there is room for them in one line, and on a small phone they drop under the key figure.
-  const abreast = width >= layout.wide || width < SMALL_PHONE;
+  const wide = useWide();
+  const cramped = useCramped();
+  // Where figures are likely to drop to further lines, they all keep to the left edge.
+  const draw = (item: HeroFigure, right: boolean) => (
+    <Figure key={item.label} align={right && !cramped ? "right" : undefined} {...item} />
+  );
+  const beside = side.map((item) => draw(item, true));
   return (
     <View style={[styles.card, grow && styles.grow]}>
       <View style={styles.line}>
         <Figure main {...figure} />
-        {side.length > 0 && (
-          <View style={[styles.side, abreast && styles.abreast]}>
-            {side.map((item) => (
-              <Figure key={item.label} align="right" {...item} />
-            ))}
-          </View>
-        )}
+        {!cramped && <View style={[styles.side, wide && styles.abreast]}>{beside}</View>}
       </View>
+      {cramped && side.length > 0 && <View style={styles.line}>{beside}</View>}
       {children}
       {foot.length > 0 && (
-        <View style={styles.line}>
-          {foot.map((item, index) => (
-            <Figure key={item.label} align={foot.length === 2 && index === 1 ? "right" : undefined} {...item} />
-          ))}
-        </View>
+        <View style={styles.line}>{foot.map((item, index) => draw(item, index > 0 && index === foot.length - 1))}</View>
       )}
     </View>
   );

@@ -1,5 +1,6 @@
 export { Divider } from "./divider";
 export { Amount } from "./amount";
+export { Avatar } from "./avatar";
 export { Banner } from "./banner";
 export { Button, IconButton, PillButton } from "./button";
 export { Card, CardBand, CardNote, CardSlice } from "./card";

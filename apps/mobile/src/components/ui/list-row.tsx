@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { layout, space, useTheme, type ColorName } from "@/theme";
+import { layout, space, useCramped, useTextScale, useTheme, type ColorName } from "@/theme";
 import { Icon, type IconName } from "./icon";
 import { IconTile, type Tone } from "./tags";
 import { Tap, type TapProps } from "./tap";
@@ -22,6 +22,9 @@ type Props = Omit<TapProps, "face" | "children"> & {
   action?: ReactNode;
 };
 
+/** With less room than this for the title, what trails it drops to a line of its own. */
+const LEAST_FOR_WORDS = 104;
+
 export function ListRow({
   title,
   titleColor,
@@ -38,13 +41,15 @@ export function ListRow({
   ...rest
 }: Props): ReactNode {
   const { colors } = useTheme();
+  const flexBasis = LEAST_FOR_WORDS * useTextScale();
+  const crowded = useCramped() && Boolean(action);
   return (
     <View style={[styles.frame, selected && { backgroundColor: colors.band }]}>
       <Tap style={[styles.row, styles.main, style]} {...rest}>
         {leading}
-        {icon && <IconTile icon={icon} tone={tone} />}
+        {icon && !crowded && <IconTile icon={icon} tone={tone} />}
         <View style={styles.content}>
-          <View style={styles.words}>
+          <View style={[styles.words, { flexBasis }]}>
             <View style={styles.line}>
               <Text variant="strong" color={titleColor}>
                 {title}
@@ -101,7 +106,7 @@ const styles = StyleSheet.create({
   },
   still: { minHeight: 0 },
   content: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 96, gap: 1 },
+  words: { flexGrow: 1, flexShrink: 1, gap: 1 },
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6, rowGap: 2 },
   trailing: { maxWidth: "100%", marginLeft: "auto", flexDirection: "row", alignItems: "center", gap: space.sm },
   action: { flexDirection: "row", alignItems: "center", paddingRight: space.md },

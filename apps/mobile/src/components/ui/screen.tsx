@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout, makeStyles, space, useWide } from "@/theme";
-import { Fab, type FabProps } from "./button";
+import { Fab, PillButton, type FabProps } from "./button";
 import { EndRoomContext, usePullToRefresh, useScreenEdge } from "./screen-context";
 import { ScreenHeader, type HeaderProps } from "./screen-header";
 
@@ -12,6 +12,7 @@ export type ScreenProps = HeaderProps & {
   toolbar?: ReactNode;
   /** Stays at the foot, above the keyboard. */
   footer?: ReactNode;
+  /** The main action: a floating "+" on a phone, and a labelled button in the header at the desk. */
   fab?: FabProps | false;
   /** How wide the content may grow at the desk. */
   width?: "form" | "page" | "full";
@@ -24,6 +25,7 @@ export type ScreenProps = HeaderProps & {
 const FAB_ROOM = 96;
 
 export function Screen({
+  actions,
   toolbar,
   footer,
   fab,
@@ -42,7 +44,10 @@ export function Screen({
 
   const homeBar = aboveTabBar ? 0 : insets.bottom;
   const bodyFoot = footer ? 0 : homeBar;
-  const endRoom = bodyFoot + (fab ? FAB_ROOM : space.lg);
+  // At the desk, Save stands under a short form and not at the foot of the window.
+  const footerFollows = wide && scroll && width === "form" && Boolean(footer);
+  const floating = !wide && fab;
+  const endRoom = bodyFoot + (floating ? FAB_ROOM : space.lg);
   const column = [styles.column, { maxWidth: layout[`${width}Width`] }];
   const padded = [column, { paddingHorizontal: edge }];
   const safe = {
@@ -54,10 +59,22 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-homeBar} style={[styles.screen, safe]}>
       <View style={[padded, styles.top]}>
-        <ScreenHeader {...header} />
+        <ScreenHeader
+          {...header}
+          actions={
+            wide && fab ? (
+              <>
+                {actions}
+                <PillButton variant="primary" icon="add" {...fab} />
+              </>
+            ) : (
+              actions
+            )
+          }
+        />
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       </View>
-      <View style={styles.body}>
+      <View style={footerFollows ? styles.snug : styles.body}>
         {scroll ? (
           <ScrollView
             // Lets the keyboard scroll a page that holds no control.
@@ -74,9 +91,9 @@ export function Screen({
             <EndRoomContext value={endRoom}>{children}</EndRoomContext>
           </View>
         )}
-        {fab && (
+        {floating && (
           <View style={[styles.fab, { right: edge, bottom: bodyFoot + space.lg }]}>
-            <Fab {...fab} />
+            <Fab {...floating} />
           </View>
         )}
       </View>
@@ -91,6 +108,7 @@ const useStyles = makeStyles(({ colors }) => ({
   top: { paddingBottom: 2 },
   toolbar: { gap: space.md, paddingTop: 6, paddingBottom: 6 },
   body: { flex: 1 },
+  snug: { flexShrink: 1 },
   scroller: { outlineColor: colors.focus, outlineOffset: -2 },
   content: { flexGrow: 1, gap: space.md, paddingTop: space.xs },
   fab: { position: "absolute" },

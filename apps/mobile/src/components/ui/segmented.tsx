@@ -38,8 +38,8 @@ export function Segmented<Value extends string>({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  track: { flexDirection: "row", borderRadius: radius.md, backgroundColor: colors.band },
+  track: { flexDirection: "row", flexWrap: "wrap", borderRadius: radius.md, backgroundColor: colors.band },
   segment: { flexGrow: 1, flexShrink: 1, minHeight: layout.touch, padding: space.xs, borderRadius: radius.md },
-  face: { flexGrow: 1, justifyContent: "center", paddingHorizontal: space.md, borderRadius: radius.sm },
+  face: { flexGrow: 1, justifyContent: "center", paddingHorizontal: space.sm, borderRadius: radius.sm },
   chosen: { backgroundColor: colors.primary },
 }));

@@ -1,6 +1,7 @@
-import { Children, type ReactNode } from "react";
+import { Children, use, type ReactNode } from "react";
 import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
-import { space, useSplit } from "@/theme";
+import { space, useSplit, useTextScale } from "@/theme";
+import { DetailPaneContext } from "./screen-context";
 
 type Props = ViewProps & {
   gap?: keyof typeof space | "none";
@@ -11,7 +12,9 @@ type Props = ViewProps & {
 };
 
 export function Stack({ gap = "md", align, justify, grow, style, ...rest }: Props): ReactNode {
-  const spacing = { gap: gap === "none" ? 0 : space[gap], alignItems: align, justifyContent: justify };
+  const size = gap === "none" ? 0 : space[gap];
+  // In a browser a plain `gap` would win over the `rowGap` or `columnGap` of the style that is passed in.
+  const spacing = { rowGap: size, columnGap: size, alignItems: align, justifyContent: justify };
   return <View style={[spacing, grow && styles.grow, style]} {...rest} />;
 }
 
@@ -21,19 +24,21 @@ export function Row({ gap = "sm", align = "center", wrap, style, ...rest }: Prop
 
 /** Equal shares of one line, such as two fields or two buttons. They stack when each would get less than `min`. */
 export function Pair({ min = 130, children }: { min?: number; children: ReactNode }): ReactNode {
+  const flexBasis = min * useTextScale();
   return (
     <Row wrap gap="md" align="flex-start">
       {Children.map(
         children,
-        (child) => child && <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: min }}>{child}</View>,
+        (child) => child && <View style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>{child}</View>,
       )}
     </Row>
   );
 }
 
-/** Each child is a column at the desk, as wide as its weight. On a phone they follow one another. */
+/** Each child is a column at the desk, as wide as its weight. On a phone or beside a list they are stacked. */
 export function Columns({ weights = [], children }: { weights?: number[]; children: ReactNode }): ReactNode {
-  const split = useSplit();
+  const inDetail = use(DetailPaneContext);
+  const split = useSplit() && !inDetail;
   return (
     <Stack gap={split ? "lg" : "md"} style={split && styles.row}>
       {Children.map(

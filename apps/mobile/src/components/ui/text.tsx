@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, type TextProps } from "react-native";
+import { Platform, StyleSheet, type TextProps, type TextStyle } from "react-native";
 import { Text as PaperText } from "react-native-paper";
-import { typography, useTheme, type ColorName, type TextVariant } from "@/theme";
+import { fonts, layout, typography, useTheme, type ColorName, type TextVariant } from "@/theme";
 
 type Props = TextProps & {
   variant?: TextVariant;
@@ -15,10 +15,11 @@ export function Text({ variant = "body", color = "text", align, tabular, style, 
   const { colors } = useTheme();
   return (
     <PaperText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={layout.largestText}
       style={[
         styles.text,
         styles[variant],
+        typography[variant].fontFamily === fonts.bold && styles.bold,
         tabular && styles.tabular,
         { color: colors[color], textAlign: align },
         style,
@@ -38,6 +39,9 @@ export function TextSlot({ children, ...rest }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   ...typography,
-  text: { flexShrink: 1 },
+  // Without a least width, a browser lets one long word run out of its row.
+  text: { flexShrink: 1, minWidth: 0 },
+  // Inter has no Chinese, and a browser picks the font that stands in by weight, not by the family that was asked for.
+  bold: Platform.OS === "web" ? ({ fontWeight: "700", fontSynthesis: "none" } as TextStyle) : {},
   tabular: { fontVariant: ["tabular-nums"] },
 });

@@ -7,7 +7,7 @@ export const menu = {
   money: [
     ["Receivables", "customers.title", "business-outline"],
     ["Accounts", "accounts.title", "wallet-outline"],
-    ["Settlements", "settlements.title", "calculator-outline"],
+    ["Settlements", "settlements.title", "cash-outline"],
     ["Recurring", "recurring.title", "repeat-outline"],
     ["Reports", "reports.title", "bar-chart-outline"],
   ],
@@ -15,7 +15,7 @@ export const menu = {
     ["Members", "members.title", "people-outline"],
     ["Leave", "leave.title", "calendar-outline"],
     ["Reminders", "reminders.title", "notifications-outline"],
-    ["VehicleCosts", "reports.costs.title", "truck-outline"],
+    ["VehicleCosts", "reports.costs.title", "calculator-outline"],
     ["FleetSettings", "settings.fleet.title", "settings-outline"],
   ],
   books: [

@@ -2,10 +2,10 @@ import { groupBy, routes, totalBalance, type Account } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { accountGlyphs, Amount, CardBand, CardSlice, EmptyState, HeroCard, ListRow, PagedList } from "@/components/ui";
 import { SyncBanner } from "@/features/sync";
-import { useApiList, useLookups } from "@/hooks/api";
+import { useApiList } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
-import { dotted } from "@/lib/dotted";
 import { useCan } from "@/store/session-store";
+import { useAccountSummary } from "../hooks/use-account-summary";
 
 type Props = { selected?: string; onOpen: (id: string) => void; children?: ReactNode };
 
@@ -19,7 +19,7 @@ function groupOf({ hidden, authorizedDriverId }: Account): (typeof groups)[numbe
 /** Every account under their total. `children` stand between the two. */
 export function AccountList({ selected, onOpen, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const { memberById } = useLookups();
+  const summaryOf = useAccountSummary();
   const office = useCan()("books.read");
   const query = useApiList(routes.accounts.list, {}, { essential: true });
   const accounts = query.data ?? [];
@@ -63,7 +63,7 @@ export function AccountList({ selected, onOpen, children }: Props): ReactNode {
             chevron
             icon={accountGlyphs[kind]}
             title={name}
-            subtitle={dotted(t(`common.accountKind.${kind}`), memberById.get(authorizedDriverId ?? "")?.displayName)}
+            subtitle={summaryOf({ name, kind, authorizedDriverId })}
             trailing={<Amount cents={balanceCents} color={balanceCents < 0 ? "negative" : "text"} />}
             selected={id === selected}
             onPress={() => onOpen(id)}

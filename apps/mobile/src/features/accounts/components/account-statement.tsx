@@ -19,6 +19,7 @@ import { useApiPages, useApiQuery, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
 import { useNavigation } from "@/navigation";
+import { useAccountSummary } from "../hooks/use-account-summary";
 import { BalanceCheck } from "./balance-check";
 
 type Props = { id: string; range: Partial<DayRange>; onRange: (range: Partial<DayRange>) => void };
@@ -27,6 +28,7 @@ function Statement({ id, range, onRange, account }: Props & { account: Account }
   const { t } = useTranslation();
   const format = useFormat();
   const { navigate } = useNavigation();
+  const summaryOf = useAccountSummary();
   const driver = useLookups().memberById.get(account.authorizedDriverId ?? "");
   const statement = useApiPages(routes.statements.account, { id, ...range });
   const check = useDisclosure();
@@ -60,7 +62,7 @@ function Statement({ id, range, onRange, account }: Props & { account: Account }
           />
           <Button
             variant="neutral"
-            icon="calculator-outline"
+            icon="cash-outline"
             label={t("common.settleUp")}
             onPress={() => navigate("SettlementEdit", { driverMemberId: driver.id })}
           />
@@ -71,11 +73,7 @@ function Statement({ id, range, onRange, account }: Props & { account: Account }
   return (
     <Screen
       title={account.name}
-      subtitle={dotted(
-        t(`common.accountKind.${account.kind}`),
-        driver?.displayName,
-        account.hidden && t("common.hidden"),
-      )}
+      subtitle={dotted(summaryOf(account), account.hidden && t("common.hidden"))}
       scroll={false}
       actions={
         <>

@@ -1,7 +1,7 @@
 import { monthOf, routes, type Order } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { AmountField, DateTimeField, FormScreen, TextField } from "@/components/form";
+import { AmountField, DateTimeField, FormScreen, NoteField } from "@/components/form";
 import { Banner, Pair, SelectBox } from "@/components/ui";
 import { OrderPicker } from "@/features/entries";
 import { RecordHistory } from "@/features/history";
@@ -80,7 +80,7 @@ export function TransferForm({ driverMemberId, ...start }: Props): ReactNode {
         disabled={closed}
         onPress={orderPicker.open}
       />
-      <TextField {...field} name="note" label={t("common.note")} />
+      <NoteField {...field} name="note" />
       {transfer && <RecordHistory recordId={transfer.id} />}
       {orderPicker.visible && <OrderPicker value={orderId} onPick={link} onClose={orderPicker.close} />}
     </FormScreen>

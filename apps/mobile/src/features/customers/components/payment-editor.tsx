@@ -8,7 +8,7 @@ import {
   type Entry,
 } from "@waytally/shared";
 import { useMemo, type ReactNode } from "react";
-import { AmountField, DateTimeField, FormScreen, SelectField, TextField } from "@/components/form";
+import { AmountField, DateTimeField, FormScreen, NoteField, SelectField } from "@/components/form";
 import { Banner, ChipRow, Pair, PillButton, Stack, useAccountOptions, useCategoryOption } from "@/components/ui";
 import { RecordHistory } from "@/features/history";
 import { EntryPhotos } from "@/features/photos";
@@ -101,7 +101,7 @@ export function PaymentEditor({ customer, payment, refund }: Props): ReactNode {
       </Pair>
       <DateTimeField {...bound} name="occurredAt" label={t("common.date")} />
       {orders.length > 0 && <SharesField form={form} orders={orders} />}
-      <TextField {...bound} multiline name="note" label={t("common.note")} placeholder={t("common.optional")} />
+      <NoteField {...bound} name="note" />
       {payment && <EntryPhotos mayAdd entry={payment} />}
       {payment && <RecordHistory recordId={payment.id} />}
     </FormScreen>

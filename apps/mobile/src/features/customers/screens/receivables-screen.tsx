@@ -49,7 +49,7 @@ export function ReceivablesScreen(): ReactNode {
     <EmptyState icon="search-outline" title={t("common.noMatches")} />
   ) : all ? (
     <EmptyState
-      icon="people-outline"
+      icon="business-outline"
       title={t("customers.empty.none")}
       message={t("customers.empty.noneHint")}
       action={newOrder}

@@ -42,7 +42,7 @@ export function ExportScreen(): ReactNode {
           "bar-chart-outline",
           <ExportButton kind="periods" filter={{ by: "month", ...ALL_DAYS, ...range }} />,
         )}
-        {row("receivables", "people-outline", <ExportButton kind="receivables" />)}
+        {row("receivables", "business-outline", <ExportButton kind="receivables" />)}
       </Card>
       <Pair min={280}>
         <Card title={t("files.export.journal")}>

@@ -49,7 +49,7 @@ export function ChangeRow({ change, inFeed, brief = inFeed, selected, onPress }:
     <Tap onPress={onPress} aria-current={selected} style={[styles.row, selected && styles.selected]}>
       <IconTile {...looks[change.action]} />
       <Stack grow gap="none" style={styles.words}>
-        <Row wrap gap="none" justify="space-between" style={styles.head}>
+        <Row wrap justify="space-between" style={styles.head}>
           <Text variant="strong">{headline}</Text>
           <Text variant="caption" color="muted">
             {dotted(who, inFeed ? format.time(change.at) : when)}
@@ -66,7 +66,7 @@ export function ChangeRow({ change, inFeed, brief = inFeed, selected, onPress }:
 const useStyles = makeStyles(({ colors }) => ({
   selected: { backgroundColor: colors.hover },
   row: { flexDirection: "row", gap: 10, paddingHorizontal: space.lg, paddingVertical: space.sm },
-  words: { gap: 2, justifyContent: "center" },
-  head: { columnGap: space.sm },
+  words: { rowGap: 2, justifyContent: "center" },
+  head: { rowGap: 0 },
   end: { width: 16, paddingTop: 2 },
 }));

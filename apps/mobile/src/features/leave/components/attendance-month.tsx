@@ -73,7 +73,14 @@ export function AttendanceMonth({ driverMemberId, month }: Props): ReactNode {
             <Card>
               <View style={styles.grid}>
                 {weekdays.map((name) => (
-                  <Text key={name} variant="caption" color="muted" align="center" style={styles.slot}>
+                  <Text
+                    key={name}
+                    maxFontSizeMultiplier={1.3}
+                    variant="caption"
+                    color="muted"
+                    align="center"
+                    style={styles.slot}
+                  >
                     {name}
                   </Text>
                 ))}
@@ -104,7 +111,7 @@ const useStyles = makeStyles(({ colors }) => ({
   day: {
     minHeight: 44,
     alignItems: "center",
-    paddingTop: 3,
+    justifyContent: "center",
     borderRadius: radius.sm,
     borderWidth: 1.5,
     borderColor: "transparent",

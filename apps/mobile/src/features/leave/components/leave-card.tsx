@@ -1,7 +1,7 @@
 import { routes, type Leave } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Badge, Button, Card, confirm, IconButton, ListRow, Pair, Stack, toast } from "@/components/ui";
+import { Badge, Button, Card, confirm, IconButton, ListRow, Pair, Stack, Text, toast } from "@/components/ui";
 import { useFormat } from "@/hooks";
 import { useApiMutation, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
@@ -38,16 +38,21 @@ export function LeaveCard({ leave }: Props): ReactNode {
         {...leaveLooks[type]}
         title={name ?? kind}
         tags={<Badge label={t(`leave.status.${status}`)} tone={statusTones[status]} />}
-        subtitle={dotted(name !== undefined && kind, days, leave.reason)}
+        subtitle={dotted(name !== undefined && kind, days)}
         action={
           (pending || can("leave.decide")) && (
             <IconButton icon="trash-outline" color="muted" label={removal} onPress={withdraw} />
           )
         }
       />
+      {leave.reason ? (
+        <Text variant="small" style={styles.below}>
+          {leave.reason}
+        </Text>
+      ) : null}
       {pending && can("leave.decide") && (
-        <Stack style={styles.decision}>
-          <Pair>
+        <Stack style={styles.below}>
+          <Pair min={100}>
             <Button variant="secondary" label={t("leave.reject")} onPress={answer("rejected")} />
             <Button label={t("leave.approve")} onPress={answer("approved")} />
           </Pair>
@@ -58,5 +63,5 @@ export function LeaveCard({ leave }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  decision: { paddingHorizontal: space.lg, paddingBottom: space.sm, paddingTop: space.xs },
+  below: { paddingHorizontal: space.lg, paddingBottom: space.sm, paddingTop: space.xs },
 });

@@ -2,7 +2,6 @@ import { monthOf } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { ChipRow, FilterChip, MonthPicker, Screen } from "@/components/ui";
 import { useToday } from "@/hooks";
-import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useNavigation, useParams } from "@/navigation";
 import { useCan, useMember } from "@/store/session-store";
@@ -16,14 +15,13 @@ export function AttendanceScreen(): ReactNode {
   const me = useMember();
   const office = useCan()("leave.oversee");
   const drivers = useDriverOptions();
-  const { memberById } = useLookups();
   const [{ month = monthOf(today), driverMemberId: chosen }, setParams] = useParams("Attendance");
   const driverMemberId = (office ? (chosen ?? drivers[0]?.value) : undefined) ?? me.id;
   return (
     <Screen
       width="form"
       title={t("leave.attendance")}
-      subtitle={memberById.get(driverMemberId)?.displayName}
+
       fab={{ label: t("leave.request"), onPress: () => navigation.navigate("LeaveEdit", { driverMemberId }) }}
       toolbar={
         <ChipRow>

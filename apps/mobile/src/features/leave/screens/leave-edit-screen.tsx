@@ -1,7 +1,7 @@
 import { field, leaveDays, leaveTypes, routes, type Day } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { ChipsField, DayField, FormScreen, SelectField, TextField, useApiForm } from "@/components/form";
+import { ChipsField, DayField, FormScreen, NoteField, SelectField, useApiForm } from "@/components/form";
 import { Pair, toast } from "@/components/ui";
 import { useToday } from "@/hooks";
 import { useApiMutation, useLookups, useNewId } from "@/hooks/api";
@@ -53,11 +53,11 @@ export function LeaveEditScreen(): ReactNode {
         label={t("common.type")}
         options={leaveTypes.map((value) => ({ value, label: t(`leave.type.${value}`) }))}
       />
-      <Pair>
+      <Pair min={160}>
         <DayField form={form} name="start" label={t("leave.firstDay")} />
         <DayField form={form} name="end" label={t("leave.lastDay")} hint={length} />
       </Pair>
-      <TextField multiline form={form} name="reason" label={t("leave.reason")} hint={t("common.optional")} />
+      <NoteField form={form} name="reason" label={t("leave.reason")} />
     </FormScreen>
   );
 }

@@ -83,7 +83,7 @@ export function DriverWork({ member: { id: driverMemberId } }: Props): ReactNode
       />
       <ListRow
         chevron
-        icon="calculator-outline"
+        icon="cash-outline"
         title={t("members.driver.settlements")}
         onPress={() => navigate("Settlements", theirs)}
       />

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
-import { Row, Stack, Text } from "@/components/ui";
+import { Avatar, Row, Stack, Text } from "@/components/ui";
 import { makeStyles, radius, space } from "@/theme";
-import { Avatar } from "./avatar";
 
 type Props = { name: string; standing: string; detail?: string };
 

@@ -1,13 +1,12 @@
 import type { Invite, Member } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { Amount, Badge, ListRow, Stack, Text } from "@/components/ui";
+import { Amount, Avatar, Badge, ListRow, Stack, Text } from "@/components/ui";
 import { useFormat } from "@/hooks";
 import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
 import { useMember } from "@/store/session-store";
 import { hasAccount, pettyCashOf } from "../driver-accounts";
-import { Avatar } from "./avatar";
 
 type Props = { member: Member; selected: boolean; onPress: () => void };
 

@@ -9,7 +9,7 @@ import {
 } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { AmountField, ChipsField, DayField, FormScreen, TextField, useApiForm } from "@/components/form";
+import { AmountField, ChipsField, DayField, FormScreen, NoteField, useApiForm } from "@/components/form";
 import { Banner, Button, HeroCard, Pair } from "@/components/ui";
 import { RecordHistory } from "@/features/history";
 import { useFormat } from "@/hooks";
@@ -107,7 +107,7 @@ export function AdjustmentEditor({ order, adjustment }: Props): ReactNode {
         <AmountField form={form} name="amountCents" label={t("common.amount")} />
         <DayField form={form} name="day" label={t("common.date")} />
       </Pair>
-      <TextField multiline form={form} name="note" label={t("common.note")} placeholder={t("common.optional")} />
+      <NoteField form={form} name="note" />
       {adjustment && <RecordHistory recordId={adjustment.id} />}
     </FormScreen>
   );

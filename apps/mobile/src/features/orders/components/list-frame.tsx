@@ -33,17 +33,12 @@ export function ListFrame({ filter, onChange, behindTotal, blank, children }: Pr
   const status = <StatusFilter filter={filter} onChange={onChange} folded={wide} />;
   const exportButton = can("books.read") && <ExportButton kind="orders" filter={filter} />;
 
-  const deskActions = (
-    <>
-      {customers && <PillButton icon="people-outline" {...customers} />}
-      {add && <PillButton variant="primary" icon="add" {...add} />}
-    </>
-  );
+  const deskActions = customers && <PillButton icon="business-outline" {...customers} />;
   const phoneActions = (
     <>
       {!blank && dates}
       {behindTotal && exportButton}
-      {customers && <IconButton icon="people-outline" style={styles.last} {...customers} />}
+      {customers && <IconButton icon="business-outline" style={styles.last} {...customers} />}
     </>
   );
 
@@ -51,7 +46,7 @@ export function ListFrame({ filter, onChange, behindTotal, blank, children }: Pr
     <Screen
       title={t("common.tabs.Orders")}
       scroll={false}
-      fab={!wide && add}
+      fab={add}
       actions={wide ? deskActions : phoneActions}
       toolbar={
         !blank && (

@@ -1,5 +1,5 @@
 import { routes } from "@waytally/shared";
-import { Fragment, type ReactNode } from "react";
+import { type ReactNode } from "react";
 import {
   Banner,
   Button,
@@ -62,7 +62,6 @@ function LoadedOrder({ order, inPane, onDeleted }: Omit<Props, "id"> & { order: 
   const settle = overpaid ? actions.refund : actions.recordPayment;
   const main = actions.advance || settle;
   const shortcuts = [settle !== main && settle, actions.giveAdvance, actions.adjust].filter((action) => !!action);
-  const Body = inPane ? Fragment : Columns;
 
   return (
     <Screen
@@ -92,7 +91,7 @@ function LoadedOrder({ order, inPane, onDeleted }: Omit<Props, "id"> & { order: 
       {order.cancelled && (
         <Banner icon="ban-outline" text={t("orders.cancel.notice")} action={actions.reinstate || undefined} />
       )}
-      <Body>
+      <Columns>
         <>
           <FreightCard order={order} />
           {shortcuts.length > 0 && (
@@ -112,7 +111,7 @@ function LoadedOrder({ order, inPane, onDeleted }: Omit<Props, "id"> & { order: 
           <FactsCard order={order} />
           <RecordHistory recordId={order.id} />
         </>
-      </Body>
+      </Columns>
       {removal.visible && <DeleteOrderSheet order={order} onClose={removal.close} onDeleted={onDeleted} />}
     </Screen>
   );

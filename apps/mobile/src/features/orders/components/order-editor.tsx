@@ -1,6 +1,6 @@
 import { monthOf, type Order } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { AmountField, DayField, FormScreen, TextField } from "@/components/form";
+import { AmountField, DayField, FormScreen, NoteField, TextField } from "@/components/form";
 import { Banner, Pair } from "@/components/ui";
 import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
@@ -51,7 +51,7 @@ export function OrderEditor({ order, copyOf }: Props): ReactNode {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <TextField multiline form={form} name="note" label={t("common.note")} placeholder={t("orders.form.noteHint")} />
+      <NoteField form={form} name="note" placeholder={t("orders.form.noteHint")} />
     </FormScreen>
   );
 }

@@ -15,7 +15,7 @@ export function StandingCard(): ReactNode {
     <Card flush>
       <ListRow
         chevron
-        icon="people-outline"
+        icon="business-outline"
         title={t("overview.whoOwes")}
         subtitle={t("overview.whoOwesHint")}
         trailing={<Amount cents={owed?.unreceivedCents} />}

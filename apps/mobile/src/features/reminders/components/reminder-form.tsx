@@ -79,7 +79,7 @@ export function ReminderForm({ reminder, vehicleId: startVehicleId }: Props): Re
         !form.dirty && (
           <PillButton
             icon="checkmark"
-            label={t("common.done")}
+            label={t("reminders.markDone")}
             onPress={() => void markDone(reminder).then((done) => done && goBack())}
           />
         )
@@ -119,7 +119,7 @@ export function ReminderForm({ reminder, vehicleId: startVehicleId }: Props): Re
             form={form}
             name="repeatKm"
             label={t("reminders.form.everyDistance")}
-            hint={t("common.optional")}
+            placeholder={t("common.optional")}
           />
         </Pair>
       )}

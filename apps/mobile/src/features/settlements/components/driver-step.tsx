@@ -1,6 +1,7 @@
 import { cashAccountsOf, routes, totalBalance } from "@waytally/shared";
 import { useState, type ReactNode } from "react";
 import {
+  Avatar,
   CardSlice,
   EmptyState,
   everyRecord,
@@ -59,7 +60,7 @@ export function DriverStep({ onPick }: Props): ReactNode {
           <CardSlice first={index === 0} last={index === drivers.length - 1}>
             <ListRow
               chevron
-              icon="person-outline"
+              leading={<Avatar name={label} />}
               title={label}
               subtitle={dotted(detail, cashOf(value))}
               onPress={() => onPick(value)}

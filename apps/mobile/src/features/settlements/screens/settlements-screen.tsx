@@ -2,6 +2,7 @@ import { monthOf, routes } from "@waytally/shared";
 import type { ReactNode } from "react";
 import {
   Amount,
+  Avatar,
   CardBand,
   CardSlice,
   EmptyState,
@@ -57,20 +58,21 @@ export function SettlementsScreen(): ReactNode {
         keyOf={({ id }) => id}
         empty={
           <EmptyState
-            icon="people-outline"
+            icon="cash-outline"
             title={t("settlements.empty.title")}
             message={t("settlements.empty.message")}
             action={add}
           />
         }
         renderItem={(settlement, index) => {
+          const name = memberById.get(settlement.driverMemberId)?.displayName ?? t("common.driver");
           const first = monthAt(index - 1) !== monthAt(index);
           return (
             <CardSlice first={first} last={monthAt(index + 1) !== monthAt(index)}>
               {first && <CardBand title={format.month(monthAt(index))} aside={t("settlements.pay")} />}
               <ListRow
-                icon="person-outline"
-                title={memberById.get(settlement.driverMemberId)?.displayName ?? t("common.driver")}
+                leading={<Avatar name={name} />}
+                title={name}
                 subtitle={dotted(
                   format.range(settlement),
                   t("settlements.trips.count", { count: settlement.trips.length }),

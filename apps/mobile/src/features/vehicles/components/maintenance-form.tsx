@@ -7,6 +7,7 @@ import {
   DayField,
   DistanceField,
   FormScreen,
+  NoteField,
   SelectField,
   SwitchField,
   TextField,
@@ -122,7 +123,7 @@ export function MaintenanceForm({ vehicle, record }: Props): ReactNode {
       {book && (
         <SelectField form={form} name="expenseAccountId" label={t("common.paidFrom")} options={accountOptions} />
       )}
-      <TextField multiline form={form} name="note" label={t("common.note")} />
+      <NoteField form={form} name="note" />
     </FormScreen>
   );
 }

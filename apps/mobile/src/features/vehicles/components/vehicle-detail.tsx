@@ -7,6 +7,7 @@ import {
   Columns,
   DetailRow,
   HeroCard,
+  ListRow,
   Pair,
   QueryScreen,
   Row,
@@ -85,14 +86,16 @@ function VehiclePage({ vehicle, onRefresh, onRemoved }: PageProps): ReactNode {
   const basics = (
     <>
       <Card flush>
-        <DetailRow
+        <ListRow
+          chevron
           icon="document-text-outline"
-          label={t("common.tabs.Orders")}
+          title={t("common.tabs.Orders")}
           onPress={() => navigation.navigate("OrdersDrill", { vehicleId })}
         />
-        <DetailRow
+        <ListRow
+          chevron
           icon="receipt-outline"
-          label={t("common.tabs.Ledger")}
+          title={t("orders.entries")}
           onPress={() => navigation.navigate("LedgerDrill", { vehicleId })}
         />
         {vehicle.note !== null && <DetailRow label={t("common.note")}>{vehicle.note}</DetailRow>}

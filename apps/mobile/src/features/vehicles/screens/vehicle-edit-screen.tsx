@@ -1,6 +1,6 @@
 import { routes, type Vehicle } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { DistanceField, FormLoader, FormScreen, NumberField, TextField } from "@/components/form";
+import { DistanceField, FormLoader, FormScreen, NoteField, NumberField } from "@/components/form";
 import { Card, Pair, Text } from "@/components/ui";
 import { useTranslation } from "@/i18n";
 import { useGoBack, useParams } from "@/navigation";
@@ -22,7 +22,7 @@ function VehicleForm({ vehicle }: { vehicle?: Vehicle }): ReactNode {
           {t("vehicles.plan.hint")}
         </Text>
       </Card>
-      <TextField multiline form={form} name="note" label={t("common.note")} />
+      <NoteField form={form} name="note" />
     </FormScreen>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "@/components/ui";
 import { radius, useTheme } from "@/theme";
+import { Text } from "./text";
 
 function initialsOf(name: string): string {
   const [first = "", ...others] = name.split(/\s+/).map(([letter]) => letter);
