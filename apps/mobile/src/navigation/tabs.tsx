@@ -74,5 +74,5 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   tab: { flex: 1, minHeight: 56, alignItems: "center", justifyContent: "center", gap: 2, borderRadius: radius.lg },
   label: { fontSize: 11 },
-  badge: { position: "absolute", top: 2, left: "56%" },
+  badge: { position: "absolute", top: 0, left: "50%", marginLeft: 10 },
 }));

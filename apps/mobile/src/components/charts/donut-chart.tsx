@@ -2,7 +2,7 @@ import { wholePercentages } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Amount, Tap, Text } from "@/components/ui";
-import { layout, makeStyles, radius, space, useTextScale, useTheme, useWide, type ColorName } from "@/theme";
+import { layout, makeStyles, radius, space, useSplit, useTextScale, useTheme, useWide, type ColorName } from "@/theme";
 import { Canvas, Ring } from "./canvas";
 
 type Slice = { key: string; label: string; cents: number; color?: ColorName; onPress?: () => void };
@@ -23,6 +23,7 @@ export function DonutChart({ slices, highlight, listed }: Props): ReactNode {
   const styles = useStyles();
   const { colors, series } = useTheme();
   const wide = useWide();
+  const split = useSplit();
   const textScale = useTextScale();
   const size = wide ? DESK_RING : PHONE_RING;
   const percents = wholePercentages(slices.map((slice) => slice.cents));
@@ -55,7 +56,7 @@ export function DonutChart({ slices, highlight, listed }: Props): ReactNode {
               key={key}
               aria-current={key === highlight}
               onPress={onPress}
-              style={[styles.entry, onPress && styles.target]}
+              style={[styles.entry, onPress && (split ? styles.deskTarget : styles.target)]}
             >
               <View style={[styles.swatch, { backgroundColor: paint }]} />
               <Text variant={variant} style={styles.name}>{`${label} ${percents[index]}%`}</Text>
@@ -89,6 +90,7 @@ const useStyles = makeStyles(({ colors }) => ({
     padding: space.xs,
     borderRadius: radius.sm,
   },
+  deskTarget: { minHeight: space.xxl },
   target: { minHeight: layout.touch },
   swatch: { width: 10, height: 10, borderRadius: 3 },
   name: { flexGrow: 1, flexBasis: 80 },

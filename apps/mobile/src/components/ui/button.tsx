@@ -74,12 +74,33 @@ type IconButtonProps = Omit<TapProps, "face" | "children"> & {
   onPress: () => void;
   color?: ColorName;
   size?: number;
+  loading?: boolean;
 };
 
-export function IconButton({ icon, label, color, size = 22, style, ...rest }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  size = 22,
+  loading,
+  style,
+  ...rest
+}: IconButtonProps): ReactNode {
+  const { colors } = useTheme();
   return (
-    <Tap aria-label={label} style={[styles.iconButton, style]} {...rest}>
-      <Icon name={icon} size={size} color={color} />
+    <Tap
+      aria-label={label}
+      aria-busy={loading}
+      onPress={() => !loading && onPress()}
+      style={[styles.iconButton, style]}
+      {...rest}
+    >
+      {loading ? (
+        <ActivityIndicator aria-hidden color={colors.primary} />
+      ) : (
+        <Icon name={icon} size={size} color={color} />
+      )}
     </Tap>
   );
 }

@@ -41,7 +41,7 @@ function Figure({
   const shown = text ?? format.amount(cents);
   const large = shown.length > LONGEST_LARGE_FIGURE ? "title" : "figure";
   return (
-    <Tap onPress={onPress} style={styles.figure}>
+    <Tap onPress={onPress} style={[styles.figure, align && styles.end]}>
       <Text variant="caption" color="onHeroMuted" align={align}>
         {label}
       </Text>
@@ -77,7 +77,7 @@ export function HeroCard({ side = [], foot = [], grow, children, ...figure }: Pr
       {cramped && side.length > 0 && <View style={styles.line}>{beside}</View>}
       {children}
       {foot.length > 0 && (
-        <View style={styles.line}>{foot.map((item, index) => draw(item, index > 0 && index === foot.length - 1))}</View>
+        <View style={styles.line}>{foot.map((item, index) => draw(item, foot.length === 2 && index === 1))}</View>
       )}
     </View>
   );
@@ -101,6 +101,7 @@ const useStyles = makeStyles(({ colors }) => ({
     marginHorizontal: -6,
   },
   side: { marginLeft: "auto", maxWidth: "100%" },
+  end: { marginLeft: "auto" },
   abreast: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", columnGap: space.md },
   figure: {
     minHeight: layout.touch,

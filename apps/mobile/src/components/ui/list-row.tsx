@@ -22,8 +22,8 @@ type Props = Omit<TapProps, "face" | "children"> & {
   action?: ReactNode;
 };
 
-/** With less room than this for the title, what trails it drops to a line of its own. */
-const LEAST_FOR_WORDS = 104;
+/** With less room than this for its words, the end of a row drops to a line of its own. */
+const LEAST_FOR_WORDS = 96;
 
 export function ListRow({
   title,
@@ -45,7 +45,7 @@ export function ListRow({
   const crowded = useCramped() && Boolean(action);
   return (
     <View style={[styles.frame, selected && { backgroundColor: colors.band }]}>
-      <Tap style={[styles.row, styles.main, style]} {...rest}>
+      <Tap style={[styles.row, styles.main, { flexBasis: flexBasis + 2 * space.lg }, style]} {...rest}>
         {leading}
         {icon && !crowded && <IconTile icon={icon} tone={tone} />}
         <View style={styles.content}>
@@ -94,8 +94,8 @@ export function DetailRow({ label, icon, children, style, ...rest }: DetailRowPr
 }
 
 const styles = StyleSheet.create({
-  frame: { flexDirection: "row", alignItems: "center" },
-  main: { flex: 1 },
+  frame: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+  main: { flexGrow: 1, flexShrink: 1 },
   row: {
     minHeight: layout.touch,
     flexDirection: "row",
@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
   words: { flexGrow: 1, flexShrink: 1, gap: 1 },
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6, rowGap: 2 },
   trailing: { maxWidth: "100%", marginLeft: "auto", flexDirection: "row", alignItems: "center", gap: space.sm },
-  action: { flexDirection: "row", alignItems: "center", paddingRight: space.md },
+  action: { marginLeft: "auto", flexDirection: "row", alignItems: "center", paddingRight: space.md },
 });

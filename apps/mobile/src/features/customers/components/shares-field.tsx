@@ -7,10 +7,11 @@ import { Banner, Button, Card, PillButton, Row, Stack, Text } from "@/components
 import { useFormat } from "@/hooks";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
-import { space } from "@/theme";
+import { space, useTextScale } from "@/theme";
 import { useSpread } from "../hooks/use-spread";
 import { fromShares, type PaymentForm } from "../payment-values";
 
+const SHARE_WIDTH = 128;
 const ROWS_AT_A_TIME = 10;
 
 type Props = { form: PaymentForm; orders: readonly PayableOrder[] };
@@ -56,6 +57,7 @@ function ShareRow({
 }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const textScale = useTextScale();
   const { id, orderNo, day, unreceivedCents } = order;
   const leftCents = unreceivedCents - shareCents;
   const outcome = leftCents === 0 ? "settled" : leftCents > 0 ? "short" : "over";
@@ -72,7 +74,7 @@ function ShareRow({
           </Text>
         )}
       </Stack>
-      <View style={styles.share}>
+      <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: SHARE_WIDTH * textScale }}>
         <AmountField
           hideLabel
           form={form}
@@ -106,6 +108,5 @@ const styles = StyleSheet.create({
   again: { marginVertical: -3, marginRight: -space.md },
   row: { minHeight: 58 },
   order: { flexGrow: 8, flexShrink: 1, flexBasis: 100 },
-  share: { flexGrow: 1, flexBasis: 128 },
   figure: { paddingRight: space.md, textAlign: "right" },
 });

@@ -9,7 +9,7 @@ import type { Photo } from "@/features/photos";
 import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useCan } from "@/store/session-store";
-import { useWide } from "@/theme";
+import { useSplit, useTextScale, useWide } from "@/theme";
 import { isFuel } from "../choices";
 import { isFilledIn, setValues, type EntryForm, type EntryValues } from "../entry-values";
 import { useAmount } from "../hooks/use-amount";
@@ -54,8 +54,9 @@ export function EntryLayout({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const wide = useWide();
+  const split = useSplit();
   const { top, bottom } = useSafeAreaInsets();
-  const compact = useWindowDimensions().height - top - bottom < SHORT_SCREEN;
+  const compact = useWindowDimensions().height - top - bottom < SHORT_SCREEN * useTextScale();
   const keyboardShown = useKeyboardShown();
   const office = useCan()("books.write");
   const { categoryById } = useLookups();
@@ -119,7 +120,7 @@ export function EntryLayout({
       }
       footer={
         <EntryFooter form={form} values={values} onSave={save} onDelete={onDelete}>
-          {!wide && !keyboardShown && <Keypad compact={compact} onKey={amount.press} />}
+          {!split && !keyboardShown && <Keypad compact={compact} onKey={amount.press} />}
         </EntryFooter>
       }
     >
@@ -159,7 +160,7 @@ export function EntryLayout({
         </Stack>
         {wide && (
           <>
-            <Keypad onKey={amount.press} />
+            {split && <Keypad onKey={amount.press} />}
             {Platform.OS === "web" && (
               <KeyGuide categories={categories} parts={parts} mayChooseType={mayChooseType} isNew={isNew} />
             )}

@@ -10,7 +10,7 @@ export type ExportKind = "ledger" | "orders" | "periods" | "receivables";
 type FilterOf<Kind extends ExportKind> = Omit<InputOf<Routes["exports"][Kind]>, "format" | "language">;
 type Props = { [Kind in ExportKind]: { kind: Kind; filter?: FilterOf<Kind> } }[ExportKind];
 
-export function ExportButton({ kind, filter }: Props): ReactNode {
+export function ExportButton({ kind, filter, iconOnly }: Props & { iconOnly?: boolean }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const today = useToday();
@@ -21,6 +21,7 @@ export function ExportButton({ kind, filter }: Props): ReactNode {
       label={t("common.export")}
       title={t("files.export.of", { what })}
       icon="share-outline"
+      iconOnly={iconOnly}
       busy={download.busy}
       onPick={(format) => download.start({ ...filter, format, language }, `${what} ${today}.${format}`)}
     />

@@ -1,11 +1,19 @@
 import type { TableFormat } from "@waytally/shared";
 import { useRef, type ReactNode } from "react";
 import { Platform } from "react-native";
-import { ListRow, PillButton, Sheet, type IconName } from "@/components/ui";
+import { IconButton, ListRow, PillButton, Sheet, type IconName } from "@/components/ui";
 import { useDisclosure } from "@/hooks";
 import { useTranslation } from "@/i18n";
 
-type Props = { label: string; title: string; icon: IconName; busy: boolean; onPick: (format: TableFormat) => void };
+type Props = {
+  label: string;
+  title: string;
+  icon: IconName;
+  /** For a crowded header. */
+  iconOnly?: boolean;
+  busy: boolean;
+  onPick: (format: TableFormat) => void;
+};
 
 const formats = [
   { format: "xlsx", icon: "grid-outline" },
@@ -13,7 +21,7 @@ const formats = [
 ] as const;
 
 /** A button that asks whether a table is wanted as XLSX or as CSV. */
-export function FormatButton({ label, title, icon, busy, onPick }: Props): ReactNode {
+export function FormatButton({ label, title, icon, iconOnly, busy, onPick }: Props): ReactNode {
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const picked = useRef<TableFormat>(undefined);
@@ -31,7 +39,11 @@ export function FormatButton({ label, title, icon, busy, onPick }: Props): React
 
   return (
     <>
-      <PillButton label={label} aria-label={title} icon={icon} loading={busy} onPress={sheet.open} />
+      {iconOnly ? (
+        <IconButton label={title} icon={icon} loading={busy} onPress={sheet.open} />
+      ) : (
+        <PillButton label={label} aria-label={title} icon={icon} loading={busy} onPress={sheet.open} />
+      )}
       <Sheet flush visible={sheet.visible} title={title} onClose={sheet.close} onDismiss={handOver}>
         {formats.map(({ format, icon: glyph }) => (
           <ListRow

@@ -5,7 +5,7 @@ import { PhotoThumb, useRecordPhotos } from "@/features/photos";
 import type { ShownLine } from "@/features/sync";
 import { useFormat } from "@/hooks";
 import { dotted } from "@/lib/dotted";
-import { layout, space } from "@/theme";
+import { layout, space, useTextScale } from "@/theme";
 import { useLineWords } from "../hooks/use-line-words";
 import { useMayOpen, useOpenLine } from "../hooks/use-open-line";
 import { LineFigure, LineMarks, type FigureProps } from "./line-parts";
@@ -19,7 +19,7 @@ const LEAST_FOR_WORDS = 190;
 function RowWithThumb({ thumb, trailing, ...row }: RowProps & { thumb: ReactNode }): ReactNode {
   const [rowWidth, setRowWidth] = useState(Infinity);
   const [figureWidth, setFigureWidth] = useState(66);
-  const roomy = rowWidth >= LEAST_FOR_WORDS + layout.touch + figureWidth;
+  const roomy = rowWidth >= LEAST_FOR_WORDS * useTextScale() + layout.touch + figureWidth;
   return (
     <View onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}>
       <ListRow

@@ -34,7 +34,7 @@ function NoLines({ filter, setFilter }: FilterProps): ReactNode {
       icon="receipt-outline"
       title={t("ledger.empty.title")}
       message={t(office ? "ledger.empty.office" : "ledger.empty.driver")}
-      action={{ icon: "add", label: t("ledger.empty.add"), onPress: () => navigation.navigate("EntryEdit", {}) }}
+      action={{ label: t("ledger.empty.add"), onPress: () => navigation.navigate("EntryEdit", {}) }}
       secondAction={
         office && { label: t("ledger.import"), onPress: () => navigation.navigate("Import", { kind: "entries" }) }
       }
@@ -74,7 +74,7 @@ export function LedgerView({ title, subtitle, isTab, ...filtering }: Props): Rea
     setSearchOpened(!searching);
     setFilter({ q: undefined });
   };
-  const exporting = office && filled && <ExportButton kind="ledger" filter={filter} />;
+  const exporting = office && filled && <ExportButton kind="ledger" filter={filter} iconOnly={isTab && !wide} />;
   // On a phone, Back and a longer title leave no room for it in the header.
   const roomyHeader = isTab || wide;
   const actions = (

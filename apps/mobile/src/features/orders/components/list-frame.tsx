@@ -31,13 +31,13 @@ export function ListFrame({ filter, onChange, behindTotal, blank, children }: Pr
     can("books.read") && { label: t("customers.title"), onPress: () => navigation.navigate("Receivables") };
   const dates = <RangePicker value={filter} onChange={onChange} onClear={onChange} />;
   const status = <StatusFilter filter={filter} onChange={onChange} folded={wide} />;
-  const exportButton = can("books.read") && <ExportButton kind="orders" filter={filter} />;
+  const exportButton = can("books.read") && <ExportButton kind="orders" filter={filter} iconOnly={!wide} />;
 
   const deskActions = customers && <PillButton icon="business-outline" {...customers} />;
   const phoneActions = (
     <>
       {!blank && dates}
-      {behindTotal && exportButton}
+      {!blank && exportButton}
       {customers && <IconButton icon="business-outline" style={styles.last} {...customers} />}
     </>
   );
@@ -70,4 +70,4 @@ export function ListFrame({ filter, onChange, behindTotal, blank, children }: Pr
   );
 }
 
-const styles = StyleSheet.create({ last: { marginRight: -space.md } });
+const styles = StyleSheet.create({ last: { marginLeft: -6, marginRight: -space.md } });

@@ -5,11 +5,14 @@ import { Amount, OverflowMenu, PillButton, Row, Text } from "@/components/ui";
 import { useFormat } from "@/hooks";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
-import { space } from "@/theme";
+import { space, useTextScale } from "@/theme";
 import { useInstalment } from "../hooks/use-instalment";
 import { RecurringRow } from "./recurring-row";
 
 type Props = { expense: RecurringExpense };
+
+/** With less room than this, the buttons drop to a line of their own. */
+const LEAST_FOR_WORDS = 200;
 
 /** An instalment that is due, with the means to book it or pass over it. */
 export function DueRecurringRow({ expense }: Props): ReactNode {
@@ -17,10 +20,11 @@ export function DueRecurringRow({ expense }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { late, busy, book, skip } = useInstalment(expense);
+  const flexBasis = LEAST_FOR_WORDS * useTextScale();
   const label = t(late ? "recurring.bookToday" : "recurring.book");
   return (
     <Row wrap gap="none">
-      <View style={styles.words}>
+      <View style={[styles.words, { flexBasis }]}>
         <RecurringRow
           expense={expense}
           trailing={null}
@@ -51,8 +55,7 @@ export function DueRecurringRow({ expense }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // With less room than this, the buttons drop to a line of their own.
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+  words: { flexGrow: 1, flexShrink: 1 },
   row: { paddingRight: space.sm },
   actions: { marginLeft: "auto", paddingRight: space.md },
 });

@@ -70,7 +70,7 @@ export function RecurringScreen(): ReactNode {
               icon="repeat"
               title={t("recurring.empty.title")}
               message={t("recurring.empty.message")}
-              action={{ ...add, icon: "add" }}
+              action={add}
             />
           )
         }

@@ -63,7 +63,7 @@ export function ReportsScreen(): ReactNode {
                 icon="bar-chart-outline"
                 title={t("reports.empty.title")}
                 message={t("reports.empty.message")}
-                action={{ label: t("reports.empty.action"), icon: "add", onPress: () => navigate("EntryEdit") }}
+                action={{ label: t("reports.empty.action"), onPress: () => navigate("EntryEdit") }}
               />
             ) : (
               <>

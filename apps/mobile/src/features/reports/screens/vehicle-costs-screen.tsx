@@ -77,7 +77,7 @@ export function VehicleCostsScreen(): ReactNode {
               icon="truck-outline"
               title={t("vehicles.empty.title")}
               message={t("reports.costs.empty.message")}
-              action={{ label: t("start.truck.title"), icon: "add", onPress: () => navigate("VehicleEdit") }}
+              action={{ label: t("start.truck.title"), onPress: () => navigate("VehicleEdit") }}
             />
           ) : (
             <>

@@ -95,7 +95,7 @@ function VehiclePage({ vehicle, onRefresh, onRemoved }: PageProps): ReactNode {
         <ListRow
           chevron
           icon="receipt-outline"
-          title={t("orders.entries")}
+          title={t("common.entries")}
           onPress={() => navigation.navigate("LedgerDrill", { vehicleId })}
         />
         {vehicle.note !== null && <DetailRow label={t("common.note")}>{vehicle.note}</DetailRow>}
