@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Account, EntryType } from "@waytally/shared";
 import { create } from "zustand";
 import { remembered } from "@/lib/remembered";
