@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { noonOf } from "../../apps/api/test/support/test-fleet";
-import { button } from "./support/buttons";
+import { button } from "./support/controls";
 import { expect, openAs, test } from "./support/fixtures";
 
 const agree = (page: Page, name: string) => page.getByRole("dialog").getByRole("button", { name, exact: true }).click();

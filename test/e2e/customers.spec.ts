@@ -1,8 +1,7 @@
 import type { Page } from "@playwright/test";
 import type { TestFleet } from "../../apps/api/test/support/test-fleet";
-import { box, fromMenu } from "./support/controls";
+import { box, button, fromMenu } from "./support/controls";
 import { expect, openAs, test } from "./support/fixtures";
-import { button } from "./support/sign-in";
 
 const threeOrders = async ({ order }: TestFleet) => [
   await order(5_000_00, { orderNo: "W1", day: "2020-03-01" }),

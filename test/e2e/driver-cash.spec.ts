@@ -1,13 +1,11 @@
-import type { Page } from "@playwright/test";
 import { readFile } from "node:fs/promises";
 import { noonOf } from "../../apps/api/test/support/test-fleet";
+import { box, button } from "./support/controls";
 import { expect, openAs, test } from "./support/fixtures";
 
 const march = "from=2026-03-01&to=2026-03-31";
 const day = "2026-03-10";
 const occurredAt = noonOf(day);
-const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
-const textbox = (page: Page, name: string) => page.getByRole("textbox", { name, exact: true });
 
 test("an advance opens the driver's account, counts on the order, and can be corrected", async ({ page, fleet }) => {
   const bank = await fleet.account("Bank", { openingBalanceCents: 10_000_000 });
@@ -16,7 +14,7 @@ test("an advance opens the driver's account, counts on the order, and can be cor
   await openAs(page, fleet.admin, `/transfer-form?orderId=${order.id}&driverMemberId=${fleet.driver.id}`);
 
   await expect(button(page, `Order: ${order.orderNo}`)).toBeVisible();
-  await textbox(page, "Amount").fill("3000");
+  await box(page, "Amount").fill("3000");
   await button(page, "Open one").click();
   await expect(button(page, "To: Driver A petty cash")).toBeVisible();
   await button(page, "Save advance").click();
@@ -26,7 +24,7 @@ test("an advance opens the driver's account, counts on the order, and can be cor
   await page.goto("/accounts");
   await button(page, /^Bank.* 97,000\.00/).click();
   await button(page, /^Transfer.*−3,000\.00.*97,000\.00/).click();
-  await textbox(page, "Amount").fill("2500");
+  await box(page, "Amount").fill("2500");
   await button(page, "Save transfer").click();
   await button(page, /^Transfer.*−2,500\.00.*97,500\.00/).click();
   await expect(page.getByRole("heading", { name: "History" })).toBeVisible();
@@ -64,7 +62,7 @@ test("a settlement books the pay and the returned cash together, prints, and can
   await page.getByRole("checkbox", { name: earlier.orderNo }).click();
   await button(page, "Book settlement").click();
   await expect(page.getByText("This is required.")).toBeVisible();
-  await textbox(page, "Percent of freight").fill("12.5");
+  await box(page, "Percent of freight").fill("12.5");
   await expect(page.getByText("Pay 1,250.00 · Driver returns 900.00")).toBeVisible();
   await button(page, "Book settlement").click();
 
@@ -76,7 +74,7 @@ test("a settlement books the pay and the returned cash together, prints, and can
   const settled = page.url();
   await page.goto(`/settlement-form?driverMemberId=${fleet.driver.id}`);
   await expect(page).toHaveURL(/from=2026-04-01/);
-  await expect(textbox(page, "Percent of freight")).toHaveValue("12.5");
+  await expect(box(page, "Percent of freight")).toHaveValue("12.5");
   await button(page, "1 earlier trip is unsettled").click();
   await expect(page.getByRole("checkbox")).toContainText(disputed.orderNo);
 
@@ -92,10 +90,10 @@ test("the fleet makes up what a driver laid out", async ({ page, fleet }) => {
   await openAs(page, fleet.admin, `/settlement-form?driverMemberId=${fleet.driver.id}&${march}`);
 
   await page.getByRole("radio", { name: "Fixed" }).click();
-  await textbox(page, "Fixed pay").fill("2000");
+  await box(page, "Fixed pay").fill("2000");
   await expect(page.getByText("Pay 2,000.00 · Fleet makes up 450.00")).toBeVisible();
   await page.getByRole("radio", { name: "Part" }).click();
-  await textbox(page, "Amount").fill("400");
+  await box(page, "Amount").fill("400");
   await button(page, "Book settlement").click();
   await expect(button(page, "Made up by the fleet 400.00")).toBeVisible();
   expect(await Promise.all([fleet.cash, float].map(fleet.balanceOf))).toEqual([-240_000, -5_000]);
@@ -108,16 +106,16 @@ test("a balance check shows the difference and books it, short or over", async (
   await expect(button(page, /^Fuel.*−250\.00.*750\.00/)).toBeVisible();
 
   await button(page, "Check balance").click();
-  await textbox(page, "Counted balance").fill("750");
+  await box(page, "Counted balance").fill("750");
   await expect(page.getByText("The books agree.")).toBeVisible();
-  await textbox(page, "Counted balance").fill("720.50");
+  await box(page, "Counted balance").fill("720.50");
   await expect(page.getByText("29.50 less than the books say.")).toBeVisible();
   await button(page, "Book the difference").click();
   await expect(button(page, /^Other.*−29\.50.*720\.50/)).toBeVisible();
 
   await button(page, "Check balance").click();
-  await textbox(page, "At the end of").fill("2026-03-11");
-  await textbox(page, "Counted balance").fill("1010");
+  await box(page, "At the end of").fill("2026-03-11");
+  await box(page, "Counted balance").fill("1010");
   await expect(page.getByText("10.00 more than the books say.")).toBeVisible();
   await button(page, "Book the difference").click();
   await expect(button(page, /^Other.*\+10\.00.*1,010\.00/)).toBeVisible();
@@ -127,8 +125,8 @@ test("a balance check shows the difference and books it, short or over", async (
 test("an account may open in debt, and one in use is hidden in place of being deleted", async ({ page, fleet }) => {
   await openAs(page, fleet.admin, "/accounts");
   await button(page, "New account").click();
-  await textbox(page, "Name").fill("Fuel card");
-  await textbox(page, "Opening balance").fill("-1200");
+  await box(page, "Name").fill("Fuel card");
+  await box(page, "Opening balance").fill("-1200");
   await button(page, "Save").click();
   await button(page, /^Fuel card.*−1,200\.00/).click();
 

@@ -4,8 +4,9 @@ import { text } from "node:stream/consumers";
 import { expect, test as base, type Page } from "@playwright/test";
 import { SMTPServer } from "smtp-server";
 import { newAddress, newFleet, PASSWORD } from "../../apps/api/test/support/test-fleet";
+import { button, fillIn } from "./support/controls";
 import { startProduction } from "./support/production-server";
-import { button, expectSeat, fillIn } from "./support/sign-in";
+import { expectSeat } from "./support/sign-in";
 
 /** The last code that each address was mailed. */
 const codes = new Map<string, string>();

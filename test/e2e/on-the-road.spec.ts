@@ -2,8 +2,9 @@ import { once } from "node:events";
 import { createServer, request } from "node:http";
 import type { AddressInfo } from "node:net";
 import type { Page } from "@playwright/test";
+import { choose } from "./support/controls";
 import { expect, openAs, test } from "./support/fixtures";
-import { amountOf, attachPhotos, choose, tapKeys } from "./support/quick-entry";
+import { amountOf, attachPhotos, tapKeys } from "./support/quick-entry";
 
 const save = (page: Page) => page.getByRole("button", { name: "Save expense" }).click();
 const openQuickEntry = (page: Page) => page.getByRole("button", { name: "Quick entry" }).click();

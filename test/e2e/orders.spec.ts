@@ -1,7 +1,6 @@
 import type { Page } from "@playwright/test";
-import { box, fromMenu } from "./support/controls";
+import { box, button, fromMenu, radio } from "./support/controls";
 import { expect, openAs, test } from "./support/fixtures";
-import { button } from "./support/sign-in";
 
 const card = (page: Page) => button(page, /Dallas → Memphis/);
 
@@ -112,7 +111,7 @@ test("an edit reorders the stops and takes the entries along to another truck", 
 
   const problem = page.getByText("An order needs a stop to load and a stop to unload.");
   await expect(problem).toBeVisible();
-  await page.getByRole("radio", { name: "Load", exact: true }).first().click();
+  await radio(page, "Load").first().click();
   await expect(problem).toBeHidden();
   await button(page, "Save order").click();
   await expect(button(page, /^TX 22-7710 Volvo FH/)).toBeVisible();

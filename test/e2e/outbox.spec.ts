@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import type { TestFleet } from "../../apps/api/test/support/test-fleet";
+import { box } from "./support/controls";
 import { expect, openAs, test } from "./support/fixtures";
 import { amountOf, tapKeys } from "./support/quick-entry";
 
@@ -50,7 +51,7 @@ test("an entry that arrives after its month has closed is dated into the open on
   await fleet.float();
   await openAs(page, await fleet.join("driver", fleet.driver.id), "/entry");
   await page.getByRole("button", { name: /^When:/ }).click();
-  await page.getByRole("textbox", { name: "Date", exact: true }).fill("3/31/2024");
+  await box(page, "Date").fill("3/31/2024");
   await page.getByRole("button", { name: "Done" }).click();
   await context.setOffline(true);
   await saveExpense(page, "300");

@@ -1,10 +1,9 @@
-import type { Page } from "@playwright/test";
 import { dayIn, shiftDay } from "@waytally/shared";
 import { noonOf, signUp } from "../../apps/api/test/support/test-fleet";
+import { button } from "./support/controls";
 import { expect, openAs, test } from "./support/fixtures";
 
 const inMarch = { occurredAt: noonOf("2026-03-10") };
-const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name });
 
 test("the pie shares out the month's expenses, highlights the largest and opens its entries", async ({
   page,
@@ -20,7 +19,7 @@ test("the pie shares out the month's expenses, highlights the largest and opens 
   await expect(button(page, "Tolls 30% 300.00")).toHaveAttribute("aria-current", "false");
   await expect(button(page, "Vehicle loan 10% 100.00")).toHaveAttribute("aria-current", "false");
 
-  await button(page, "Fuel 60%").click();
+  await button(page, "Fuel 60% 600.00").click();
   await expect(button(page, /^Fuel.*−600\.00/)).toBeVisible();
   await expect(button(page, /−300\.00|−999\.00/)).toHaveCount(0);
 });
@@ -81,7 +80,7 @@ test("a new fleet is led to its first truck", async ({ page, server }) => {
   await owner.fleets.create({ name: "Fresh Haulage", timeZone: "UTC" });
   await openAs(page, owner, "/overview");
   await expect(page.getByText("0 of 3 done")).toBeVisible();
-  await button(page, "Add a truck").click();
+  await button(page, /^Add a truck/).click();
   await expect(page.getByRole("textbox", { name: "Plate" })).toBeVisible();
 
   await owner.vehicles.create({ plate: "TX 1", model: "Volvo FH", odometerKm: 0 });

@@ -1,6 +1,7 @@
 import { PASSWORD } from "../../apps/api/test/support/test-fleet";
+import { button, fillIn } from "./support/controls";
 import { expect, openAs, test } from "./support/fixtures";
-import { button, fillIn, signIn } from "./support/sign-in";
+import { signIn } from "./support/sign-in";
 
 test("the last admin hands the fleet over before their account goes", async ({ page, fleet }) => {
   const heir = await fleet.join("bookkeeper");

@@ -1,7 +1,8 @@
 import sharp from "sharp";
 import { noonOf } from "../../apps/api/test/support/test-fleet";
+import { button, choose } from "./support/controls";
 import { expect, openAs, test } from "./support/fixtures";
-import { amountOf, attachPhotos, choose, tapKeys } from "./support/quick-entry";
+import { amountOf, attachPhotos, tapKeys } from "./support/quick-entry";
 
 test("a driver starts on their running order and own account, and is asked about a wild odometer", async ({
   page,
@@ -136,7 +137,7 @@ test("photos are cut to six and to size, and an edit removes one and keeps its f
   await page.getByRole("button", { name: "Photo 1 of 6" }).click();
   await expect(page.getByRole("img", { name: "Photo 1 of 6" })).toHaveJSProperty("naturalWidth", 1500);
   await page.getByRole("button", { name: "Remove this photo" }).click();
-  await page.getByRole("button", { name: "Remove", exact: true }).click();
+  await button(page, "Remove").click();
   await tapKeys(page, "95");
   await choose(page, "Vehicle", fleet.truck.plate);
   await context.setOffline(true);

@@ -2,12 +2,12 @@ import type { Page } from "@playwright/test";
 import { COST_TABLE } from "@waytally/shared";
 import { readFile } from "node:fs/promises";
 import { noonOf } from "../../apps/api/test/support/test-fleet";
+import { button } from "./support/controls";
 import { expect, openAs, test } from "./support/fixtures";
 
 const march = "from=2026-03-01&to=2026-03-31";
 const day = "2026-03-10";
 const occurredAt = noonOf(day);
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 const cellsOf = (page: Page, name: RegExp) => page.getByRole("row", { name }).getByRole("cell");
 
 async function exported(page: Page) {

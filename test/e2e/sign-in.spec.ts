@@ -1,6 +1,7 @@
 import { newAddress, PASSWORD, signUp } from "../../apps/api/test/support/test-fleet";
+import { button, fillIn } from "./support/controls";
 import { expect, openAs, test } from "./support/fixtures";
-import { button, expectSeat, fillIn, signIn } from "./support/sign-in";
+import { expectSeat, signIn } from "./support/sign-in";
 
 test.describe("on a device in Chicago", () => {
   test.use({ timezoneId: "America/Chicago" });

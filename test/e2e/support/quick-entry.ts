@@ -8,11 +8,6 @@ export async function tapKeys(page: Page, keys: string) {
   for (const name of keys) await keypad.getByRole("button", { name, exact: true }).click();
 }
 
-export async function choose(page: Page, part: "Account" | "Order" | "Vehicle" | "Driver", name: string) {
-  await page.getByRole("button", { name: new RegExp(`^${part}:`) }).click();
-  await page.getByRole("dialog").getByRole("radio", { name }).click();
-}
-
 /** Picks pictures of these sizes through the open screen's camera button, at a phone's width. */
 export async function attachPhotos(page: Page, ...sizes: [width: number, height: number][]) {
   const files = sizes.map(async ([width, height]) => ({

@@ -1,11 +1,5 @@
 import { expect, type Page } from "@playwright/test";
-
-export const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
-
-export async function fillIn(page: Page, fields: Record<string, string>) {
-  for (const [name, value] of Object.entries(fields))
-    await page.getByRole("textbox", { name, exact: true }).fill(value);
-}
+import { button, fillIn } from "./controls";
 
 export async function signIn(page: Page, identifier: string, password: string) {
   await fillIn(page, { "E-mail or phone": identifier, Password: password });
