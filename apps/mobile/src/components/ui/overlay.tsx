@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, Platform, View, type GestureResponderEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { makeStyles, radius, space } from "@/theme";
+import { useStrayTap } from "./use-stray-tap";
 
 /** Along the foot of the window, in its middle, or at these distances from its edges. */
 export type Place = "sheet" | "dialog" | { right: number; top?: number; bottom?: number };
@@ -30,6 +31,16 @@ function FocusReturn(): ReactNode {
   return null;
 }
 
+function Outside({ dimmed, onTap }: { dimmed: boolean; onTap: () => void }): ReactNode {
+  const styles = useStyles();
+  const isStray = useStrayTap();
+  const tap = (event: GestureResponderEvent) => isStray(event) || onTap();
+  // Not a Pressable, which would take the focus. A browser follows a touch with a click, which must still land here.
+  const handlers =
+    Platform.OS === "web" ? { onClick: tap } : { onStartShouldSetResponder: () => true, onResponderRelease: tap };
+  return <View style={[styles.outside, dimmed && styles.dimmed]} {...handlers} />;
+}
+
 /** A panel over the screen. Escape, Android's Back and a tap outside all close it. */
 export function Overlay({ visible, label, place, onClose, onDismiss, children }: Props): ReactNode {
   const styles = useStyles();
@@ -39,12 +50,6 @@ export function Overlay({ visible, label, place, onClose, onDismiss, children }:
     dialog: styles.dialog,
   };
   const dimmed = typeof place === "string";
-
-  const tapOutside = (event: GestureResponderEvent) => {
-    // Or a browser would follow the touch with a click on whatever lay beneath.
-    event.preventDefault();
-    onClose();
-  };
 
   return (
     <Modal
@@ -62,11 +67,7 @@ export function Overlay({ visible, label, place, onClose, onDismiss, children }:
         behavior="padding"
         style={[styles.window, place === "dialog" && styles.middle, { paddingTop: top + space.xl }]}
       >
-        <View
-          style={[styles.outside, dimmed && styles.dimmed]}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={tapOutside}
-        />
+        <Outside dimmed={dimmed} onTap={onClose} />
         <View onAccessibilityEscape={onClose} style={[styles.panel, dimmed ? shapes[place] : [styles.menu, place]]}>
           {children}
         </View>

@@ -9,6 +9,7 @@ import {
   type ViewStyle,
 } from "react-native";
 import { makeStyles } from "@/theme";
+import { useStrayTap } from "./use-stray-tap";
 
 export type TapProps = Omit<PressableProps, "style" | "children" | "onPress"> & {
   onPress?: () => void;
@@ -22,6 +23,7 @@ export type TapProps = Omit<PressableProps, "style" | "children" | "onPress"> & 
 /** The base of every control: it shows hover, press and keyboard focus. With no `onPress` it is a plain view. */
 export function Tap({ onPress, style, face, children, role = "button", disabled, ...rest }: TapProps): ReactNode {
   const styles = useStyles();
+  const isStray = useStrayTap();
   const shaped = (content: ReactNode) => (face ? <View style={face}>{content}</View> : content);
   if (!onPress) return <View style={style}>{shaped(children)}</View>;
 
@@ -40,7 +42,7 @@ export function Tap({ onPress, style, face, children, role = "button", disabled,
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={(event) => isStray(event) || onPress()}
       style={[styles.focusRing, style, disabled && styles.disabled]}
       {...(spaceBar as object)}
       {...rest}
