@@ -44,6 +44,11 @@ export type ApiForm<Values extends FieldValues> = UseFormReturn<Values, unknown,
   FormControls & {
     /** A field on screen says so, and whether its text is unreadable. It returns the way to take that back. */
     enlist: (name: string, unreadable: boolean) => () => void;
+    /**
+     * Takes a newer copy of the record, and says whether it did. A form that was typed in takes it only after a save
+     * was refused for being out of date, and keeps what was typed, so that nobody overwrites an edit unawares.
+     */
+    catchUp: (latest: Values) => boolean;
   };
 
 function toErrors<Values extends FieldValues>(problems: FieldProblem[]): FieldErrors<Values> {
@@ -89,15 +94,29 @@ export function useApiForm<Values extends FieldValues, Schema extends z.ZodObjec
   const { subscribe, reset, getValues } = form;
   const dirty = form.formState.isDirty || unreadable.length > 0;
 
-  // A form that opened on a cached record takes the newer one, as long as nothing has been typed.
+  const clashed = failure?.code === "stale_version";
+  const opened = form.formState.defaultValues;
+  const catchingUp = useRef(false);
+  const catchUp = (latest: Values): boolean => {
+    if (dirty && !clashed) return false;
+    const typed = Object.entries(getValues()).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(opened?.[name]),
+    );
+    catchingUp.current = true;
+    reset(latest);
+    if (dirty) reset({ ...latest, ...Object.fromEntries(typed) }, { keepDefaultValues: true });
+    catchingUp.current = false;
+    return true;
+  };
+
   useEffect(() => {
-    if (!dirty && defaultValues.version !== getValues().version) reset(defaultValues);
-  }, [dirty, defaultValues, getValues, reset]);
+    if (defaultValues.version !== getValues().version) catchUp(defaultValues);
+  });
 
   useEffect(() => {
     const callback = () => {
       released.current = false;
-      setFailure(null);
+      if (!catchingUp.current) setFailure(null);
     };
     return subscribe({ formState: { values: true }, callback });
   }, [subscribe]);
@@ -159,6 +178,7 @@ export function useApiForm<Values extends FieldValues, Schema extends z.ZodObjec
     saving,
     failure,
     enlist,
+    catchUp,
     dirty,
     release: () => void (released.current = true),
     isReleased: () => released.current,

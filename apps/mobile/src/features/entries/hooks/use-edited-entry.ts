@@ -53,14 +53,12 @@ export function useEditedEntry(source: Source): { form: EntryForm; remove: () =>
     },
   });
 
-  // The form opens on a cached copy, and follows fresher ones until the user has touched it.
-  const { dirty, reset, isReleased } = form;
+  // The form opens on a cached copy, and an unsent entry has no version by which to tell a fresher one.
   useEffect(() => {
-    if (dirty || isReleased() || shown.current === source) return;
+    if (shown.current === source || form.isReleased() || !form.catchUp(valuesOf(source))) return;
     shown.current = source;
     base.current = baseOf(source);
-    reset(valuesOf(source));
-  }, [source, dirty, reset, isReleased]);
+  });
 
   async function remove(): Promise<void> {
     if (!(await confirm({ title: t("entries.deleteQuestion"), confirmLabel: t("common.delete"), danger: true })))
