@@ -1,4 +1,4 @@
-import type { Account, EntryType } from "@waytally/shared";
+import type { EntryType } from "@waytally/shared";
 import { create } from "zustand";
 import { remembered } from "@/lib/remembered";
 
@@ -11,7 +11,5 @@ export function rememberAccount(memberId: string, type: EntryType, accountId: st
   lastAccounts.setState({ [`${memberId}/${type}`]: accountId });
 }
 
-export function lastAccount(memberId: string, type: EntryType, accounts: readonly Account[]): string | undefined {
-  const id = lastAccounts.getState()[`${memberId}/${type}`];
-  return accounts.find((account) => account.id === id && !account.hidden)?.id;
-}
+export const lastAccount = (memberId: string, type: EntryType): string | undefined =>
+  lastAccounts.getState()[`${memberId}/${type}`];

@@ -14,6 +14,7 @@ import { isFuel } from "../choices";
 import { isFilledIn, setValues, type EntryForm, type EntryValues } from "../entry-values";
 import { useAmount } from "../hooks/use-amount";
 import { useCategoryChoice } from "../hooks/use-category-choice";
+import { useChangeEntry } from "../hooks/use-change-entry";
 import { altKeys, useEntryKeys, type Part } from "../hooks/use-entry-keys";
 import { useFuelText } from "../hooks/use-fuel-text";
 import { useKeyboardShown } from "../hooks/use-keyboard-shown";
@@ -66,6 +67,7 @@ export function EntryLayout({
   const amountInput = useRef<TextInput>(null);
   const noteInput = useRef<TextInput>(null);
   const categories = useCategoryChoice(form, values.type, isNew);
+  const change = useChangeEntry(form, isNew);
   const fuelText = useFuelText(values);
   const [opened, setOpened] = useState<Part | null>(null);
   const photosKept = useRef<Promise<unknown>>(undefined);
@@ -167,14 +169,7 @@ export function EntryLayout({
           </>
         )}
       </Columns>
-      {opened && (
-        <PartSheet
-          part={opened}
-          values={values}
-          onChange={(changes) => setValues(form, changes)}
-          onClose={() => setOpened(null)}
-        />
-      )}
+      {opened && <PartSheet part={opened} values={values} onChange={change} onClose={() => setOpened(null)} />}
     </Screen>
   );
 }

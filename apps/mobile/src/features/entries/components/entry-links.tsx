@@ -69,7 +69,12 @@ export function EntryLinks({ form, values, parts, onOpen }: Props): ReactNode {
   return (
     <View style={styles.card}>
       <View style={[styles.line, styles.first]}>
-        {cell("account", "accountId", "wallet-outline", accountById.get(values.accountId ?? "")?.name)}
+        {cell(
+          "account",
+          "accountId",
+          "wallet-outline",
+          accountById.get(values.accountId ?? "")?.name ?? t("entries.accountGone"),
+        )}
         {cell("when", "occurredAt", "time-outline", format.dateTime(values.occurredAt))}
       </View>
       <View style={styles.line}>

@@ -2,10 +2,10 @@ import { categoryName, type Category, type EntryType } from "@waytally/shared";
 import { useField } from "@/components/form";
 import { useCategoryName } from "@/hooks";
 import { useLookups } from "@/hooks/api";
-import { useCan, useMember } from "@/store/session-store";
+import { useCan } from "@/store/session-store";
 import { categoriesToOffer, isFuel, letterKeys } from "../choices";
 import { noFuelDetails, setValues, type EntryForm, type EntryValues } from "../entry-values";
-import { lastAccount } from "../last-account";
+import { useChangeEntry } from "./use-change-entry";
 
 export type CategoryChoice = {
   /** Each with the letter that picks it at the desk. */
@@ -18,9 +18,9 @@ export type CategoryChoice = {
 
 export function useCategoryChoice(form: EntryForm, type: EntryType, isNew: boolean): CategoryChoice {
   const nameOf = useCategoryName();
-  const { categories, categoryById, accounts } = useLookups();
+  const { categories, categoryById } = useLookups();
   const office = useCan()("books.write");
-  const memberId = useMember().id;
+  const change = useChangeEntry(form, isNew);
   const { value: chosenId, error } = useField<string | null, EntryValues>(form, "categoryId");
 
   // An old entry may be in a category that has been hidden since.
@@ -33,10 +33,7 @@ export function useCategoryChoice(form: EntryForm, type: EntryType, isNew: boole
 
   function chooseType(next: EntryType): void {
     if (next === type) return;
-    // The account follows the type only while it is the remembered one, and not one that was asked for.
-    const remembered = isNew && form.getValues("accountId") === lastAccount(memberId, type, accounts);
-    const accountId = remembered && lastAccount(memberId, next, accounts);
-    setValues(form, { type: next, ...(accountId && { accountId }) });
+    change({ type: next });
     choose(categoriesToOffer(categories, next, office)[0]?.id ?? null);
   }
 

@@ -8,6 +8,7 @@ import { useCan, useMember } from "@/store/session-store";
 import { categoriesToOffer, currentOrder, linksOf } from "../choices";
 import { blankReceipt, type EntryValues } from "../entry-values";
 import { lastAccount, useLastAccountsLoaded } from "../last-account";
+import { onAccount, usualAccount } from "../usual-account";
 
 /** What a new entry starts from, or null while that is being looked up or there is no account. It is settled once. */
 export function useStartValues(params: ParamsOf<"EntryEdit">): EntryValues | null {
@@ -29,19 +30,7 @@ export function useStartValues(params: ParamsOf<"EntryEdit">): EntryValues | nul
   const order = orderId
     ? (running ?? fetched.data)
     : currentOrder(own.filter((one) => !vehicleId || one.vehicleId === vehicleId));
-  setStart({
-    ...blankReceipt,
-    type,
-    amountCents,
-    refund,
-    occurredAt: new Date().toISOString(),
-    categoryId: categoriesToOffer(categories, type, office)[0]?.id ?? null,
-    accountId:
-      accountById.get(accountId ?? "")?.id ??
-      lastAccount(memberId, type, accounts) ??
-      lastAccount(memberId, type === "income" ? "expense" : "income", accounts) ??
-      (visible.find((account) => !account.authorizedDriverId) ?? visible[0])?.id ??
-      null,
+  const links = {
     // An order that cannot be read offline is still linked, and the server adds its vehicle and driver.
     orderId: orderId ?? null,
     orderNo: null,
@@ -49,6 +38,18 @@ export function useStartValues(params: ParamsOf<"EntryEdit">): EntryValues | nul
     driverMemberId: office ? null : memberId,
     ...(order && linksOf(order)),
     ...(vehicleId && { vehicleId }),
+  };
+  const account =
+    accountById.get(accountId ?? "")?.id ?? usualAccount(accounts, { type, ...links }, lastAccount(memberId, type));
+  setStart({
+    ...blankReceipt,
+    type,
+    amountCents,
+    refund,
+    occurredAt: new Date().toISOString(),
+    categoryId: categoriesToOffer(categories, type, office)[0]?.id ?? null,
+    ...links,
+    ...(office ? onAccount(accounts, { ...links, accountId: null }, account) : { accountId: account }),
   });
   return null;
 }
