@@ -14,7 +14,7 @@ export type LinesProps = { ledger: Ledger; selection: Selection; header: ReactNo
 
 /** The ledger on a phone: a card for each day. A long press starts picking entries. */
 export function DayCards({ ledger, selection, header, empty }: LinesProps): ReactNode {
-  const { query, slices, dayTotals, orderId } = ledger;
+  const { query, slices, dayTotals, viewpoint } = ledger;
   const format = useFormat();
 
   const picking = (line: ShownLine) => {
@@ -49,7 +49,7 @@ export function DayCards({ ledger, selection, header, empty }: LinesProps): Reac
           </CardSlice>
         ) : (
           <CardSlice last={slice.last}>
-            <LedgerRow line={slice.item} orderId={orderId} {...picking(slice.item)} />
+            <LedgerRow line={slice.item} {...viewpoint} {...picking(slice.item)} />
           </CardSlice>
         )
       }

@@ -1,11 +1,11 @@
-import { routes } from "@waytally/shared";
+import { routes, type EntryType } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { HeroCard } from "@/components/ui";
 import { useApiQuery, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
 import { useCan } from "@/store/session-store";
-import type { FilterProps } from "../filter";
+import { isFiltered, type FilterProps } from "../filter";
 import { useFilterWords } from "../hooks/use-filter-words";
 
 /** The sum of everything that the filter matches, loaded or not. */
@@ -13,8 +13,24 @@ export function FilterTotal({ filter, setFilter }: FilterProps): ReactNode {
   const { t } = useTranslation();
   const office = useCan()("books.read");
   const { dates } = useFilterWords(filter);
-  const category = useLookups().categoryById.get(filter.categoryId ?? "");
+  const { accountById, categoryById } = useLookups();
+  const category = categoryById.get(filter.categoryId ?? "");
   const { data } = useApiQuery(routes.ledger.totals, filter, { keepPrevious: false });
+
+  const figure = (type: EntryType) => ({
+    label: t(`common.${type}`),
+    cents: data?.[`${type}Cents`],
+    onPress: () => setFilter({ type }),
+  });
+
+  // All the lines of one account, transfers too, add up to its balance.
+  const { accountId, ...others } = filter;
+  const account = isFiltered(others) ? undefined : accountById.get(accountId ?? "");
+  if (account) {
+    const opening = { label: t("accounts.opening"), cents: account.openingBalanceCents };
+    const flows = data?.incomeCents ? [figure("income"), figure("expense")] : [figure("expense")];
+    return <HeroCard label={t("accounts.balance")} cents={account.balanceCents} foot={[opening, ...flows]} />;
+  }
 
   const only = filter.type ?? category?.type ?? (filter.costColumn || !office ? "expense" : undefined);
   if (only) return <HeroCard label={dotted(t(`ledger.total.${only}`), dates)} cents={data?.[`${only}Cents`]} />;
@@ -22,11 +38,7 @@ export function FilterTotal({ filter, setFilter }: FilterProps): ReactNode {
     <HeroCard
       label={dotted(t("common.balance"), dates)}
       cents={data && data.incomeCents - data.expenseCents}
-      side={(["income", "expense"] as const).map((type) => ({
-        label: t(`common.${type}`),
-        cents: data?.[`${type}Cents`],
-        onPress: () => setFilter({ type }),
-      }))}
+      side={[figure("income"), figure("expense")]}
     />
   );
 }

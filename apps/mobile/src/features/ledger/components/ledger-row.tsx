@@ -46,7 +46,15 @@ type Props = FigureProps &
   };
 
 /** One entry or transfer. A tap opens it, unless `onPress` says otherwise. */
-export function LedgerRow({ line, showDate, orderId, changeCents, balanceCents, ...rest }: Props): ReactNode {
+export function LedgerRow({
+  line,
+  showDate,
+  orderId,
+  accountId,
+  changeCents,
+  balanceCents,
+  ...rest
+}: Props): ReactNode {
   const format = useFormat();
   const open = useOpenLine();
   const mayOpen = useMayOpen(line);
@@ -79,7 +87,7 @@ export function LedgerRow({ line, showDate, orderId, changeCents, balanceCents, 
         ) : null}
       </>
     ),
-    trailing: <LineFigure {...{ line, orderId, changeCents, balanceCents }} />,
+    trailing: <LineFigure {...{ line, orderId, accountId, changeCents, balanceCents }} />,
     onPress: mayOpen ? () => open(line) : undefined,
     ...rest,
   };

@@ -13,7 +13,7 @@ import { TableRow } from "./table-row";
 
 /** The ledger at the desk. Its headings stay put while the rows, of which only those in view exist, scroll. */
 export function LedgerTable({ ledger, selection, header, empty }: LinesProps): ReactNode {
-  const { query, lines, slices, dayTotals, orderId } = ledger;
+  const { query, lines, slices, dayTotals, viewpoint } = ledger;
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
@@ -91,7 +91,7 @@ export function LedgerTable({ ledger, selection, header, empty }: LinesProps): R
                   id={rowIdOf(slice, tableId)}
                   position={at + 2}
                   line={slice.item}
-                  orderId={orderId}
+                  viewpoint={viewpoint}
                   columns={columns}
                   selected={selection.has(slice.item)}
                   onTick={selection.mayHold(slice.item) ? tick : undefined}

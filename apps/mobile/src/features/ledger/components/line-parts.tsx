@@ -4,11 +4,9 @@ import { Amount, Badge, Stack, Text } from "@/components/ui";
 import { UnsentBadge, type ShownLine } from "@/features/sync";
 import { useFormat } from "@/hooks";
 import { useTranslation } from "@/i18n";
-import { shareOf, shownCents } from "../line-amount";
+import { shareOf, shownCents, type Viewpoint } from "../line-amount";
 
-export type FigureProps = {
-  /** In one order's list: a joint payment then shows that order's share. */
-  orderId?: string;
+export type FigureProps = Viewpoint & {
   /** On an account's statement: what the line did to the account, and the balance after it. */
   changeCents?: number;
   balanceCents?: number;
@@ -17,18 +15,19 @@ export type FigureProps = {
 export function LineFigure({
   line,
   orderId,
+  accountId,
   changeCents,
   balanceCents,
 }: FigureProps & { line: LedgerLine }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const unsigned = line.type === "transfer" && changeCents === undefined;
+  const unsigned = line.type === "transfer" && !accountId && changeCents === undefined;
   const whole = shareOf(line, orderId) !== undefined && t("ledger.shareOf", { whole: format.amount(line.amountCents) });
   const under = balanceCents === undefined ? whole : format.amount(balanceCents);
   return (
     <Stack gap="none" align="flex-end">
       <Amount
-        cents={changeCents ?? shownCents(line, orderId)}
+        cents={changeCents ?? shownCents(line, { orderId, accountId })}
         kind={unsigned ? "plain" : "flow"}
         color={unsigned ? "muted" : undefined}
       />

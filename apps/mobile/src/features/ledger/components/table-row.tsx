@@ -10,6 +10,7 @@ import { useTranslation } from "@/i18n";
 import { layout, makeStyles, space } from "@/theme";
 import { useLineWords } from "../hooks/use-line-words";
 import { useMayOpen, useOpenLine } from "../hooks/use-open-line";
+import type { Viewpoint } from "../line-amount";
 import { LineFigure, LineMarks } from "./line-parts";
 import { Cells, type ColumnName } from "./table-columns";
 
@@ -18,7 +19,7 @@ type Props = {
   /** Its place in the whole table, of which only a part is ever on the page. */
   position: number;
   line: ShownLine;
-  orderId: string | undefined;
+  viewpoint: Viewpoint;
   columns: readonly ColumnName[];
   selected: boolean;
   onTick: ((line: ShownLine) => void) | undefined;
@@ -31,7 +32,7 @@ const words = (text: string | null | undefined, color?: "muted", lines = 2) =>
     </Text>
   ) : null;
 
-export function TableRow({ id, position, line, orderId, columns, selected, onTick }: Props): ReactNode {
+export function TableRow({ id, position, line, viewpoint, columns, selected, onTick }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
@@ -90,7 +91,7 @@ export function TableRow({ id, position, line, orderId, columns, selected, onTic
         {line.type !== "transfer" && <PhotoThumb record={line} />}
       </>
     ),
-    amount: <LineFigure line={line} orderId={orderId} />,
+    amount: <LineFigure line={line} {...viewpoint} />,
   };
 
   return (

@@ -3,6 +3,7 @@ import { useMemo } from "react";
 import { useLinesWithUnsent, type ShownLine } from "@/features/sync";
 import { useApiPages } from "@/hooks/api";
 import { sliceByDay, type DaySlice } from "@/lib/day-slices";
+import type { Viewpoint } from "../line-amount";
 
 export type Ledger = {
   query: ReturnType<typeof useApiPages<Routes["ledger"]["list"]>>;
@@ -10,7 +11,8 @@ export type Ledger = {
   slices: DaySlice<ShownLine>[];
   /** The server's, for whole days: a day's lines may run on into a page that is not loaded yet. */
   dayTotals: ReadonlyMap<Day, DayTotal>;
-  orderId: string | undefined;
+  /** The order or account whose lines these are, which decides the figure that a line shows. */
+  viewpoint: Viewpoint;
 };
 
 export function useLedger(filter: LedgerFilter): Ledger {
@@ -22,5 +24,5 @@ export function useLedger(filter: LedgerFilter): Ledger {
     () => new Map(pages?.flatMap((page) => page.days).map((total) => [total.day, total])),
     [pages],
   );
-  return { query, lines, slices, dayTotals, orderId: filter.orderId };
+  return { query, lines, slices, dayTotals, viewpoint: { orderId: filter.orderId, accountId: filter.accountId } };
 }
