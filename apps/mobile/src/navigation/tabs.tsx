@@ -3,8 +3,9 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Icon, Tap, Text } from "@/components/ui";
 import { useTranslation } from "@/i18n";
+import { useCan } from "@/store/session-store";
 import { makeStyles, radius, space, useWide } from "@/theme";
-import { tabNames } from "./define-screen";
+import { tabNames, type TabName } from "./define-screen";
 import { screenComponent } from "./screen-component";
 import { screens } from "./screens";
 import { tabItems } from "./tab-items";
@@ -51,8 +52,11 @@ function BottomBar({ state, navigation, insets }: BottomTabBarProps): ReactNode 
 }
 
 export function Tabs(): ReactNode {
+  // A driver's overview has their running order, with its next status and its expenses one tap away.
+  const home: TabName = useCan()("orders.write") ? "Orders" : "Overview";
   return (
     <Tab.Navigator
+      initialRouteName={home}
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <BottomBar {...props} />}

@@ -6,7 +6,7 @@ import type { Option } from "@/components/ui";
 import { useMemberOptions, useVehicleOptions } from "@/components/ui";
 import { AddDriverDialog } from "@/features/members";
 import { AddVehicleDialog } from "@/features/vehicles";
-import { useApiQuery, useLookups } from "@/hooks/api";
+import { useApiPages, useApiQuery, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
 import { useCan } from "@/store/session-store";
@@ -32,6 +32,20 @@ export function VehicleField({ form, disabled }: Props & { disabled?: boolean })
   const chosenId = useWatch({ control: form.control, name: "vehicleId" });
   const [newPlate, setNewPlate] = useState<string>();
   const options = useVehicleOptions({ keep: chosenId }).map(busyNote);
+  const { memberById } = useLookups();
+  const latest = useApiPages(routes.orders.list, {}).items;
+
+  const lastDriverOf = (vehicleId: string | null) =>
+    latest.find((order) => order.vehicleId === vehicleId && memberById.get(order.driverMemberId)?.active)
+      ?.driverMemberId ?? null;
+  /** A truck mostly keeps its driver. One who was chosen for this order stays. */
+  const bringDriver = (vehicleId: string | null) => {
+    const { driverMemberId, version } = form.getValues();
+    const unchosen = version === undefined && [null, lastDriverOf(chosenId)].includes(driverMemberId);
+    const usual = lastDriverOf(vehicleId);
+    if (usual && unchosen) form.setValue("driverMemberId", usual, byUser);
+  };
+
   return (
     <>
       <SelectField
@@ -40,6 +54,7 @@ export function VehicleField({ form, disabled }: Props & { disabled?: boolean })
         label={t("common.vehicle")}
         options={options}
         disabled={disabled}
+        onPicked={bringDriver}
         add={{ label: t("vehicles.add"), onPress: setNewPlate }}
       />
       {newPlate !== undefined && (
@@ -55,7 +70,8 @@ export function VehicleField({ form, disabled }: Props & { disabled?: boolean })
 
 export function DriverField({ form }: Props): ReactNode {
   const { t } = useTranslation();
-  const can = useCan();
+  const mayAdd = useCan()("fleet.manage");
+  const anyDriver = useLookups().members.some(({ role, active }) => active && role === "driver");
   const busyNote = useBusyNote("driverMemberId");
   const chosenId = useWatch({ control: form.control, name: "driverMemberId" });
   const [newName, setNewName] = useState<string>();
@@ -66,8 +82,9 @@ export function DriverField({ form }: Props): ReactNode {
         form={form}
         name="driverMemberId"
         label={t("common.driver")}
+        hint={mayAdd || anyDriver ? undefined : t("orders.form.noDrivers")}
         options={options}
-        add={can("fleet.manage") ? { label: t("members.addDriver"), onPress: setNewName } : undefined}
+        add={mayAdd ? { label: t("members.addDriver"), onPress: setNewName } : undefined}
       />
       {newName !== undefined && (
         <AddDriverDialog

@@ -27,7 +27,7 @@ type OrderActions = Record<Name, MenuItem | false> & { moving: boolean };
 /** The status button offers the next stage at once, and the second half of a double tap must not take it. */
 const DOUBLE_TAP_MS = 600;
 
-export function useOrderActions(order: Order): OrderActions {
+export function useOrderActions(order: Order, onCompleted?: () => void): OrderActions {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const can = useCan();
@@ -44,7 +44,7 @@ export function useOrderActions(order: Order): OrderActions {
   const moveTo = async (to: OrderStatus) => {
     setMoving(true);
     await Promise.all([
-      changeOrderStatus(order, status, to).catch(toast.failure),
+      changeOrderStatus(order, status, to).then(() => to === "completed" && onCompleted?.(), toast.failure),
       new Promise((done) => setTimeout(done, DOUBLE_TAP_MS)),
     ]);
     setMoving(false);

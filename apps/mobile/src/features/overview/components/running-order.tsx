@@ -1,6 +1,6 @@
 import type { Order } from "@waytally/shared";
 import type { ReactNode } from "react";
-import { Button, Card, ListRow, Pair } from "@/components/ui";
+import { Button, Card, ListRow, Pair, toast } from "@/components/ui";
 import { currentOrder } from "@/features/entries";
 import { OrderCard, useOrderActions } from "@/features/orders";
 import { statusWithUnsent } from "@/features/sync";
@@ -10,7 +10,15 @@ import { useNavigation } from "@/navigation";
 import { useOutbox } from "@/store/outbox-store";
 
 function NextStatusButton({ order }: { order: Order }): ReactNode {
-  const { advance, moving } = useOrderActions(order);
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  // A completed order leaves this screen, just when its signed waybill is to be photographed.
+  const { advance, moving } = useOrderActions(order, () =>
+    toast.success(t("overview.driver.completed", { orderNo: order.orderNo }), {
+      label: t("photos.order.title"),
+      onPress: () => navigate("OrderDetail", { id: order.id }),
+    }),
+  );
   return advance && <Button variant="secondary" label={advance.label} loading={moving} onPress={advance.onPress} />;
 }
 
