@@ -5,6 +5,7 @@ test("approved sick leave is counted, and a request that overlaps it is refused"
     await page.getByRole("button", { name: "Request leave" }).click();
     await page.getByRole("radio", { name: "Sick leave" }).click();
     await page.getByRole("textbox", { name: "First day" }).fill(start);
+    await expect(page.getByText("1 day", { exact: true }).last()).toBeVisible();
     await page.getByRole("textbox", { name: "Last day" }).fill(end);
     await page.getByRole("button", { name: "Send request" }).click();
   };

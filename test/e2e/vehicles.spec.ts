@@ -14,6 +14,7 @@ test("a maintenance record of 1 March makes a truck on a 90-day plan due on 30 M
   await page.getByRole("button", { name: /^TX 22-7710/ }).click();
   await page.getByRole("button", { name: "Add record" }).click();
   await page.getByRole("textbox", { name: "Date" }).fill("2026-03-01");
+  await expect(page.getByText("Enter what it showed on this date.")).toBeVisible();
   await page.getByRole("textbox", { name: "Work done" }).fill("Oil and filters");
   await page.getByRole("textbox", { name: "Cost" }).fill("480.50");
   await page.getByRole("button", { name: "Save" }).click();

@@ -1,5 +1,5 @@
 import { field, leaveDays, leaveTypes, routes, type Day } from "@waytally/shared";
-import type { ReactNode } from "react";
+import { useEffect, useRef, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { ChipsField, DayField, FormScreen, NoteField, SelectField, useApiForm } from "@/components/form";
 import { Pair, toast } from "@/components/ui";
@@ -34,6 +34,14 @@ export function LeaveEditScreen(): ReactNode {
     },
   });
   const [start, end] = useWatch({ control: form.control, name: ["start", "end"] });
+  const { getValues, setValue } = form;
+  const startBefore = useRef(start);
+  // A request is for one day until its last day is set. A half-typed first day is null, and moves nothing.
+  useEffect(() => {
+    if (!start || start === startBefore.current) return;
+    if (getValues("end") === startBefore.current) setValue("end", start, { shouldValidate: true });
+    startBefore.current = start;
+  }, [start, getValues, setValue]);
   const length = start && end && start <= end ? t("common.days", { count: leaveDays({ start, end }) }) : undefined;
   return (
     <FormScreen form={form} title={t("leave.request")} saveLabel={t("leave.send")}>

@@ -14,7 +14,7 @@ import {
   useApiForm,
   useOdometerCheck,
 } from "@/components/form";
-import { confirm, OverflowMenu, Pair, toast, useAccountOptions } from "@/components/ui";
+import { Banner, confirm, OverflowMenu, Pair, toast, useAccountOptions } from "@/components/ui";
 import { bankAccount } from "@/features/accounts";
 import { useToday } from "@/hooks";
 import { useApiMutation, useLookups, useSaveRecord } from "@/hooks/api";
@@ -87,7 +87,12 @@ export function MaintenanceForm({ vehicle, record }: Props): ReactNode {
     fieldOf: { month_closed: "date" },
     onSaved: goBack,
   });
-  const [kind, book] = useWatch({ control: form.control, name: ["kind", "book"] });
+  const [kind, book, date, odometerKm] = useWatch({
+    control: form.control,
+    name: ["kind", "book", "date", "odometerKm"],
+  });
+  // Left on an earlier service, the latest reading would put off the next one by all that was driven since.
+  const readLater = !record && odometerKm === vehicle.odometerKm && date < vehicle.odometerDay;
   const leave = () => {
     form.release();
     goBack();
@@ -112,6 +117,7 @@ export function MaintenanceForm({ vehicle, record }: Props): ReactNode {
         <DayField form={form} name="date" label={t("common.date")} />
         <DistanceField form={form} name="odometerKm" label={t("common.odometer")} />
       </Pair>
+      {readLater && <Banner text={t("vehicles.records.readLater")} />}
       <TextField
         form={form}
         name="items"
