@@ -81,9 +81,10 @@ export function useApiForm<Values extends FieldValues, Schema extends z.ZodObjec
   const [saving, setSaving] = useState(false);
   const busy = useRef(false);
   const released = useRef(false);
-  const [shown] = useState(() => new Set<string>());
+  /** The fields on screen, and whether each is unreadable. A quick typist's Enter comes before the state has it. */
+  const [shown] = useState(() => new Map<string, boolean>());
   const [enlist] = useState(() => (name: string, isUnreadable: boolean) => {
-    shown.add(name);
+    shown.set(name, isUnreadable);
     if (isUnreadable) setUnreadable((names) => [...names, name]);
     return () => {
       shown.delete(name);
@@ -151,8 +152,9 @@ export function useApiForm<Values extends FieldValues, Schema extends z.ZodObjec
     const values = form.getValues();
     const input = checked(values);
     if ("problems" in input) return refuse(input.problems);
-    if (unreadable[0]) {
-      form.setFocus(unreadable[0] as Path<Values>);
+    const unread = [...shown.keys()].find((name) => shown.get(name));
+    if (unread) {
+      form.setFocus(unread as Path<Values>);
       return refuse([]);
     }
     setFailure(null);
