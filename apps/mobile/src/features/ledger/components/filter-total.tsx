@@ -27,7 +27,7 @@ export function FilterTotal({ filter, setFilter }: FilterProps): ReactNode {
   const { accountId, ...others } = filter;
   const account = isFiltered(others) ? undefined : accountById.get(accountId ?? "");
   if (account) {
-    const opening = { label: t("accounts.opening"), cents: account.openingBalanceCents };
+    const opening = { label: t("common.openingBalance"), cents: account.openingBalanceCents };
     const flows = data?.incomeCents ? [figure("income"), figure("expense")] : [figure("expense")];
     return <HeroCard label={t("accounts.balance")} cents={account.balanceCents} foot={[opening, ...flows]} />;
   }
