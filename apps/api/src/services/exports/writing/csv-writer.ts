@@ -1,13 +1,10 @@
-import { centsToDecimal } from "@waytally/shared";
+import { centsToDecimal, guardedText } from "@waytally/shared";
 import { stringify } from "csv-stringify/sync";
 import type { ColumnKind, OutgoingSheet, SheetValue } from "./sheet";
 
-/** A quote keeps a spreadsheet from running the text. The importer takes exactly this one off again. */
-const guarded = (text: string): string => (/^\s*'*[=+\-@＝＋－＠]/.test(text) ? `'${text}` : text);
-
 function cellText(value: SheetValue, kind: ColumnKind | undefined): string {
   if (value === null) return "";
-  if (typeof value === "string") return guarded(value);
+  if (typeof value === "string") return guardedText(value);
   return kind === "money" ? centsToDecimal(value) : String(value);
 }
 
