@@ -13,7 +13,7 @@ export type SheetRow = {
 };
 
 /** Rows come in small batches, with a turn of the event loop between them. Empty rows are passed over. */
-export type Sheet = { name: string; rows: () => AsyncIterable<SheetRow[]> };
+export type Sheet = { name: string; separator?: string; rows: () => AsyncIterable<SheetRow[]> };
 
 /** The most text that one row may take, which bounds what a reader holds while it waits for the row's end. */
 export const MAX_ROW_BYTES = 1024 * 1024;

@@ -51,6 +51,17 @@ const readers: Partial<Record<ImportField, (cell: Cell) => unknown>> = {
   freight: splitNumber,
 };
 
+/** A cash book debits what comes in, where a bank's statement debits what goes out. Its type column tells. */
+function isCashBook({ type, moneyOut, moneyIn }: Matching, sample: readonly SheetRow[]): boolean {
+  const allCalled = (meaning: string, column = -1): boolean => {
+    const rows = sample.filter(({ cells }) => /[1-9]/.test(textOf(cells[column])));
+    const types = rows.flatMap(({ cells }) => typeOfWord(textOf(cells[type ?? -1])) ?? []);
+    const plain = types.filter((each) => each === "income" || each === "expense");
+    return plain.length > 0 && plain.every((each) => each === meaning);
+  };
+  return allCalled("income", moneyOut) && allCalled("expense", moneyIn);
+}
+
 /** Matches columns by their headers. Where several could be a field, what the first rows hold decides. */
 function matchByHeader(kind: ImportKind, header: readonly Cell[], sample: readonly SheetRow[]): Matching {
   /** 2 if most of the column's values suit the field, 1 if it has none, 0 if they do not. */
@@ -74,6 +85,7 @@ function matchByHeader(kind: ImportKind, header: readonly Cell[], sample: readon
   // "Time" often holds the date as well, and "Type" words such as "Fuel".
   if (fit("date", matching.time) === 2) move("time", "date");
   if (fit("type", matching.type) === 0) move("type", "category");
+  if (isCashBook(matching, sample)) [matching.moneyOut, matching.moneyIn] = [matching.moneyIn, matching.moneyOut];
   const sides = (["moneyOut", "moneyIn"] as const).filter((side) => matching[side] !== undefined);
   if (sides.length === 2 && sides.some((side) => fit(side, matching[side]) === 2)) delete matching.amount;
   else if (matching.amount !== undefined) for (const side of sides) delete matching[side];

@@ -76,5 +76,5 @@ async function* csvRows(text: string, separator: string): AsyncGenerator<SheetRo
 }
 
 export function csvSheet(text: string, separator: string): Sheet {
-  return { name: "", rows: () => csvRows(text, separator) };
+  return { name: "", separator, rows: () => csvRows(text, separator) };
 }

@@ -58,6 +58,8 @@ export function splitNumber(cell: Cell): WrittenNumber | null {
   if (/^\d+(\.\d\d?)?$/.test(cell)) {
     return { body: cell, negative: false, unit: "", side: null, sign: cell.includes(".") ? "." : null, rounded: false };
   }
+  // A program that prints a sum in full shows the same noise as a workbook holds.
+  if (/^-?\d+\.\d{9,}$/.test(cell)) return fromWorkbook(cell, false);
   const text = cell.normalize("NFKC").replace(/[−–]/g, "-").replace(/’/g, "'").replace(/^'/, "").toLowerCase();
   if (/^[-+]?\d([.,]\d+)?e[-+]?\d{1,2}$/.test(text)) return fromWorkbook(text.replace(",", "."), false);
 

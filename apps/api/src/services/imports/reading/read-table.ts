@@ -11,6 +11,7 @@ import { isGarbled, rowText, shorten, textOf, valueOf, type Cell, type SheetRow 
 import type { Matching } from "./columns";
 import { DateSurvey, splitDate } from "./dates";
 import type { FoundTable } from "./find-table";
+import { splitNumber } from "./numbers";
 import { remembering } from "./remembering";
 import { SummarySpotter } from "./summary-rows";
 import { isFailedWord } from "./value-words";
@@ -89,6 +90,25 @@ function shiftSpotter({ headerWidth = Infinity, sample }: FoundTable): (row: She
   return ({ cells, width = 0 }) => cells.length > headerWidth || width > usualWidth;
 }
 
+/** An amount such as 1,234.56 that has no quotes falls into two cells, which a line's width does not always show. */
+function splitAmountSpotter(
+  { sheet, headerWidth = Infinity }: FoundTable,
+  matching: Matching,
+): (row: SheetRow) => boolean {
+  const { amount, moneyOut, moneyIn, freight, note, description, payee } = matching;
+  const beforeWords = [amount, moneyOut, moneyIn, freight].flatMap((column) =>
+    sheet.separator === "," && column !== undefined && [note, description, payee].includes(column + 1) ? column : [],
+  );
+  return ({ cells, width = 0 }) =>
+    beforeWords.some((column) => {
+      const joined = `${textOf(cells[column])},${textOf(cells[column + 1])}`;
+      return (
+        /^\D*\d{1,3},\d{3}\.\d\d\)?$/.test(joined) ||
+        (width > headerWidth && /^\D*[\d.]+,\d{1,3}$/.test(joined) && splitNumber(joined))
+      );
+    });
+}
+
 /** Reads the rows under the header in one pass, keeping only what the import needs of each. */
 export async function readTable(found: FoundTable, matching: Matching, options: ImportOptions): Promise<Table> {
   const fields = Object.entries(matching).map(([field, column]) => ({
@@ -103,7 +123,7 @@ export async function readTable(found: FoundTable, matching: Matching, options: 
   const dates = new DateSurvey();
   const dateIn = remembering(splitDate);
   const rows: TableRow[] = [];
-  const isShifted = shiftSpotter(found);
+  const shiftSigns = [shiftSpotter(found), splitAmountSpotter(found, matching)];
   let garbled = found.header.some(isGarbled) ? rowText(found.header) : null;
   let characters = 0;
 
@@ -117,7 +137,7 @@ export async function readTable(found: FoundTable, matching: Matching, options: 
         decision: own ?? ruleFor(source),
         decidedAlone: own !== undefined,
         summary: null,
-        fault: source.openQuote ? "open_quote" : isShifted(source) ? "extra_cells" : null,
+        fault: source.openQuote ? "open_quote" : shiftSigns.some((shows) => shows(source)) ? "extra_cells" : null,
       };
       for (const { field, column, shared } of fields) {
         const cell = source.cells[column] ?? "";

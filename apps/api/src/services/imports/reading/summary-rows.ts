@@ -7,6 +7,7 @@ import { isBalanceLabel, startsLikeTotal } from "./value-words";
 type Row = { cells: Partial<Record<ImportField, Cell>>; summary: string | null };
 
 const AMOUNTS = ["amount", "moneyOut", "moneyIn", "freight"] as const;
+const ENTRY_NAMES = ["category", "account"] as const;
 const LABELS = ["type", "category", "payee", "description", "note"] as const;
 
 /**
@@ -52,7 +53,8 @@ export class SummarySpotter {
     const isUnits = words.every((word) => /^[([].*[)\]]$|^\D{1,4}$|^[ymdah\W]+$/i.test(word));
     const isRemark = !hasAmount && (words.length <= 2 || isUnits);
 
-    if (misspeltDate) return;
+    const isWholeEntry = hasAmount && !isTotal && ENTRY_NAMES.every((field) => valueOf(row.cells[field]));
+    if (misspeltDate || isWholeEntry) return;
     if (isTotal || isRemark || this.repeatsHeader(cells)) row.summary = text;
     else if (this.afterTotal || words.every((word) => word === inDateColumn && !/\d/.test(word))) {
       this.trailing.push({ row, text });
