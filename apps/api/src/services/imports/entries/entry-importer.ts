@@ -3,7 +3,8 @@ import { demandOpen } from "../../core/closed-months";
 import { todayOf, type WriteContext } from "../../core/context";
 import { newRecord } from "../../core/records";
 import { deleteEntry } from "../../ledger/entry-writes";
-import { latestReadingsFirst, refreshVehicle } from "../../vehicles/readings";
+import { transferService } from "../../ledger/transfers.service";
+import { refreshVehicle } from "../../vehicles/readings";
 import type { Importer, Job } from "../job";
 import { idOf } from "../name-book";
 import { inSlices } from "../paced";
@@ -56,14 +57,6 @@ function rowsOf(ctx: WriteContext, job: Job, drafts: EntryDraft[]): Rows {
   return rows;
 }
 
-/** A vehicle that was added with no odometer starts from the file's last reading, which its 0 would otherwise hide. */
-async function takeReadings(ctx: WriteContext, vehicleId: string): Promise<void> {
-  const { readings } = ctx.repos;
-  const [last] = await readings.find({ vehicleId, source: "fuel" }, { sort: latestReadingsFirst, limit: 1 });
-  if (last) await readings.update({ id: vehicleId, odometerKm: 0 }, { odometerKm: last.odometerKm, day: last.day });
-  await refreshVehicle(ctx, vehicleId);
-}
-
 export const entryImporter: Importer<EntryCells, EntryDraft> = {
   optionalLists: ["vehicle", "driver", "order"],
   read: readEntry,
@@ -102,7 +95,7 @@ export const entryImporter: Importer<EntryCells, EntryDraft> = {
       await ctx.repos.readings.insert(readings);
       for (const { vehicleId } of readings) vehicleIds.add(vehicleId);
     });
-    for (const vehicleId of vehicleIds) await takeReadings(ctx, vehicleId);
+    for (const vehicleId of vehicleIds) await refreshVehicle(ctx, vehicleId);
   },
 
   async undo(ctx, batches) {
@@ -120,6 +113,7 @@ export const entryImporter: Importer<EntryCells, EntryDraft> = {
         if (entry.version > 1 || entry.photoIds.length > 0) await deleteEntry(ctx, entry);
         else if (entry.vehicleId && entry.odometerKm !== null) vehicleIds.add(entry.vehicleId);
       }
+      for (const transfer of transfers) if (transfer.version > 1) await transferService.remove(ctx, transfer);
       await Promise.all([repos.readings.remove({ id }), repos.entries.remove({ id }), repos.transfers.remove({ id })]);
     }
     for (const vehicleId of vehicleIds) await refreshVehicle(ctx, vehicleId);

@@ -3,6 +3,7 @@ import type { OrderRow } from "../../../repositories/rows";
 import { Refusal } from "../../../utils/refusal";
 import { demandOpen } from "../../core/closed-months";
 import type { FleetContext, WriteContext } from "../../core/context";
+import { recordChange } from "../../core/history";
 import { anyOf, newRecord } from "../../core/records";
 import { nextOrderNos, orderWording } from "../../orders/order-rows";
 import { textKey } from "../duplicates";
@@ -136,6 +137,8 @@ export const orderImporter: Importer<OrderCells, OrderDraft> = {
       );
       if (linked || found.some((order) => order.settlementId ?? order.photoIds.length > 0))
         throw new Refusal("import_in_use");
+      // An order that someone has edited has a history of its own, which must say where it went.
+      for (const before of found) if (before.version > 1) await recordChange(ctx, "order", { before, after: null });
       await orders.remove({ id: { in: ids } });
     }
   },
