@@ -64,6 +64,33 @@ test("the ledger's export imports into an empty fleet with no options, and gives
   }
 });
 
+test("records that share a name stay apart in the ledger's export", async () => {
+  const fleet = await newFleet(server);
+  const occurredAt = noonOf(march.from);
+  const [first, second] = [await fleet.account("Float"), await fleet.account("float")];
+  const ownFuel = await fleet.admin.categories.create({ name: "Fuel", type: "expense" });
+  await fleet.admin.transfers.create({ fromAccountId: first.id, toAccountId: second.id, amountCents: 900, occurredAt });
+  await fleet.spend(100, { vehicleId: fleet.truck.id, occurredAt });
+  await fleet.admin.vehicles.remove({ id: fleet.truck.id });
+  await fleet.spend(20, { vehicleId: (await fleet.vehicle("TX482201")).id, categoryId: ownFuel.id, occurredAt });
+
+  const admin = await signUp(server.url);
+  await admin.fleets.create({ name: "Empty", timeZone: "UTC" });
+  await importer({ admin }).book(await fleet.admin.exports.ledger({ format: "csv" }));
+  const balances = (await admin.accounts.list()).items.map(({ name, balanceCents }) => [name, balanceCents]);
+  expect(Object.fromEntries(balances)).toEqual({ Cash: -120, Float: -900, "float (2)": 900 });
+  expect((await admin.reports.vehicleCosts(march)).rows).toMatchObject([
+    { plate: "TX482201", fuelCents: 0, otherCents: 20 },
+    { plate: "TX 48-2201 (2)", fuelCents: 100, otherCents: 0 },
+  ]);
+});
+
+test("the receivables' export shows what a customer has overpaid", async () => {
+  const { admin, order, receive } = await newFleet(server);
+  await receive(150000, { orderId: (await order(100000)).id });
+  expect(records(await admin.exports.receivables({ format: "csv" }))[0]).toMatchObject({ Overpaid: "500.00" });
+});
+
 test("text never becomes a formula, while amounts and dates are real", async () => {
   const { admin } = await fleetWithBooks();
   const rows = records(await admin.exports.ledger({ format: "csv" }));

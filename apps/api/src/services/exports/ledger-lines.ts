@@ -1,3 +1,4 @@
+import { nameKey, plateKey } from "@waytally/shared";
 import type { CategoryRow, StoredEntry, StoredTransfer } from "../../repositories/rows";
 import type { FleetRepos } from "../../repositories/store";
 import { oldestFirst } from "../core/paging";
@@ -36,19 +37,38 @@ export async function* ledgerLines(repos: FleetRepos, where: LedgerWhere): Async
 
 export type LineNames = { categories: Map<string, CategoryRow>; nameOf: (id: string | null) => string | undefined };
 
+type Named = { id: string; name: string; retired: boolean };
+
+/** Numbers the names that repeat, so that neither a reader nor an import takes two records for one. */
+export function distinctNames(records: readonly Named[], keyOf = nameKey): [id: string, name: string][] {
+  const taken = new Set<string>();
+  return records
+    .toSorted((a, b) => Number(a.retired) - Number(b.retired))
+    .map(({ id, name }) => {
+      let distinct = name;
+      for (let copy = 2; taken.has(keyOf(distinct)); copy++) distinct = `${name} (${copy})`;
+      taken.add(keyOf(distinct));
+      return [id, distinct];
+    });
+}
+
 /** The categories, and the name of each account, vehicle, member and customer. */
 export async function lineNames(repos: FleetRepos): Promise<LineNames> {
   const [categories, accounts, vehicles, members, customers] = await Promise.all([
     repos.categories.find({}, { sort: oldestFirst }),
-    repos.accounts.find({}),
-    repos.vehicles.find({}),
-    repos.members.find({}),
+    repos.accounts.find({}, { sort: oldestFirst }),
+    repos.vehicles.find({}, { sort: oldestFirst }),
+    repos.members.find({}, { sort: oldestFirst }),
     repos.customers.find({}),
   ]);
   const names = new Map<string | null, string>([
-    ...[...accounts, ...customers].map(({ id, name }) => [id, name] as const),
-    ...vehicles.map(({ id, plate }) => [id, plate] as const),
-    ...members.map(({ id, displayName }) => [id, displayName] as const),
+    ...customers.map(({ id, name }) => [id, name] as const),
+    ...distinctNames(accounts.map(({ id, name, hidden }) => ({ id, name, retired: hidden }))),
+    ...distinctNames(
+      vehicles.map(({ id, plate, archived }) => ({ id, name: plate, retired: archived })),
+      plateKey,
+    ),
+    ...distinctNames(members.map(({ id, displayName, active }) => ({ id, name: displayName, retired: !active }))),
   ]);
   return { categories: new Map(categories.map((category) => [category.id, category])), nameOf: (id) => names.get(id) };
 }

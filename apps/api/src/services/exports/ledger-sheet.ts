@@ -2,6 +2,7 @@ import {
   categoryName,
   centsToDecimal,
   defaultNames,
+  entryTypes,
   fromKm,
   mlInVolumeUnit,
   signedCents,
@@ -12,7 +13,7 @@ import type { CategoryRow, StoredEntry } from "../../repositories/rows";
 import type { FleetContext } from "../core/context";
 import { ledgerWhere } from "../ledger/line-filters";
 import { sheetOf, type Column } from "./columns";
-import { isEntry, ledgerLines, lineNames, type Line } from "./ledger-lines";
+import { distinctNames, isEntry, ledgerLines, lineNames, type Line } from "./ledger-lines";
 import { wordIn } from "./words";
 import type { OutgoingSheet } from "./writing/sheet";
 import { ZoneClock } from "./zone-clock";
@@ -42,11 +43,19 @@ export async function ledgerSheet(
     return ofEntry(({ categoryId }) => values.get(categoryId));
   };
 
+  const categoryNames = new Map(
+    entryTypes.flatMap((type) => {
+      const ofType = [...categories.values()].filter((category) => category.type === type);
+      return distinctNames(
+        ofType.map((each) => ({ id: each.id, name: categoryName(each, language), retired: each.hidden })),
+      );
+    }),
+  );
   const columns: Column<Line>[] = [
     ["date", "day", ({ day }) => day],
     ["type", "text", (line) => wordIn(language, isEntry(line) ? line.type : "transfer")],
     ["amount", "money", (line) => (isEntry(line) ? signedCents(line) : line.amountCents)],
-    ["category", "text", ofCategory(categoryName)],
+    ["category", "text", ofCategory(({ id }) => categoryNames.get(id) ?? null)],
     ["account", "text", (line) => nameOf(isEntry(line) ? line.accountId : line.fromAccountId)],
     ["vehicle", "text", ofEntry(({ vehicleId }) => nameOf(vehicleId))],
     ["note", "text", ({ note }) => note],

@@ -71,6 +71,7 @@ export function receivablesSheet({ rows, totals }: Report<"receivables">, langua
     ["over90", "money", (row) => row.over90Cents],
     ["unreceived", "money", (row) => row.unreceivedCents],
     ["credit", "money", (row) => row.creditCents],
+    ["overpaid", "money", (row) => row.overpaidCents],
   ];
   return sheetOf("receivables", language, columns, [rows, [{ ...totals, customer: wordIn(language, "total") }]]);
 }

@@ -55,6 +55,7 @@ const words = {
   upTo90: ["61 to 90 days", "61至90天", "61 a 90 días"],
   over90: ["Over 90 days", "90天以上", "Más de 90 días"],
   credit: ["Credit", "预收款", "Saldo a favor"],
+  overpaid: ["Overpaid", "多收", "Cobrado de más"],
   total: ["Total", "合计", "Total"],
 
   yes: ["Yes", "是", "Sí"],
