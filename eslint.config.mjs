@@ -51,6 +51,8 @@ export default defineConfig(
       "@typescript-eslint/no-non-null-assertion": "error",
     },
   },
+  // The benchmark's packages are installed only when it is run or type-checked.
+  { files: ["bench/**"], rules: { "import/no-unresolved": "off" } },
   forbid(["packages/*/src/**", "apps/api/src/**"], noDatabase),
   forbid(["apps/api/src/services/**"], noDatabase, noHttp),
   forbid(["apps/api/src/{db,repositories}/**"], noServices),
