@@ -6,7 +6,7 @@ import { ExportButton } from "@/features/files";
 import { useTranslation } from "@/i18n";
 import { useNavigation } from "@/navigation";
 import { useCan } from "@/store/session-store";
-import { space, useWide } from "@/theme";
+import { space, useCramped, useWide } from "@/theme";
 import { StatusFilter } from "./order-filters";
 
 type Props = {
@@ -24,6 +24,7 @@ export function ListFrame({ filter, onChange, behindTotal, blank, children }: Pr
   const navigation = useNavigation();
   const can = useCan();
   const wide = useWide();
+  const cramped = useCramped();
 
   const add = !behindTotal &&
     can("orders.write") && { label: t("orders.new"), onPress: () => navigation.navigate("OrderEdit") };
@@ -37,7 +38,7 @@ export function ListFrame({ filter, onChange, behindTotal, blank, children }: Pr
   const phoneActions = (
     <>
       {!blank && dates}
-      {!blank && exportButton}
+      {!blank && !(cramped && customers) && exportButton}
       {customers && <IconButton icon="business-outline" style={styles.last} {...customers} />}
     </>
   );
