@@ -29,8 +29,8 @@ type Props<Item> = {
   empty: ReactNode;
   /** No gap between the rows, for `CardSlice`s. */
   joined?: boolean;
-  /** Lets Tab reach the list itself, where its rows are not tab stops. */
-  tabStop?: boolean;
+  /** The rows are a table's body, which takes the keyboard's focus as one. */
+  tableBody?: boolean;
 };
 
 /** The body of a `<Screen scroll={false}>`: a list of any length that fetches its next page as the end comes near. */
@@ -43,7 +43,7 @@ export function PagedList<Item>({
   header,
   empty,
   joined,
-  tabStop,
+  tableBody,
 }: Props<Item>): ReactNode {
   const { t } = useTranslation();
   const errorText = useErrorText();
@@ -60,7 +60,7 @@ export function PagedList<Item>({
 
   return (
     <FlashList
-      tabIndex={tabStop ? 0 : undefined}
+      {...(tableBody && { role: "rowgroup", tabIndex: 0 })}
       data={items}
       keyExtractor={keyOf}
       getItemType={kindOf}

@@ -63,7 +63,7 @@ export function LedgerTable({ ledger, selection, header, empty }: LinesProps): R
         )}
         <PagedList
           {...sliceList}
-          tabStop={filled}
+          tableBody={filled}
           query={query}
           items={slices}
           empty={empty}
