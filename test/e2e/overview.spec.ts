@@ -70,6 +70,8 @@ test("what needs attention is listed, and an instalment is booked with one tap",
   await expect(button(page, /^Who owes what.*1,900\.00/)).toBeVisible();
   await expect(button(page, /^Leave request Driver A/)).toBeVisible();
   await expect(button(page, /^Renew the permit/)).toBeVisible();
+  await button(page, "4 things need attention").click();
+  await expect(button(page, "Book: Truck loan")).toBeInViewport();
   await button(page, "Book: Truck loan").click();
   await expect(button(page, "Vehicle loan 100% 2,500.00")).toBeVisible();
   await expect(button(page, "Book: Truck loan")).toHaveCount(0);

@@ -1,6 +1,6 @@
 import { ageBandDays, routes } from "@waytally/shared";
 import { useState, type ReactElement, type ReactNode } from "react";
-import { Amount, Badge, Card, ListRow, ShowAll } from "@/components/ui";
+import { Amount, Badge, Banner, Card, ListRow, ShowAll } from "@/components/ui";
 import { DueRecurringRow, useDueRecurring } from "@/features/recurring";
 import { AgendaRow, useAgenda } from "@/features/reminders";
 import { useFormat } from "@/hooks";
@@ -50,17 +50,32 @@ function useLeaveRows(): ReactElement[] {
   ));
 }
 
-/** What waits for the office today, whichever month is shown. Folded, it has the most pressing of each kind. */
-export function AttentionCard(): ReactNode {
-  const { t } = useTranslation();
-  const ofEachKind = useSplit() ? 2 : 1;
-  const [all, setAll] = useState(false);
-  const kinds = [
+function useRowsByKind(): ReactElement[][] {
+  return [
     useOverdueRows(),
     useDueRecurring().map((expense) => <DueRecurringRow key={expense.id} expense={expense} />),
     useAgenda().due.map((item) => <AgendaRow key={item.id} item={item} />),
     useLeaveRows(),
   ];
+}
+
+/** One line for the top of a phone's screen, where the card lies out of sight below the charts. */
+export function AttentionHint({ onPress }: { onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const count = useRowsByKind().flat().length;
+  return (
+    count > 0 && (
+      <Banner icon="notifications-outline" text={t("overview.attention.count", { count })} onPress={onPress} />
+    )
+  );
+}
+
+/** What waits for the office today, whichever month is shown. Folded, it has the most pressing of each kind. */
+export function AttentionCard(): ReactNode {
+  const { t } = useTranslation();
+  const ofEachKind = useSplit() ? 2 : 1;
+  const [all, setAll] = useState(false);
+  const kinds = useRowsByKind();
   const every = kinds.flat();
   const first = kinds.flatMap((rows) => rows.slice(0, ofEachKind));
   // The button takes the room of one more row.

@@ -1,5 +1,5 @@
 import { monthOf, monthRange, routes } from "@waytally/shared";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { TrendLine } from "@/components/charts";
 import { Columns, MonthPicker, Screen } from "@/components/ui";
 import { FlowHero, ReportState } from "@/features/reports";
@@ -10,7 +10,7 @@ import { useApiQuery, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useParams } from "@/navigation";
 import { useSplit } from "@/theme";
-import { AttentionCard } from "./attention-card";
+import { AttentionCard, AttentionHint } from "./attention-card";
 import { ExpensesCard } from "./expenses-card";
 import { OrderTotalCard } from "./order-total-card";
 import { ReportButtons } from "./report-buttons";
@@ -22,6 +22,7 @@ export function FleetOverview(): ReactNode {
   const split = useSplit();
   const { refetch } = useLookups();
   const [{ month = monthOf(format.today) }, setParams] = useParams("Overview");
+  const [attentionFirst, setAttentionFirst] = useState(false);
   const range = monthRange(month);
   const report = useApiQuery(routes.reports.overview, { month });
   const quiet = report.data?.orderCount === 0 && report.data.trend.every(({ balanceCents }) => balanceCents === 0);
@@ -36,6 +37,7 @@ export function FleetOverview(): ReactNode {
     >
       <SyncBanner />
       {anyOrder.data?.items.length === 0 && <FirstSteps />}
+      {!split && (attentionFirst ? <AttentionCard /> : <AttentionHint onPress={() => setAttentionFirst(true)} />)}
       <Columns weights={[3, 2]}>
         <ReportState query={report}>
           {(overview) => (
@@ -58,7 +60,7 @@ export function FleetOverview(): ReactNode {
         </ReportState>
         <>
           {!split && <ReportButtons range={range} />}
-          <AttentionCard />
+          {(split || !attentionFirst) && <AttentionCard />}
           <StandingCard />
           {split && <ReportButtons range={range} />}
         </>
