@@ -28,8 +28,7 @@ export function FilterTotal({ filter, setFilter }: FilterProps): ReactNode {
   const account = isFiltered(others) ? undefined : accountById.get(accountId ?? "");
   if (account) {
     const opening = { label: t("common.openingBalance"), cents: account.openingBalanceCents };
-    const flows = data?.incomeCents ? [figure("income"), figure("expense")] : [figure("expense")];
-    return <HeroCard label={t("accounts.balance")} cents={account.balanceCents} foot={[opening, ...flows]} />;
+    return <HeroCard label={t("accounts.balance")} cents={account.balanceCents} side={[opening]} />;
   }
 
   const only = filter.type ?? category?.type ?? (filter.costColumn || !office ? "expense" : undefined);

@@ -54,6 +54,8 @@ export function AdjustmentEditor({ order, adjustment }: Props): ReactNode {
     form.setValue("reason", "write_off", { shouldDirty: true });
     form.setValue("amountCents", owedWithout, { shouldDirty: true, shouldValidate: true });
   };
+  const closed = adjustment !== undefined && closedMonths.has(monthOf(adjustment.day));
+  const bound = { form, disabled: closed };
 
   return (
     <FormScreen
@@ -62,15 +64,14 @@ export function AdjustmentEditor({ order, adjustment }: Props): ReactNode {
       subtitle={dotted(order.orderNo, order.customer)}
       saveLabel={t("orders.adjustment.save")}
       remove={
+        !closed &&
         adjustment && {
           title: t("orders.adjustment.deleteTitle"),
           run: () => remove.mutateAsync({ id: adjustment.id }),
         }
       }
     >
-      {adjustment && closedMonths.has(monthOf(adjustment.day)) && (
-        <Banner icon="lock-closed-outline" text={t("common.errors.month_closed")} />
-      )}
+      {closed && <Banner icon="lock-closed-outline" text={t("common.errors.month_closed")} />}
       <HeroCard
         label={t(owedAfter < 0 ? "orders.adjustment.overpaidAfter" : "orders.adjustment.unreceivedAfter")}
         cents={Math.abs(owedAfter)}
@@ -85,7 +86,7 @@ export function AdjustmentEditor({ order, adjustment }: Props): ReactNode {
           { label: t("common.received"), cents: order.figures?.receivedCents },
         ]}
       />
-      {owedWithout > 0 && !order.cancelled && (
+      {owedWithout > 0 && !order.cancelled && !closed && (
         <Button
           variant="neutral"
           label={t("orders.adjustment.writeOffRest", { amount: format.amount(owedWithout) })}
@@ -93,7 +94,7 @@ export function AdjustmentEditor({ order, adjustment }: Props): ReactNode {
         />
       )}
       <ChipsField
-        form={form}
+        {...bound}
         name="reason"
         label={t("orders.adjustment.reason")}
         hint={t(sign < 0 ? "orders.adjustment.lowers" : "orders.adjustment.raises")}
@@ -104,10 +105,10 @@ export function AdjustmentEditor({ order, adjustment }: Props): ReactNode {
         }))}
       />
       <Pair min={160}>
-        <AmountField form={form} name="amountCents" label={t("common.amount")} />
-        <DayField form={form} name="day" label={t("common.date")} />
+        <AmountField {...bound} name="amountCents" label={t("common.amount")} />
+        <DayField {...bound} name="day" label={t("common.date")} />
       </Pair>
-      <NoteField form={form} name="note" />
+      <NoteField {...bound} name="note" />
       {adjustment && <RecordHistory recordId={adjustment.id} />}
     </FormScreen>
   );
