@@ -1,7 +1,6 @@
 import type { TableFormat } from "@waytally/shared";
-import { useRef, type ReactNode } from "react";
-import { Platform } from "react-native";
-import { IconButton, ListRow, PillButton, Sheet, type IconName } from "@/components/ui";
+import type { ReactNode } from "react";
+import { IconButton, ListRow, PillButton, Sheet, useAfterDismiss, type IconName } from "@/components/ui";
 import { useDisclosure } from "@/hooks";
 import { useTranslation } from "@/i18n";
 
@@ -24,17 +23,10 @@ const formats = [
 export function FormatButton({ label, title, icon, iconOnly, busy, onPick }: Props): ReactNode {
   const { t } = useTranslation();
   const sheet = useDisclosure();
-  const picked = useRef<TableFormat>(undefined);
-
-  const handOver = () => {
-    if (picked.current) onPick(picked.current);
-    picked.current = undefined;
-  };
+  const { run, onDismiss } = useAfterDismiss();
   const pick = (format: TableFormat) => {
-    picked.current = format;
     sheet.close();
-    // iOS cannot open its share sheet while this one is still leaving.
-    if (Platform.OS !== "ios") handOver();
+    run(() => onPick(format));
   };
 
   return (
@@ -44,7 +36,7 @@ export function FormatButton({ label, title, icon, iconOnly, busy, onPick }: Pro
       ) : (
         <PillButton label={label} aria-label={title} icon={icon} loading={busy} onPress={sheet.open} />
       )}
-      <Sheet flush visible={sheet.visible} title={title} onClose={sheet.close} onDismiss={handOver}>
+      <Sheet flush visible={sheet.visible} title={title} onClose={sheet.close} onDismiss={onDismiss}>
         {formats.map(({ format, icon: glyph }) => (
           <ListRow
             key={format}
