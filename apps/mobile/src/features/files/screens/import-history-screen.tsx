@@ -1,7 +1,7 @@
 import { routes, type Import } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { Badge, CardSlice, confirm, EmptyState, ListRow, PagedList, PillButton, Screen, toast } from "@/components/ui";
-import { useErrorText, useFormat } from "@/hooks";
+import { useFormat } from "@/hooks";
 import { useApiPages, useApiUpload, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
@@ -16,7 +16,6 @@ export function ImportHistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const counted = useCounted();
-  const errorText = useErrorText();
   const navigation = useNavigation();
   const { memberById } = useLookups();
   const imports = useApiPages(routes.imports.list, {});
@@ -26,9 +25,9 @@ export function ImportHistoryScreen(): ReactNode {
     const message = t("files.history.undoMessage", { name: fileName, what: counted(totals.count, kind) });
     const confirmLabel = t("files.history.undoConfirm");
     if (!(await confirm({ title: t("files.history.undoTitle"), message, confirmLabel, danger: true }))) return;
-    await undoing.mutateAsync({ input: { id }, timeoutMs: UNDO_TIMEOUT_MS }).then(
-      () => toast.success(t("files.history.undoDone")),
-      (error) => toast.error(errorText(error)),
+    await toast.outcome(
+      undoing.mutateAsync({ input: { id }, timeoutMs: UNDO_TIMEOUT_MS }),
+      t("files.history.undoDone"),
     );
   };
 
