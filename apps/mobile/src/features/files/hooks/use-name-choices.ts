@@ -1,6 +1,11 @@
 import { importedTypes, orderStatuses, routes, type EntryType, type ImportKind, type NameList } from "@waytally/shared";
-import { accountGlyphs, categoryGlyphs, type PickerChoices } from "@/components/ui";
-import { useCategoryName } from "@/hooks";
+import {
+  useAccountOptions,
+  useCategoryOption,
+  useMemberOptions,
+  useVehicleOptions,
+  type PickerChoices,
+} from "@/components/ui";
 import { useApiList, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useNavigation } from "@/navigation";
@@ -9,27 +14,22 @@ import { useNavigation } from "@/navigation";
 export function useNameChoices(kind: ImportKind): Record<NameList, PickerChoices<string>> {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const categoryName = useCategoryName();
-  const { accounts, categories, vehicles, members } = useLookups();
+  const categoryOption = useCategoryOption();
+  const { categories } = useLookups();
+  const accounts = useAccountOptions();
+  const plates = useVehicleOptions();
+  const people = useMemberOptions();
   const customers = useApiList(routes.customers.list, {}, { enabled: kind === "orders" }).data ?? [];
 
   const none = kind === "entries" ? [{ value: "none", label: t("common.none") }] : [];
   const account = {
-    options: accounts
-      .filter(({ hidden }) => !hidden)
-      .map((each) => ({ value: each.id, label: each.name, icon: accountGlyphs[each.kind] })),
+    options: accounts,
     add: { label: t("files.details.newAccount"), onPress: () => navigation.navigate("AccountEdit", {}) },
   };
   const category = (type: EntryType) => ({
-    options: categories
-      .filter((each) => each.type === type && !each.hidden)
-      .map((each) => ({ value: each.id, label: categoryName(each), icon: categoryGlyphs[each.icon] })),
+    options: categories.filter((each) => each.type === type && !each.hidden).map(categoryOption),
     add: { label: t("files.details.newCategory"), onPress: () => navigation.navigate("CategoryEdit", { type }) },
   });
-  const plates = vehicles.filter(({ archived }) => !archived).map(({ id, plate }) => ({ value: id, label: plate }));
-  const people = members
-    .filter(({ active }) => active)
-    .map(({ id, displayName }) => ({ value: id, label: displayName }));
   const types = importedTypes.map((value) => ({
     value,
     label: t(value === "neither" ? "files.details.neither" : `common.${value}`),
