@@ -1,6 +1,6 @@
 import { importKinds, MAX_IMPORT_BYTES, routes } from "@waytally/shared";
 import { useState, type ReactNode } from "react";
-import { Banner, Button, Card, ListRow, RadioRow, Screen, Stack, Text } from "@/components/ui";
+import { Banner, Button, Card, ListRow, RadioGroup, Screen, Text } from "@/components/ui";
 import { codeText, useLanguage, useTranslation } from "@/i18n";
 import { useNavigation, useParams } from "@/navigation";
 import { usePlatform } from "@/platform";
@@ -29,17 +29,16 @@ export function ChooseFile({ onChosen }: Props): ReactNode {
   return (
     <Screen title={t("files.title")} width="form">
       <Card flush title={t("files.start.what")}>
-        <Stack gap="none" role="radiogroup" aria-label={t("files.start.what")}>
-          {importKinds.map((each) => (
-            <RadioRow
-              key={each}
-              label={t(`files.kind.${each}`)}
-              hint={t(`files.start.${each}`)}
-              value={each === kind}
-              onSelect={() => setParams({ kind: each })}
-            />
-          ))}
-        </Stack>
+        <RadioGroup
+          label={t("files.start.what")}
+          options={importKinds.map((value) => ({
+            value,
+            label: t(`files.kind.${value}`),
+            detail: t(`files.start.${value}`),
+          }))}
+          value={kind}
+          onChange={(picked) => setParams({ kind: picked })}
+        />
       </Card>
       {failure && <Banner tone="negative" text={codeText(t, failure)} />}
       <Button icon="folder-open-outline" label={t("files.start.choose")} onPress={choose} />

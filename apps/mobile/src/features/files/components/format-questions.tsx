@@ -1,6 +1,6 @@
 import { dateOrders, entryTypes, signMeanings } from "@waytally/shared";
 import { useState, type ReactNode } from "react";
-import { Card, RadioRow, Stack } from "@/components/ui";
+import { Card, RadioGroup } from "@/components/ui";
 import { useTranslation } from "@/i18n";
 import type { Preview } from "../hooks/use-preview";
 import { exampleFor, formatQuestions } from "../steps";
@@ -21,16 +21,15 @@ function Question({ about, preview: { result, options, change } }: Props & { abo
   const title = t(`files.ask.${about}`, { example: firstAsked ?? asked ?? plainExamples[about] });
   return (
     <Card flush title={title}>
-      <Stack gap="none" role="radiogroup" aria-label={title}>
-        {answers[about].map((answer) => (
-          <RadioRow
-            key={answer}
-            label={t(`files.ask.${answer === "." ? "point" : answer === "," ? "comma" : answer}`)}
-            value={options[about] === answer}
-            onSelect={() => change({ [about]: answer })}
-          />
-        ))}
-      </Stack>
+      <RadioGroup
+        label={title}
+        options={answers[about].map((value) => ({
+          value,
+          label: t(`files.ask.${value === "." ? "point" : value === "," ? "comma" : value}`),
+        }))}
+        value={options[about]}
+        onChange={(answer) => change({ [about]: answer })}
+      />
     </Card>
   );
 }

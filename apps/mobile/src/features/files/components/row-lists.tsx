@@ -1,6 +1,6 @@
 import { PREVIEW_ROWS, type ImportResult } from "@waytally/shared";
 import { useEffect, useState, type ReactNode } from "react";
-import { Card, ChoiceChips, IconButton, ListRow, Row, Stack, Text } from "@/components/ui";
+import { Card, ChoiceChips, ListRow, PAGE_ROWS, Row, Stack, TablePager, Text } from "@/components/ui";
 import { useDisclosure, useFormat } from "@/hooks";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
@@ -10,7 +10,6 @@ import { ReadRows } from "./read-rows";
 import { RowDecisionSheet, type ChosenLine } from "./row-decision-sheet";
 import { AddRuleButton } from "./value-rules";
 
-const PAGE_ROWS = 50;
 const lists = ["problems", "rows", "lookAlikeRows", "duplicateRows", "leftOutRows"] as const;
 type List = (typeof lists)[number];
 
@@ -44,7 +43,6 @@ export function RowLists({ preview }: Props): ReactNode {
 
   const page = <Item,>(items: Item[]) =>
     offset === shownOffset ? items.slice(start - offset, start - offset + PAGE_ROWS) : [];
-  const end = Math.min(start + PAGE_ROWS, lengths[list]);
   const open = (line: ChosenLine) => {
     setChosen(line);
     sheet.open();
@@ -102,29 +100,7 @@ export function RowLists({ preview }: Props): ReactNode {
           onPress={(row) => open({ line: row.line, row, forcible: isForcible(row) })}
         />
       )}
-      {lengths[list] > PAGE_ROWS && (
-        <Row justify="center">
-          <IconButton
-            icon="chevron-back"
-            label={t("files.review.earlier")}
-            disabled={start === 0}
-            onPress={() => setWanted({ list, start: start - PAGE_ROWS })}
-          />
-          <Text tabular color="muted">
-            {t("files.review.page", {
-              from: format.number(start + 1),
-              to: format.number(end),
-              total: format.number(lengths[list]),
-            })}
-          </Text>
-          <IconButton
-            icon="chevron-forward"
-            label={t("files.review.later")}
-            disabled={end === lengths[list]}
-            onPress={() => setWanted({ list, start: end })}
-          />
-        </Row>
-      )}
+      <TablePager start={start} count={lengths[list]} onTurn={(next) => setWanted({ list, start: next })} />
       <RowDecisionSheet {...chosen} preview={preview} visible={sheet.visible} onClose={sheet.close} />
     </>
   );
