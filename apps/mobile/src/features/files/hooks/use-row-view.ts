@@ -43,7 +43,7 @@ export function useRowView(): (row: ImportRow) => RowView {
     const note = dotted(
       resembles && t("files.review.resembles", { name: memberById.get(resembles.createdBy)?.displayName ?? "" }),
       row.note,
-      volume ? t(`files.volume.${format.distanceUnit}`, { volume }) : null,
+      volume ? `${volume} ${t(`common.volumeUnit.${format.distanceUnit}`)}` : null,
       odometerKm ? format.distance(odometerKm) : null,
     );
     if (type === "transfer") {

@@ -30,10 +30,7 @@ export function ExportScreen(): ReactNode {
   );
 
   return (
-    <Screen
-      title={t("common.export")}
-      actions={<RangePicker value={range} onChange={setRange} onClear={() => setRange({})} />}
-    >
+    <Screen title={t("common.export")} actions={<RangePicker value={range} onChange={setRange} onClear={setRange} />}>
       <Card flush title={t("files.export.spreadsheets")}>
         {row("ledger", "receipt-outline", <ExportButton kind="ledger" filter={range} />)}
         {row("orders", "document-text-outline", <ExportButton kind="orders" filter={range} />)}
