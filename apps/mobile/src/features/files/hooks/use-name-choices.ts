@@ -24,11 +24,11 @@ export function useNameChoices(kind: ImportKind): Record<NameList, PickerChoices
   const none = kind === "entries" ? [{ value: "none", label: t("common.none") }] : [];
   const account = {
     options: accounts,
-    add: { label: t("files.details.newAccount"), onPress: () => navigation.navigate("AccountEdit", {}) },
+    add: { label: t("accounts.new"), onPress: () => navigation.navigate("AccountEdit", {}) },
   };
   const category = (type: EntryType) => ({
     options: categories.filter((each) => each.type === type && !each.hidden).map(categoryOption),
-    add: { label: t("files.details.newCategory"), onPress: () => navigation.navigate("CategoryEdit", { type }) },
+    add: { label: t("categories.new"), onPress: () => navigation.navigate("CategoryEdit", { type }) },
   });
   const types = importedTypes.map((value) => ({
     value,
