@@ -11,5 +11,3 @@ export function getPlatform(): Platform {
   if (!current) throw new Error("The platform is used outside DataProvider.");
   return current;
 }
-
-export const usePlatform = getPlatform;

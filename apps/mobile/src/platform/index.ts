@@ -1,3 +1,3 @@
-export { getPlatform, installPlatform, usePlatform } from "./current";
+export { getPlatform } from "./current";
 export { devicePlatform } from "./device";
 export type * from "./types";

@@ -3,7 +3,7 @@ import { Banner } from "@/components/ui";
 import { useErrorText } from "@/hooks";
 import { useTranslation } from "@/i18n";
 import { useNavigation } from "@/navigation";
-import { usePlatform } from "@/platform";
+import { getPlatform } from "@/platform";
 import { useAuthOptions } from "../hooks/use-auth-options";
 import { AuthFrame, type FrameProps } from "./auth-frame";
 import { Prompt } from "./prompt";
@@ -13,7 +13,7 @@ export function SignedOutFrame({ invite, children, ...frame }: FrameProps & { in
   const { t } = useTranslation();
   const errorText = useErrorText();
   const navigation = useNavigation();
-  const { server } = usePlatform();
+  const { server } = getPlatform();
   const { query } = useAuthOptions();
   const address = server.get();
 

@@ -1,7 +1,7 @@
 import { routes, type OutputOf } from "@waytally/shared";
 import type { QueryLike } from "@/components/ui";
 import { useApiQuery } from "@/hooks/api";
-import { usePlatform } from "@/platform";
+import { getPlatform } from "@/platform";
 import { useSession } from "@/store/session-store";
 
 type Offered = OutputOf<typeof routes.auth.options>;
@@ -13,7 +13,7 @@ type AuthOptions = Offered & {
 
 /** The ways in that this server offers. Until it has answered, a password is the only one. */
 export function useAuthOptions(): AuthOptions {
-  const query = useApiQuery(routes.auth.options, usePlatform().server.get() ? {} : null);
+  const query = useApiQuery(routes.auth.options, getPlatform().server.get() ? {} : null);
   const { emailCodes = false, smsCodes = false, inviteOnly = false } = query.data ?? {};
   const reaches = (identifier: string) => (identifier.includes("@") ? emailCodes : smsCodes);
   return { query, emailCodes, smsCodes, inviteOnly, sendsCodes: emailCodes || smsCodes, reaches };

@@ -6,7 +6,7 @@ import { TextField, useApiForm } from "@/components/form";
 import { Banner, Button, Stack } from "@/components/ui";
 import { useTranslation } from "@/i18n";
 import { useGoBack, useNavigation, useParams } from "@/navigation";
-import { usePlatform } from "@/platform";
+import { getPlatform } from "@/platform";
 import { changeServerAddress } from "@/services/api";
 import { wipeCache } from "@/services/cache";
 import { AuthFrame } from "../components/auth-frame";
@@ -18,7 +18,7 @@ export function ServerAddressScreen(): ReactNode {
   const navigation = useNavigation();
   const goBack = useGoBack();
   const [{ invite }] = useParams("ServerAddress");
-  const { server } = usePlatform();
+  const { server } = getPlatform();
 
   const form = useApiForm({
     check,

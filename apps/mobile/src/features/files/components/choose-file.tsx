@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 import { Banner, Button, Card, ListRow, RadioGroup, Screen, Text } from "@/components/ui";
 import { codeText, useLanguage, useTranslation } from "@/i18n";
 import { useNavigation, useParams } from "@/navigation";
-import { usePlatform } from "@/platform";
+import { getPlatform } from "@/platform";
 import { useFileDownload } from "../hooks/use-file-download";
 import type { Source } from "../hooks/use-preview";
 import { FormatButton } from "./format-button";
@@ -14,7 +14,7 @@ export function ChooseFile({ onChosen }: Props): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
-  const platform = usePlatform();
+  const platform = getPlatform();
   const [{ kind = "entries" }, setParams] = useParams("Import");
   const [failure, setFailure] = useState<string>();
   const template = useFileDownload(routes.imports.template);
@@ -40,7 +40,7 @@ export function ChooseFile({ onChosen }: Props): ReactNode {
           onChange={(picked) => setParams({ kind: picked })}
         />
       </Card>
-      {failure && <Banner tone="negative" text={codeText(t, failure)} />}
+      {failure !== undefined && <Banner tone="negative" text={codeText(t, failure)} />}
       <Button icon="folder-open-outline" label={t("files.start.choose")} onPress={choose} />
       <Text variant="small" color="muted" align="center">
         {t("files.start.promise")}

@@ -4,7 +4,7 @@ import { useTranslation } from "@/i18n";
 import { decisionKey } from "../decisions";
 import { useNameChoices } from "./use-name-choices";
 
-export type DecisionOption = Option & { decision: RowDecision };
+type DecisionOption = Option & { decision: RowDecision };
 
 /** The ways in which rows can be booked. For a row that was read, only those that move its money the same way. */
 export function useDecisions(kind: ImportKind): (row?: ImportRow, forcible?: boolean) => DecisionOption[] {

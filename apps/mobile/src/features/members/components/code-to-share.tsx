@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { Banner, Button, IconButton, Pair, Row, Stack, Text } from "@/components/ui";
 import { useFormat } from "@/hooks";
 import { useTranslation } from "@/i18n";
-import { usePlatform } from "@/platform";
+import { getPlatform } from "@/platform";
 import { layout, makeStyles, radius, space } from "@/theme";
 
 type Props = {
@@ -20,7 +20,7 @@ export function CodeToShare({ label, code, link, expiresAt, message }: Props): R
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
-  const { text } = usePlatform();
+  const { text } = getPlatform();
   const pass = useMutation({
     async mutationFn(what: "code" | "link" | "message") {
       if (what === "message") return text.share(message);

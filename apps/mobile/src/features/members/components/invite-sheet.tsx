@@ -7,7 +7,7 @@ import { useErrorText } from "@/hooks";
 import { useApiMutation, useLookups, useNewId } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
-import { usePlatform } from "@/platform";
+import { getPlatform } from "@/platform";
 import { hasErrorCode } from "@/services/api";
 import { useFleet } from "@/store/session-store";
 import { useRoleOptions } from "../hooks/use-role-options";
@@ -58,7 +58,7 @@ function OpenInvite({ invite, onRevoked }: { invite: Invite; onRevoked: () => vo
   const { t } = useTranslation();
   const errorText = useErrorText();
   const fleet = useFleet().name;
-  const server = usePlatform().server.get();
+  const server = getPlatform().server.get();
   const member = useLookups().memberById.get(invite.memberId ?? "");
   const remove = useApiMutation(routes.invites.remove);
   const code = spokenCode(invite.code);

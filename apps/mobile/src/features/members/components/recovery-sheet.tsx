@@ -2,7 +2,7 @@ import type { OutputOf, routes } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { Sheet, Text } from "@/components/ui";
 import { useTranslation } from "@/i18n";
-import { usePlatform } from "@/platform";
+import { getPlatform } from "@/platform";
 import { spokenCode } from "../spoken-code";
 import { CodeToShare } from "./code-to-share";
 
@@ -10,7 +10,7 @@ type Props = { name: string; recovery: OutputOf<typeof routes.members.recoveryCo
 
 export function RecoverySheet({ name, recovery, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const link = `${usePlatform().server.get()}/reset-password?recovery=true`;
+  const link = `${getPlatform().server.get()}/reset-password?recovery=true`;
   const code = spokenCode(recovery.code);
   return (
     <Sheet visible title={t("auth.reset.recoveryCode")} onClose={onClose}>

@@ -10,7 +10,7 @@ import { useLookups } from "@/hooks/api";
 import { languageNames, useLanguage, useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
 import { useNavigation } from "@/navigation";
-import { usePlatform } from "@/platform";
+import { getPlatform } from "@/platform";
 import { useCan, useFleet, useMember, useSession } from "@/store/session-store";
 import { MenuCard } from "../components/menu-card";
 import { useWaiting } from "../hooks/use-waiting";
@@ -22,7 +22,7 @@ export function MoreScreen(): ReactNode {
   const fleet = useFleet();
   const can = useCan();
   const address = useSession(({ me }) => me?.user.identifier);
-  const { server } = usePlatform();
+  const { server } = getPlatform();
   const { refetch } = useLookups();
   const waiting = useWaiting();
   const mayConfirm = useMayConfirmAddress();

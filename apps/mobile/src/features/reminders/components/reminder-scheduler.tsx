@@ -1,6 +1,6 @@
 import { useLinkTo } from "@react-navigation/native";
 import { useEffect } from "react";
-import { usePlatform } from "@/platform";
+import { getPlatform } from "@/platform";
 import { useAgenda } from "../hooks/use-agenda";
 import { useDueWords } from "../hooks/use-due-words";
 import { useNotificationPermission } from "../hooks/use-notification-permission";
@@ -8,7 +8,7 @@ import { scheduleDatedNotices, showOdometerNotices } from "../notices";
 
 /** Keeps this phone's notifications in step with the fleet's reminders, on whichever device they were edited. */
 export function ReminderScheduler(): null {
-  const { notifications } = usePlatform();
+  const { notifications } = getPlatform();
   const { items, ready } = useAgenda();
   const words = useDueWords();
   const allowed = useNotificationPermission() === "granted";

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { PillButton, toast, type Column } from "@/components/ui";
 import { useFormat } from "@/hooks";
 import { useTranslation } from "@/i18n";
-import { usePlatform } from "@/platform";
+import { getPlatform } from "@/platform";
 import { tableCsv } from "../table-csv";
 
 type Props<Row> = { name: string; columns: readonly Column<Row>[]; rows: readonly Row[]; disabled: boolean };
@@ -12,7 +12,7 @@ type Props<Row> = { name: string; columns: readonly Column<Row>[]; rows: readonl
 export function CsvButton<Row>({ name, columns, rows, disabled }: Props<Row>): ReactNode {
   const { t } = useTranslation();
   const { decimalSign } = useFormat();
-  const { files } = usePlatform();
+  const { files } = getPlatform();
   const save = useMutation({
     mutationFn: () =>
       files.saveText({ name: `${name}.csv`, mimeType: "text/csv", text: tableCsv(columns, rows, decimalSign) }),
