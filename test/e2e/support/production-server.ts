@@ -8,9 +8,10 @@ import { fileURLToPath } from "node:url";
 import { scratchDatabase } from "../../../apps/api/test/support/databases";
 
 const BUILT_SERVER = fileURLToPath(new URL("../../../apps/api/dist/server.js", import.meta.url));
+const AS_NPM_START = ["--max-old-space-size=1536", BUILT_SERVER];
 
 /** Runs the server as a process of its own on loopback, and resolves once it listens. */
-export async function spawnServer(settings: Record<string, string>, nodeArguments = [BUILT_SERVER]) {
+export async function spawnServer(settings: Record<string, string>, nodeArguments = AS_NPM_START) {
   const env = { PATH: process.env.PATH, HOST: "127.0.0.1", PORT: "0", ...settings };
   const child = spawn(process.execPath, nodeArguments, { env, stdio: ["ignore", "pipe", "pipe"] });
   const exited = once(child, "close");

@@ -262,6 +262,7 @@ describe("problems", () => {
   test.each([
     ["to the end", "plain"],
     ["to the next quote", '"quoted"'],
+    ["until an inch mark ends another row", 'Hose of 2"'],
   ])("a quote that stays open %s never swallows rows unseen", async (_, lastNote) => {
     const file = [
       HEADER,

@@ -13,13 +13,16 @@ const LINE_END = /\r\n|\n|\r/;
 
 /**
  * A quote that is never closed runs on to the next one and takes the rows between into its cell. The parser leaves
- * the opening quote on such a cell.
+ * the opening quote on such a cell, unless the next one ends a cell. Then the lines inside start as this row does.
  */
 function swallowedRows(record: string[], separator: string): boolean {
-  return record.some(
-    (cell) =>
-      cell.startsWith('"') && cell.split(LINE_END).some((part, at) => at > 0 && part.split(separator).length > 2),
-  );
+  const figures = record.findIndex((cell) => /\d/.test(cell));
+  const shapeOf = (cells: string[]): string | undefined => cells[figures]?.trim().replace(/\d+/g, "0");
+  return record.some((cell, column) => {
+    const isRow = (cells: string[]): boolean =>
+      cell.startsWith('"') ? cells.length > 2 : cells.length > column && shapeOf(cells) === shapeOf(record);
+    return cell.split(LINE_END).some((line, at) => at > 0 && isRow(line.split(separator)));
+  });
 }
 
 /** A cell without the guards by which CSV files keep a spreadsheet from taking text for a formula or a number. */
