@@ -58,6 +58,8 @@ export function EntryLayout({
   const split = useSplit();
   const { top, bottom } = useSafeAreaInsets();
   const compact = useWindowDimensions().height - top - bottom < SHORT_SCREEN * useTextScale();
+  // On a phone held sideways, a keypad that stayed put would leave no room for the amount.
+  const keypadInFooter = !wide || (!split && !compact);
   const keyboardShown = useKeyboardShown();
   const office = useCan()("books.write");
   const { categoryById } = useLookups();
@@ -122,7 +124,7 @@ export function EntryLayout({
       }
       footer={
         <EntryFooter form={form} values={values} onSave={save} onDelete={onDelete}>
-          {!split && !keyboardShown && <Keypad compact={compact} onKey={amount.press} />}
+          {keypadInFooter && !keyboardShown && <Keypad compact={compact} onKey={amount.press} />}
         </EntryFooter>
       }
     >
@@ -162,7 +164,7 @@ export function EntryLayout({
         </Stack>
         {wide && (
           <>
-            {split && <Keypad onKey={amount.press} />}
+            {!keypadInFooter && <Keypad onKey={amount.press} />}
             {Platform.OS === "web" && (
               <KeyGuide categories={categories} parts={parts} mayChooseType={mayChooseType} isNew={isNew} />
             )}
