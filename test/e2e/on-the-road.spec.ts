@@ -142,3 +142,17 @@ test.describe("with the service worker", () => {
     proxy.close();
   });
 });
+
+test("a driver can read their ledger offline without ever having opened it", async ({ page, fleet }) => {
+  await fleet.spend(42_00, {
+    accountId: (await fleet.float()).id,
+    driverMemberId: fleet.driver.id,
+    occurredAt: "2026-03-02T12:00:00Z",
+  });
+  const fetched = page.waitForResponse(/\/api\/v1\/ledger$/);
+  await openAs(page, await fleet.join("driver", fleet.driver.id), "/more");
+  await (await fetched).finished();
+  await page.route("**/api/v1/**", (route) => route.abort());
+  await page.getByRole("tab", { name: "Ledger" }).click();
+  await expect(page.getByRole("button", { name: /Fuel.*−42\.00/ })).toBeVisible();
+});

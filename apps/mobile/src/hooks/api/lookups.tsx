@@ -2,7 +2,9 @@ import { routes, type Account, type Category, type Member, type Order, type Vehi
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from "react";
 import type { ApiError } from "@/services/api";
 import { catchUp } from "@/services/cache";
+import { useSession } from "@/store/session-store";
 import { useApiList } from "./use-api-list";
+import { useApiPages } from "./use-api-pages";
 import { useApiQuery } from "./use-api-query";
 
 /** The fleet's short lists. They include hidden, archived and inactive records, which old rows still name. */
@@ -42,6 +44,10 @@ export function LookupsProvider({ children }: { children: ReactNode }): ReactEle
     useApiList(routes.closedMonths.list, {}, always),
     useApiQuery(routes.orders.list, { running: true, limit: 100 }, always),
   ] as const;
+  // A driver may lose the signal before ever opening these two tabs.
+  const ofDriver = useSession(({ me }) => me?.member?.role === "driver") ? {} : null;
+  useApiPages(routes.ledger.list, ofDriver);
+  useApiPages(routes.orders.list, ofDriver);
   const [{ data: categories }, { data: accounts }, { data: vehicles }, { data: members }, closed, running] = queries;
   const ready = queries.every((query) => query.data);
   const error = queries.find((query) => !query.data && query.error)?.error ?? null;

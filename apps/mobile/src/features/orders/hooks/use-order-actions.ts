@@ -1,4 +1,4 @@
-import { nextStatus, previousStatus, routes, type Order, type OrderStatus } from "@waytally/shared";
+import { monthOf, nextStatus, previousStatus, routes, type Order, type OrderStatus } from "@waytally/shared";
 import { useState } from "react";
 import { confirm, toast, type MenuItem } from "@/components/ui";
 import { changeOrderStatus, useOrderStatus } from "@/features/sync";
@@ -31,7 +31,7 @@ export function useOrderActions(order: Order, onCompleted?: () => void): OrderAc
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const can = useCan();
-  const { accounts } = useLookups();
+  const { accounts, closedMonths } = useLookups();
   const { status } = useOrderStatus(order);
   const update = useApiMutation(routes.orders.update);
   const [moving, setMoving] = useState(false);
@@ -40,6 +40,7 @@ export function useOrderActions(order: Order, onCompleted?: () => void): OrderAc
   const [next, previous] = [nextStatus(status), previousStatus(status)];
   const owed = owedCents(order);
   const [books, office] = [can("books.write"), can("orders.write")];
+  const mayCancel = office && !closedMonths.has(monthOf(order.day));
 
   const moveTo = async (to: OrderStatus) => {
     setMoving(true);
@@ -101,7 +102,7 @@ export function useOrderActions(order: Order, onCompleted?: () => void): OrderAc
       action(t("orders.adjustment.title"), "options-outline", () => navigate("AdjustmentEdit", { orderId })),
     edit: office && action(t("orders.edit"), "create-outline", () => navigate("OrderEdit", { id: orderId })),
     copy: office && action(t("orders.copy"), "copy-outline", () => navigate("OrderEdit", { copyOf: orderId })),
-    cancel: office && !cancelled && action(t("orders.cancel.action"), "ban-outline", cancel),
-    reinstate: office && cancelled && action(t("orders.cancel.undo"), "refresh-outline", () => mark(false)),
+    cancel: mayCancel && !cancelled && action(t("orders.cancel.action"), "ban-outline", cancel),
+    reinstate: mayCancel && cancelled && action(t("orders.cancel.undo"), "refresh-outline", () => mark(false)),
   };
 }
