@@ -13,7 +13,8 @@ async function write<R extends Route>(route: R, input: InputOf<R>, options?: Cal
   // The form that is opened next must start from this version.
   if (route.method === "PATCH") queryClient.setQueryData<unknown>(keyOf(route, "one", { id: input.id }), output);
   if (route.topics.includes("fleet")) await refreshSession();
-  void refreshTopics(route.topics, route.method === "DELETE" && route.path.endsWith("/:id") ? input.id : undefined);
+  const removesRecord = route.path.endsWith(route.method === "DELETE" ? "/:id" : "/:id/merge");
+  void refreshTopics(route.topics, removesRecord ? input.id : undefined);
   return output;
 }
 
