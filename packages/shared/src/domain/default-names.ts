@@ -15,7 +15,8 @@ export const defaultNames: Record<CategoryKey | "cash" | "wages", Record<Languag
   wages: { en: "Wages", zh: "工资", es: "Salarios" },
 };
 
-/** A built-in category reads in each user's own language until someone renames it. */
+/** A built-in category, or the one for wages, reads in each user's own language until someone renames it. */
 export function categoryName({ key, name }: { key: CategoryKey | null; name: string }, language: Language): string {
-  return key && Object.values(defaultNames[key]).includes(name) ? defaultNames[key][language] : name;
+  const names = defaultNames[key ?? "wages"];
+  return Object.values(names).includes(name) ? names[language] : name;
 }
