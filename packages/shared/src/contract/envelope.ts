@@ -53,12 +53,10 @@ export function checkInput<Schema extends z.ZodType>(
 ): { data: z.output<Schema> } | { problems: FieldProblem[] } {
   const result = schema.safeParse(value, { reportInput: true });
   if (result.success) return { data: result.data };
-  const problems = result.error.issues
-    .slice(0, 50)
-    .map((issue) => ({
-      field: issue.path.join("."),
-      code: problemCode(issue),
-      message: problemMessages[issue.message] ?? issue.message,
-    }));
+  const problems = result.error.issues.slice(0, 50).map((issue) => ({
+    field: issue.path.join("."),
+    code: problemCode(issue),
+    message: problemMessages[issue.message] ?? issue.message,
+  }));
   return { problems };
 }
