@@ -7,12 +7,17 @@ const LONG_LIST = 30;
 const storedInLowerCase = ["nameKey", "plateKey", "searchText"];
 const withSearchIndex = ["note", "searchText"];
 
+const inOneDay = (clauses: Clause[]): boolean =>
+  clauses.some((clause) => "field" in clause && clause.field === "day" && clause.is === "=");
+
+const searchesByIndex = (clauses: Clause[]): boolean =>
+  clauses.some((clause) => "field" in clause && withSearchIndex.includes(clause.field)) && !inOneDay(clauses);
+
 function searchSql(sql: string, { field, value }: Test, beside: Clause[], parameters: Parameters): string {
   const pattern = `%${String(value).replace(/[\\%_]/g, "\\$&")}%`;
   const [like, sought] = storedInLowerCase.includes(field) ? ["like", pattern.toLowerCase()] : ["ilike", pattern];
-  const inOneDay = beside.some((clause) => "field" in clause && clause.field === "day" && clause.is === "=");
   // A rare word is best found by the index, and a common one by reading the newest rows.
-  if (withSearchIndex.includes(field) && !inOneDay) return `${sql} ${like} ${parameters.decisive(sought)}`;
+  if (withSearchIndex.includes(field) && !inOneDay(beside)) return `${sql} ${like} ${parameters.decisive(sought)}`;
   // Adding '' hides the index, which would gather a common word's rows from all years to filter one day's.
   return `${sql} || '' ${like} ${parameters.value(sought, "text")}`;
 }
@@ -28,7 +33,9 @@ function testSql({ fields, decisive }: Source, test: Test, beside: Clause[], par
   if (value === null) return `${sql} is ${is === "=" ? "null" : "not null"}`;
   // A partial index serves only a condition that is spelled out.
   if (typeof value === "boolean" || value === 0) return `${sql} ${is} ${value}`;
-  return `${sql} ${is} ${decisive?.includes(field) ? parameters.decisive(value) : parameters.value(value, type)}`;
+  // Blind to the fleet's size, the planner pairs the search index with a read of the fleet's whole index.
+  const seen = decisive?.includes(field) || (field === "fleetId" && searchesByIndex(beside));
+  return `${sql} ${is} ${seen ? parameters.decisive(value) : parameters.value(value, type)}`;
 }
 
 export function whereSql(source: Source, clauses: Clause[], parameters: Parameters, outermost = clauses): string {

@@ -50,7 +50,8 @@ export async function entriesWhere(repos: FleetRepos, filter: EntryFilter): Prom
       categoryId: { in: await repos.categories.ids({ type: "expense", outsideTrading: false, costColumn }) },
     });
   }
-  if (outsideTrading !== undefined) all.push({ categoryId: { in: await repos.categories.ids({ outsideTrading }) } });
+  if (outsideTrading !== undefined)
+    all.push({ categoryId: { in: await repos.categories.ids({ type, outsideTrading }) } });
   if (hasVehicle !== undefined) all.push({ vehicleId: hasVehicle ? { not: null } : null });
   if (filter.orderId) all.push(await entriesOfOrder(repos, filter.orderId));
   if (filter.q) all.push(await entrySearch(repos, filter.q));
