@@ -1,8 +1,6 @@
 import { LIVE_PATH, type LiveEvents, type Topic } from "@waytally/shared";
 import type { Socket } from "socket.io-client";
 
-/** A burst of writes elsewhere becomes one refetch here. */
-const GATHER_MS = 250;
 const FIRST_REJOIN_MS = 1000;
 const LONGEST_REJOIN_MS = 30_000;
 
@@ -18,21 +16,10 @@ export type Live = { pause(): void; resume(): void; close(): void };
 
 /** Listens for the fleet's changes. The socket library is loaded after the first screen, which does not need it. */
 export function openLive(server: string, token: string, listeners: Listeners): Live {
-  const gathered = new Set<Topic>();
   let socket: Socket<LiveEvents> | undefined;
   let state: "wanted" | "paused" | "closed" = "wanted";
-  let gathering: ReturnType<typeof setTimeout> | undefined;
   let rejoining: ReturnType<typeof setTimeout> | undefined;
   let rejoinMs = FIRST_REJOIN_MS;
-
-  function gather(topics: Topic[]): void {
-    for (const topic of topics) gathered.add(topic);
-    gathering ??= setTimeout(() => {
-      gathering = undefined;
-      listeners.onChanged([...gathered]);
-      gathered.clear();
-    }, GATHER_MS);
-  }
 
   // socket.io comes back by itself after a network fault, and stays `active` meanwhile, but not after a refusal.
   function rejoinIfTurnedAway(): void {
@@ -48,7 +35,7 @@ export function openLive(server: string, token: string, listeners: Listeners): L
     if (!library || state !== "wanted") return;
     socket ??= library
       .io(server, { path: LIVE_PATH, transports: ["websocket"], auth: { token }, forceNew: true, autoConnect: false })
-      .on("changed", gather)
+      .on("changed", listeners.onChanged)
       .on("disconnect", rejoinIfTurnedAway)
       .on("connect_error", rejoinIfTurnedAway)
       .on("connect", () => {
@@ -62,7 +49,6 @@ export function openLive(server: string, token: string, listeners: Listeners): L
     if (state === "closed") return;
     state = next;
     clearTimeout(rejoining);
-    if (next === "closed") clearTimeout(gathering);
     if (next === "wanted") void connect();
     else socket?.disconnect();
   }

@@ -1,7 +1,7 @@
 import { AppState } from "react-native";
 import type { Platform, Unsubscribe } from "@/platform";
 import { connection, setOnline } from "@/services/api";
-import { catchUp, refreshTopics } from "@/services/cache";
+import { catchUp, refreshSoon } from "@/services/cache";
 import { openLive, type Live } from "@/services/live";
 import { closeOutbox, openOutbox, sendOutboxNow } from "./outbox-store";
 import { refreshSession, restoreSession, useSession } from "./session-store";
@@ -37,7 +37,7 @@ export function keepInSync(platform: Platform): Unsubscribe {
     live = openLive(platform.server.get(), token, {
       onChanged(topics) {
         if (topics.includes("fleet")) void refreshSession();
-        void refreshTopics(topics);
+        refreshSoon(topics);
       },
       onConnected: fetchWhatWasMissed,
       onTurnedAway: refreshSession,

@@ -12,7 +12,7 @@ export const closedMonthRefusals = defineRefusals({
 const month = {
   path: "/closed-months/:month",
   access: "books.close",
-  topics: ["books"],
+  topics: ["months", "books"],
   input: z.object({ month: field.month }),
 } as const;
 
@@ -22,7 +22,7 @@ export const closedMonthRoutes = defineRoutes({
     path: "/closed-months",
     summary: "List the closed months, newest first",
     access: "records.read",
-    topics: ["books"],
+    topics: ["months"],
     input: z.object(shape.page),
     output: pageOf(closedMonthSchema),
   },

@@ -24,8 +24,8 @@ const recurring = resourceRoutes({
   noun: "recurring expense",
   read: "books.read",
   write: "books.write",
-  follows: ["books"],
-  changes: ["books"],
+  follows: ["recurring"],
+  changes: ["recurring", "books"],
   record: recurringExpenseSchema,
   fields: {
     title: field.name,

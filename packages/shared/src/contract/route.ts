@@ -4,7 +4,7 @@ import type { Permission } from "../rbac/permissions";
 export const API_PREFIX = "/api/v1";
 
 /** The parts of a fleet's data. A write names those it changes, and the reads that name them are fetched again. */
-export const topics = ["fleet", "categories", "books", "vehicles", "leave", "prefs"] as const;
+export const topics = ["fleet", "categories", "books", "months", "recurring", "vehicles", "leave", "prefs"] as const;
 export type Topic = (typeof topics)[number];
 
 /** Anyone, any signed-in user, or a member whose role has the permission. */

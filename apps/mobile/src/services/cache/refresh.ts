@@ -5,12 +5,15 @@ import { inputOf, isPaged, queryClient, routeOf } from "./query-client";
 /** A list is fetched again page by page, so one that was scrolled further than this is cut back first. */
 export const MOST_PAGES_REFETCHED = 5;
 const MOST_QUERIES_KEPT = 400;
+const GATHER_MS = 250;
 
 export function firstPages<Page>({ pages, pageParams }: InfiniteData<Page>, count: number): InfiniteData<Page> {
   return { pages: pages.slice(0, count), pageParams: pageParams.slice(0, count) };
 }
 
 const awaitingTurn = new WeakSet<Query>();
+/** The topics that the server has announced since they were last refreshed. */
+const announced = new Set<Topic>();
 
 async function refresh(query: Query): Promise<void> {
   // A reply on its way may predate the change. Cancelling it would starve a slow link in a busy fleet.
@@ -35,12 +38,19 @@ async function refresh(query: Query): Promise<void> {
  * Reads of a record that was just deleted are only marked, as its screen is about to close.
  */
 export async function refreshTopics(topics: readonly Topic[], deletedId?: unknown): Promise<void> {
+  for (const topic of topics) announced.delete(topic);
   const queries = queryClient
     .getQueryCache()
     .findAll({ predicate: (query) => routeOf(query)?.topics.some((topic) => topics.includes(topic)) ?? false });
   await Promise.all(
     queries.map((query) => (deletedId && inputOf(query).id === deletedId ? query.invalidate() : refresh(query))),
   );
+}
+
+/** For the server's announcements. A burst of them costs one refetch, and the echo of this device's own write none. */
+export function refreshSoon(topics: readonly Topic[]): void {
+  if (announced.size === 0) setTimeout(() => void refreshTopics([...announced]), GATHER_MS);
+  for (const topic of topics) announced.add(topic);
 }
 
 /** For a device that may have missed changes. */
