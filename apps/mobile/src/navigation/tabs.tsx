@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View, type ViewStyle } from "react-native";
 import { Icon, Tap, Text } from "@/components/ui";
 import { useTranslation } from "@/i18n";
 import { useCan } from "@/store/session-store";
@@ -51,6 +52,12 @@ function BottomBar({ state, navigation, insets }: BottomTabBarProps): ReactNode 
   );
 }
 
+/** A browser would otherwise lay out and paint every visited tab under the one that is shown. */
+function TabScene({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return <View style={[styles.scene, !useIsFocused() && styles.unseen]}>{children}</View>;
+}
+
 export function Tabs(): ReactNode {
   // A driver's overview has their running order, with its next status and its expenses one tap away.
   const home: TabName = useCan()("orders.write") ? "Orders" : "Overview";
@@ -59,6 +66,7 @@ export function Tabs(): ReactNode {
       initialRouteName={home}
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(props) => <BottomBar {...props} />}
     >
       {tabScreens}
@@ -67,6 +75,8 @@ export function Tabs(): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  scene: { flex: 1 },
+  unseen: Platform.OS === "web" ? ({ contentVisibility: "hidden" } as ViewStyle) : {},
   bar: {
     flexDirection: "row",
     paddingTop: space.xs,

@@ -1,8 +1,8 @@
 import { NavigationContext } from "@react-navigation/native";
 import { act, waitFor } from "@testing-library/react-native";
 import { routes } from "@waytally/shared";
-import { useApiList, useApiMutation, useApiPages, useApiQuery } from "@/hooks/api";
-import { refreshTopics } from "@/services/cache";
+import { useAccounts, useApiList, useApiMutation, useApiPages, useApiQuery, useLookups } from "@/hooks/api";
+import { refreshSoon, refreshTopics } from "@/services/cache";
 import { outbox, useOutbox } from "@/store/outbox-store";
 import { meAs, newId, testPlatform } from "../support/test-platform";
 import { fuelDraft, renderWithData, signOutAfterEach } from "./with-data";
@@ -54,6 +54,36 @@ test("a covered screen fetches nothing until it is shown again", async () => {
 
   await show(true);
   await waitFor(() => expect(result.current).toEqual([{ title: "Inspection" }]));
+});
+
+test("an announcement is fetched once, and not at all if this device has refreshed its topic since", async () => {
+  const { platform, requests } = testPlatform(meAs("admin"));
+  await renderWithData(platform, useLookups);
+
+  requests.length = 0;
+  refreshSoon(["books", "categories"]);
+  refreshSoon(["categories"]);
+  await act(() => refreshTopics(["books"]));
+  await waitFor(() => expect(requests.map(({ line }) => line)).toContain("GET /categories"));
+  expect(requests.map(({ line }) => line).sort()).toEqual(["GET /accounts", "GET /categories", "GET /orders"]);
+});
+
+test("a new balance leaves the lookups, which every row reads, as they were", async () => {
+  const cash = { id: newId(), name: "Cash", balanceCents: 100_00 };
+  const { platform } = testPlatform(meAs("admin"), {
+    "GET /accounts": () => ({ items: [{ ...cash }], nextCursor: null }),
+  });
+  const { result } = await renderWithData(platform, () => ({ lookups: useLookups(), accounts: useAccounts() }));
+  const { lookups } = result.current;
+
+  cash.balanceCents = 70_00;
+  await act(() => refreshTopics(["books"]));
+  await waitFor(() => expect(result.current.accounts[0].balanceCents).toBe(70_00));
+  expect(result.current.lookups).toBe(lookups);
+
+  cash.name = "Till";
+  await act(() => refreshTopics(["books"]));
+  await waitFor(() => expect(result.current.lookups.accountById.get(cash.id).name).toBe("Till"));
 });
 
 test("a change that is announced while a read is on its way is fetched after it", async () => {

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, waitFor } from "@testing-library/react-native";
 import { routes } from "@waytally/shared";
-import { useLookups, useOnline } from "@/hooks/api";
+import { useAccounts, useLookups, useOnline } from "@/hooks/api";
 import { callApi, callWithToken, changeServerAddress } from "@/services/api";
 import { outbox, useOutbox } from "@/store/outbox-store";
 import { signOut, startSession, useSession } from "@/store/session-store";
@@ -27,12 +27,13 @@ test("a 401 ends the session that it was meant for, and no other", async () => {
 
 test("signing out leaves nothing of the fleet in memory, on disk or in the notifications", async () => {
   const { platform, requests } = testPlatform(meAs("admin"), { "GET /accounts": { items: [bank], nextCursor: null } });
-  const { result } = await renderWithData(platform, useLookups);
+  const { result } = await renderWithData(platform, () => ({ ...useLookups(), accounts: useAccounts() }));
   await waitFor(async () => expect(await AsyncStorage.getItem("waytally.cache")).toContain(bank.name));
 
   await act(signOut);
 
   expect(result.current.accounts).toEqual([]);
+  expect(result.current.accountById.size).toBe(0);
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
   expect(platform.notifications.clear).toHaveBeenCalled();
   expect(platform.photos.forgetViewed).toHaveBeenCalled();

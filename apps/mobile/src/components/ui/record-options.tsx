@@ -1,6 +1,6 @@
 import type { Account, Category, Member, Vehicle } from "@waytally/shared";
 import { useCategoryName } from "@/hooks";
-import { useLookups } from "@/hooks/api";
+import { useAccounts, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { Amount } from "./amount";
 import { accountGlyphs, categoryGlyphs } from "./glyphs";
@@ -25,7 +25,7 @@ function offered<Item extends { id: string }>(
 }
 
 export function useAccountOptions(offer?: Offer<Account> & { withBalance?: boolean }): Option[] {
-  return offered(useLookups().accounts, ({ hidden }) => !hidden, offer).map(({ id, name, kind, balanceCents }) => ({
+  return offered(useAccounts(), ({ hidden }) => !hidden, offer).map(({ id, name, kind, balanceCents }) => ({
     value: id,
     label: name,
     icon: accountGlyphs[kind],

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
-import { Platform, StyleSheet, type TextProps, type TextStyle } from "react-native";
-import { Text as PaperText } from "react-native-paper";
+import { Text as NativeText, Platform, StyleSheet, type TextProps, type TextStyle } from "react-native";
 import { fonts, layout, typography, useTheme, type ColorName, type TextVariant } from "@/theme";
 
 type Props = TextProps & {
@@ -14,7 +13,7 @@ type Props = TextProps & {
 export function Text({ variant = "body", color = "text", align, tabular, style, children, ...rest }: Props): ReactNode {
   const { colors } = useTheme();
   return (
-    <PaperText
+    <NativeText
       maxFontSizeMultiplier={layout.largestText}
       style={[
         styles.text,
@@ -27,7 +26,7 @@ export function Text({ variant = "body", color = "text", align, tabular, style, 
       {...rest}
     >
       {children}
-    </PaperText>
+    </NativeText>
   );
 }
 
@@ -40,7 +39,7 @@ export function TextSlot({ children, ...rest }: Props): ReactNode {
 const styles = StyleSheet.create({
   ...typography,
   // Without a least width, a browser lets one long word run out of its row.
-  text: { flexShrink: 1, minWidth: 0 },
+  text: { flexShrink: 1, minWidth: 0, fontWeight: "400", letterSpacing: 0, textAlign: "left", writingDirection: "ltr" },
   // Inter has no Chinese, and a browser picks the font that stands in by weight, not by the family that was asked for.
   bold: Platform.OS === "web" ? ({ fontWeight: "700", fontSynthesis: "none" } as TextStyle) : {},
   tabular: { fontVariant: ["tabular-nums"] },

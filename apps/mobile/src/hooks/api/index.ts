@@ -1,5 +1,5 @@
 export { DataProvider } from "./data-provider";
-export { useLookups, useLookupsQuery } from "./lookups";
+export { useAccounts, useLookups, useLookupsQuery, useRunningOrders } from "./lookups";
 export { useApiList } from "./use-api-list";
 export { useApiMutation, useApiUpload, useDownload } from "./use-api-mutation";
 export { useApiPages } from "./use-api-pages";

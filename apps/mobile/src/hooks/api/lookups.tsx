@@ -1,13 +1,18 @@
 import { routes, type Account, type Category, type Member, type Order, type Vehicle } from "@waytally/shared";
-import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from "react";
+import { createContext, use, useMemo, type ReactElement, type ReactNode } from "react";
 import type { ApiError } from "@/services/api";
 import { catchUp } from "@/services/cache";
 import { useSession } from "@/store/session-store";
-import { useApiList } from "./use-api-list";
+import { useApiList, useListPart } from "./use-api-list";
 import { useApiPages } from "./use-api-pages";
 import { useApiQuery } from "./use-api-query";
 
-/** The fleet's short lists. They include hidden, archived and inactive records, which old rows still name. */
+type NamedAccount = Omit<Account, "balanceCents">;
+
+/**
+ * The fleet's short lists. They include hidden, archived and inactive records, which old rows still name. Every row of
+ * every list reads them, so what changes with each booking, the balances and the running orders, is kept apart.
+ */
 type Lookups = {
   /** Every list has been loaded, now or on an earlier run. */
   ready: boolean;
@@ -15,21 +20,23 @@ type Lookups = {
   error: ApiError | null;
   refetch: () => Promise<void>;
   categories: readonly Category[];
-  accounts: readonly Account[];
   vehicles: readonly Vehicle[];
   members: readonly Member[];
   categoryById: ReadonlyMap<string, Category>;
-  accountById: ReadonlyMap<string, Account>;
+  accountById: ReadonlyMap<string, NamedAccount>;
   vehicleById: ReadonlyMap<string, Vehicle>;
   memberById: ReadonlyMap<string, Member>;
   closedMonths: ReadonlySet<string>;
-  /** The newest orders that are neither completed nor cancelled. */
-  runningOrders: readonly Order[];
 };
 
+const none: never[] = [];
 const LookupsContext = createContext<Lookups | null>(null);
+const AccountsContext = createContext<readonly Account[]>(none);
+const RunningOrdersContext = createContext<readonly Order[]>(none);
 const always = { essential: true, keepPrevious: false };
-const none: readonly never[] = [];
+
+const withoutBalances = ({ items }: { items: Account[] }): NamedAccount[] =>
+  items.map(({ balanceCents, ...named }) => named);
 
 function useById<Item extends { id: string }>(items: readonly Item[] = none): ReadonlyMap<string, Item> {
   return useMemo(() => new Map(items.map((item) => [item.id, item])), [items]);
@@ -38,9 +45,9 @@ function useById<Item extends { id: string }>(items: readonly Item[] = none): Re
 export function LookupsProvider({ children }: { children: ReactNode }): ReactElement {
   const queries = [
     useApiList(routes.categories.list, {}, always),
-    useApiList(routes.accounts.list, {}, always),
     useApiList(routes.vehicles.list, {}, always),
     useApiList(routes.members.list, {}, always),
+    useApiList(routes.accounts.list, {}, always),
     useApiList(routes.closedMonths.list, {}, always),
     useApiQuery(routes.orders.list, { running: true, limit: 100 }, always),
   ] as const;
@@ -48,49 +55,44 @@ export function LookupsProvider({ children }: { children: ReactNode }): ReactEle
   const ofDriver = useSession(({ me }) => me?.member?.role === "driver") ? {} : null;
   useApiPages(routes.ledger.list, ofDriver);
   useApiPages(routes.orders.list, ofDriver);
-  const [{ data: categories }, { data: accounts }, { data: vehicles }, { data: members }, closed, running] = queries;
+  const [{ data: categories = none }, { data: vehicles = none }, { data: members = none }, accounts, closed, running] =
+    queries;
   const ready = queries.every((query) => query.data);
   const error = queries.find((query) => !query.data && query.error)?.error ?? null;
   const categoryById = useById(categories);
-  const accountById = useById(accounts);
+  const accountById = useById(useListPart(routes.accounts.list, {}, withoutBalances, always).data);
   const vehicleById = useById(vehicles);
   const memberById = useById(members);
   const closedMonths = useMemo(() => new Set(closed.data?.map(({ month }) => month)), [closed.data]);
-  const runningOrders = running.data?.items ?? none;
 
-  const lists = useMemo(
-    () => ({
-      categories: categories ?? none,
-      accounts: accounts ?? none,
-      vehicles: vehicles ?? none,
-      members: members ?? none,
-    }),
-    [categories, accounts, vehicles, members],
-  );
   const lookups = useMemo(
     () => ({
-      ...lists,
-      ready,
-      error,
-      refetch: catchUp,
-      categoryById,
-      accountById,
-      vehicleById,
-      memberById,
-      closedMonths,
-      runningOrders,
+      ...{ ready, error, refetch: catchUp, categories, vehicles, members, closedMonths },
+      ...{ categoryById, accountById, vehicleById, memberById },
     }),
-    [lists, ready, error, categoryById, accountById, vehicleById, memberById, closedMonths, runningOrders],
+    [ready, error, categories, vehicles, members, closedMonths, categoryById, accountById, vehicleById, memberById],
   );
-  return <LookupsContext value={lookups}>{children}</LookupsContext>;
+  return (
+    <LookupsContext value={lookups}>
+      <AccountsContext value={accounts.data ?? none}>
+        <RunningOrdersContext value={running.data?.items ?? none}>{children}</RunningOrdersContext>
+      </AccountsContext>
+    </LookupsContext>
+  );
 }
 
 /** Cheap enough to call in every row of a list. */
 export function useLookups(): Lookups {
-  const lookups = useContext(LookupsContext);
+  const lookups = use(LookupsContext);
   if (!lookups) throw new Error("useLookups is used outside DataProvider.");
   return lookups;
 }
+
+/** Every account in reach, with its balance. */
+export const useAccounts = (): readonly Account[] => use(AccountsContext);
+
+/** The newest orders that are neither completed nor cancelled. */
+export const useRunningOrders = (): readonly Order[] => use(RunningOrdersContext);
 
 type LookupsQuery = Pick<Lookups, "error" | "refetch"> & { data: true | undefined; fetchStatus: "idle" };
 

@@ -16,6 +16,21 @@ async function fetchAll<R extends ListRoute>(route: R, input: InputOf<R> | null)
   return { items: itemsOnce(pages), nextCursor: null };
 }
 
+/** What `select` makes of a whole list. It stays the same object while the list changes in other ways. */
+export function useListPart<R extends ListRoute, Part>(
+  route: R,
+  input: InputOf<R> | null,
+  select: (list: Page<ItemOf<R>>) => Part,
+  options?: ReadOptions,
+): UseQueryResult<Part, ApiError> {
+  return useQuery<Page<ItemOf<R>>, ApiError, Part>({
+    ...useReadOptions(route, input, options),
+    queryKey: keyOf(route, "all", input ?? { skipped: true }),
+    queryFn: () => fetchAll(route, input),
+    select,
+  });
+}
+
 const itemsOf = <Item>(page: Page<Item>): Item[] => page.items;
 
 /** Reads every page of a short list. Its `data` is the array. */
@@ -24,10 +39,5 @@ export function useApiList<R extends ListRoute>(
   input: InputOf<R> | null,
   options?: ReadOptions,
 ): UseQueryResult<ItemOf<R>[], ApiError> {
-  return useQuery<Page<ItemOf<R>>, ApiError, ItemOf<R>[]>({
-    ...useReadOptions(route, input, options),
-    queryKey: keyOf(route, "all", input ?? { skipped: true }),
-    queryFn: () => fetchAll(route, input),
-    select: itemsOf,
-  });
+  return useListPart(route, input, itemsOf, options);
 }

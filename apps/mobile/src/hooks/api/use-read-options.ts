@@ -1,9 +1,8 @@
-import { NavigationContext } from "@react-navigation/native";
 import type { Query } from "@tanstack/react-query";
 import { can, type Me, type Route } from "@waytally/shared";
-import { useCallback, useContext, useSyncExternalStore } from "react";
 import { inputOf } from "@/services/cache";
 import { useSession } from "@/store/session-store";
+import { useIsShown } from "../use-is-shown";
 
 export type ReadOptions = {
   enabled?: boolean;
@@ -19,19 +18,6 @@ type CommonOptions = {
   meta: { essential: boolean };
   placeholderData: <Data>(previous: Data | undefined, query: Pick<Query, "queryKey"> | undefined) => Data | undefined;
 };
-
-/** Like `useIsFocused`, but also usable outside a screen, where it is true. */
-function useIsShown(): boolean {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (notify: () => void) => {
-      const stops = [navigation?.addListener("focus", notify), navigation?.addListener("blur", notify)];
-      return () => stops.forEach((stop) => stop?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
 
 function mayCall(me: Me | null, { access }: Route): boolean {
   if (access === "public") return true;

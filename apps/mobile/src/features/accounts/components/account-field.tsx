@@ -4,7 +4,7 @@ import { useWatch, type FieldValues } from "react-hook-form";
 import { SelectField, type FieldProps } from "@/components/form";
 import { useAccountOptions } from "@/components/ui";
 import { useFormat } from "@/hooks";
-import { useLookups } from "@/hooks/api";
+import { useAccounts, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 
 type Props<Values extends FieldValues> = FieldProps<Values> & { offers?: (account: Account) => boolean };
@@ -14,7 +14,8 @@ export function AccountField<Values extends FieldValues>({ offers, ...field }: P
   const { t } = useTranslation();
   const format = useFormat();
   const { accountById, memberById } = useLookups();
-  const chosen = accountById.get(useWatch({ control: field.form.control, name: field.name }));
+  const chosenId = useWatch({ control: field.form.control, name: field.name });
+  const chosen = useAccounts().find(({ id }) => id === chosenId);
   const options = useAccountOptions({ offers, keep: chosen?.id, withBalance: true }).map((option) => ({
     ...option,
     detail: memberById.get(accountById.get(option.value)?.authorizedDriverId ?? "")?.displayName,

@@ -1,7 +1,7 @@
 import { routes, type Member } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { Banner, toast } from "@/components/ui";
-import { useApiMutation, useLookups, useNewId } from "@/hooks/api";
+import { useAccounts, useApiMutation, useNewId } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { pettyCashName } from "@/lib/petty-cash-name";
 import { driverAccount } from "../usual-accounts";
@@ -11,7 +11,7 @@ type Props = { driver: Member; onOpened: (accountId: string) => void };
 /** Offers an account for a driver who has none to take an advance: their hidden one again, or else a new one. */
 export function OpenPettyCash({ driver, onOpened }: Props): ReactNode {
   const { t } = useTranslation();
-  const { accounts } = useLookups();
+  const accounts = useAccounts();
   const id = useNewId();
   const create = useApiMutation(routes.accounts.create);
   const update = useApiMutation(routes.accounts.update);

@@ -6,7 +6,7 @@ import { Banner, Pair, SelectBox } from "@/components/ui";
 import { OrderPicker } from "@/features/entries";
 import { RecordHistory } from "@/features/history";
 import { useDisclosure } from "@/hooks";
-import { useApiMutation, useLookups } from "@/hooks/api";
+import { useAccounts, useApiMutation, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useNavigation } from "@/navigation";
 import { useTransferForm, type TransferStart } from "../hooks/use-transfer-form";
@@ -20,7 +20,8 @@ const asTyped = { shouldDirty: true, shouldValidate: true };
 export function TransferForm({ driverMemberId, ...start }: Props): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { accounts, memberById, closedMonths } = useLookups();
+  const { memberById, closedMonths } = useLookups();
+  const accounts = useAccounts();
   const { transfer } = start;
   const driver = memberById.get(driverMemberId ?? start.order?.driverMemberId ?? "");
   const form = useTransferForm({ ...start, driver });

@@ -1,5 +1,5 @@
 import { cashAccountsOf, type DayRange } from "@waytally/shared";
-import { useLookups } from "@/hooks/api";
+import { useAccounts } from "@/hooks/api";
 import { useNavigation } from "@/navigation";
 import { useCan } from "@/store/session-store";
 
@@ -7,7 +7,7 @@ import { useCan } from "@/store/session-store";
 export function useOpenDriverCash(driverMemberId: string, range?: DayRange): () => void {
   const { navigate } = useNavigation();
   const office = useCan()("books.read");
-  const [account, ...others] = cashAccountsOf(driverMemberId, useLookups().accounts);
+  const [account, ...others] = cashAccountsOf(driverMemberId, useAccounts());
   return () => {
     if (!account || others.length > 0) navigate("Accounts");
     else if (office) navigate("AccountStatement", { id: account.id, ...range });

@@ -2,7 +2,7 @@ import { routes, type Member, type Order, type Transfer } from "@waytally/shared
 import { useState } from "react";
 import { useApiForm, type ApiForm } from "@/components/form";
 import { toast } from "@/components/ui";
-import { useLookups, useSaveRecord } from "@/hooks/api";
+import { useAccounts, useSaveRecord } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useGoBack } from "@/navigation";
 import { driverAccount, payingAccount } from "../usual-accounts";
@@ -21,7 +21,7 @@ export type TransferStart = { transfer?: Transfer; order?: Order; driver?: Membe
 export function useTransferForm({ transfer, order, driver, fromAccountId }: TransferStart): ApiForm<Values> {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const { accounts } = useLookups();
+  const accounts = useAccounts();
   const save = useSaveRecord(routes.transfers, transfer);
   const [fresh] = useState<Values>(() => ({
     amountCents: null,

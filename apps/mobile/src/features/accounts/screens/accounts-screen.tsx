@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Button, Pair, PickerSheet, Screen, SplitView, useMemberOptions } from "@/components/ui";
 import { useDisclosure } from "@/hooks";
-import { useLookups } from "@/hooks/api";
+import { useAccounts, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useNavigation, useParams } from "@/navigation";
 import { useCan } from "@/store/session-store";
@@ -41,7 +41,8 @@ function MoveButtons(): ReactNode {
 export function AccountsScreen(): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { accounts, accountById } = useLookups();
+  const { accountById } = useLookups();
+  const accounts = useAccounts();
   const [{ selected, from, to }, setParams] = useParams("Accounts");
   const office = useCan()("books.read");
   const split = useSplit();

@@ -2,7 +2,7 @@ import { field, routes, type CustomerDetail, type Entry, type PayableOrder } fro
 import { useState } from "react";
 import { useApiForm } from "@/components/form";
 import { toast } from "@/components/ui";
-import { useLookups, useSaveRecord } from "@/hooks/api";
+import { useAccounts, useLookups, useSaveRecord } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useGoBack } from "@/navigation";
 import { fromShares, newValues, valuesOf, type PaymentForm } from "../payment-values";
@@ -12,7 +12,7 @@ type Options = { customer: CustomerDetail; payment?: Entry; refund: boolean; ord
 export function usePaymentForm({ customer, payment, refund, orders }: Options): PaymentForm {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const lookups = useLookups();
+  const lookups = { categories: useLookups().categories, accounts: useAccounts() };
   const save = useSaveRecord(routes.entries, payment);
   const [openedAt] = useState(() => new Date().toISOString());
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { EmptyState, Screen, Skeleton } from "@/components/ui";
-import { useLookups } from "@/hooks/api";
+import { useAccounts } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useNavigation, type ParamsOf } from "@/navigation";
 import { useCan } from "@/store/session-store";
@@ -25,7 +25,7 @@ export function NewEntry({ params }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const office = useCan()("books.write");
-  const hasAccount = useLookups().accounts.some((account) => !account.hidden);
+  const hasAccount = useAccounts().some((account) => !account.hidden);
   const start = useStartValues(params);
   if (start) return <NewEntryForm start={start} />;
   return (

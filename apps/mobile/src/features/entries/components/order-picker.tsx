@@ -1,7 +1,7 @@
 import { plateKey, routes, type Order } from "@waytally/shared";
 import { useState, type ReactNode } from "react";
 import { PickerSheet, StatusBadge } from "@/components/ui";
-import { useApiQuery, useLookups } from "@/hooks/api";
+import { useApiQuery, useRunningOrders } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
 import { matchesTyped } from "@/lib/search";
@@ -14,7 +14,7 @@ const detailOf = ({ customer, stops, plate }: Order): string =>
 /** The running orders, which are on the device, and after them whatever the server finds. */
 export function OrderPicker({ value, onPick, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const { runningOrders } = useLookups();
+  const runningOrders = useRunningOrders();
   const [q, setQ] = useState("");
   const found = useApiQuery(routes.orders.list, { q: q.slice(0, 100) || undefined }, { keepPrevious: false });
   const running = runningOrders.filter((order) => matchesTyped(order.orderNo + detailOf(order), q));

@@ -1,4 +1,4 @@
-import { useLookups } from "@/hooks/api";
+import { useAccounts } from "@/hooks/api";
 import { useCan, useMember } from "@/store/session-store";
 import { setValues, type EntryForm, type EntryValues } from "../entry-values";
 import { lastAccount } from "../last-account";
@@ -6,7 +6,7 @@ import { onAccount, usualAccount } from "../usual-account";
 
 /** Changes the form, and with it the account or the driver where one follows from the change. */
 export function useChangeEntry(form: EntryForm, isNew: boolean): (changes: Partial<EntryValues>) => void {
-  const { accounts } = useLookups();
+  const accounts = useAccounts();
   const office = useCan()("books.write");
   const memberId = useMember().id;
   const usualFor = (values: EntryValues) => usualAccount(accounts, values, lastAccount(memberId, values.type));

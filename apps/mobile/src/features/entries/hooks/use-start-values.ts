@@ -1,7 +1,7 @@
 import { routes } from "@waytally/shared";
 import { useState } from "react";
 import { statusWithUnsent } from "@/features/sync";
-import { useApiQuery, useLookups } from "@/hooks/api";
+import { useAccounts, useApiQuery, useLookups, useRunningOrders } from "@/hooks/api";
 import type { ParamsOf } from "@/navigation";
 import { useOutbox } from "@/store/outbox-store";
 import { useCan, useMember } from "@/store/session-store";
@@ -13,11 +13,12 @@ import { onAccount, usualAccount } from "../usual-account";
 /** What a new entry starts from, or null while that is being looked up or there is no account. It is settled once. */
 export function useStartValues(params: ParamsOf<"EntryEdit">): EntryValues | null {
   const { type = "expense", orderId, vehicleId, accountId, amountCents = null, refund = false } = params;
-  const { categories, accounts, accountById, runningOrders } = useLookups();
+  const { categories, accountById } = useLookups();
+  const accounts = useAccounts();
+  const runningOrders = useRunningOrders();
   const memberId = useMember().id;
   const office = useCan()("books.write");
   const accountsLoaded = useLastAccountsLoaded();
-  const queued = useOutbox((state) => state.items);
   const [start, setStart] = useState<EntryValues | null>(null);
   const running = runningOrders.find(({ id }) => id === orderId);
   const mustFetch = orderId !== undefined && !running && !start;
@@ -26,6 +27,7 @@ export function useStartValues(params: ParamsOf<"EntryEdit">): EntryValues | nul
   const visible = accounts.filter((account) => !account.hidden);
   if (visible.length === 0 || !accountsLoaded || (mustFetch && fetched.isPending)) return null;
 
+  const queued = useOutbox.getState().items;
   const own = office ? [] : runningOrders.map((order) => ({ ...order, status: statusWithUnsent(order, queued) }));
   const order = orderId
     ? (running ?? fetched.data)

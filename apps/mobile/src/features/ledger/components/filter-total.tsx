@@ -1,7 +1,7 @@
 import { routes, type EntryType } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { HeroCard } from "@/components/ui";
-import { useApiQuery, useLookups } from "@/hooks/api";
+import { useAccounts, useApiQuery, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
 import { useCan } from "@/store/session-store";
@@ -13,7 +13,8 @@ export function FilterTotal({ filter, setFilter }: FilterProps): ReactNode {
   const { t } = useTranslation();
   const office = useCan()("books.read");
   const { dates } = useFilterWords(filter);
-  const { accountById, categoryById } = useLookups();
+  const { categoryById } = useLookups();
+  const accounts = useAccounts();
   const category = categoryById.get(filter.categoryId ?? "");
   const { data } = useApiQuery(routes.ledger.totals, filter, { keepPrevious: false });
 
@@ -25,7 +26,7 @@ export function FilterTotal({ filter, setFilter }: FilterProps): ReactNode {
 
   // All the lines of one account, transfers too, add up to its balance.
   const { accountId, ...others } = filter;
-  const account = isFiltered(others) ? undefined : accountById.get(accountId ?? "");
+  const account = isFiltered(others) ? undefined : accounts.find(({ id }) => id === accountId);
   if (account) {
     const opening = { label: t("common.openingBalance"), cents: account.openingBalanceCents };
     return <HeroCard label={t("accounts.balance")} cents={account.balanceCents} side={[opening]} />;

@@ -7,6 +7,7 @@ import type { ShownLine } from "@/features/sync";
 import { useFormat } from "@/hooks";
 import { useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
+import { memoByValue } from "@/lib/memo-by-value";
 import { layout, makeStyles, space } from "@/theme";
 import { useLineWords } from "../hooks/use-line-words";
 import { useMayOpen, useOpenLine } from "../hooks/use-open-line";
@@ -14,10 +15,7 @@ import type { Viewpoint } from "../line-amount";
 import { LineFigure, LineMarks } from "./line-parts";
 import { Cells, type ColumnName } from "./table-columns";
 
-type Props = {
-  id: string;
-  /** Its place in the whole table, of which only a part is ever on the page. */
-  position: number;
+type CellsProps = {
   line: ShownLine;
   viewpoint: Viewpoint;
   columns: readonly ColumnName[];
@@ -32,12 +30,16 @@ const words = (text: string | null | undefined, color?: "muted", lines = 2) =>
     </Text>
   ) : null;
 
-export function TableRow({ id, position, line, viewpoint, columns, selected, onTick }: Props): ReactNode {
+const LineCells = memoByValue(function LineCells({
+  line,
+  viewpoint,
+  columns,
+  selected,
+  onTick,
+}: CellsProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
-  const open = useOpenLine();
-  const mayOpen = useMayOpen(line);
   const closed = useLookups().closedMonths.has(monthOf(line.day));
   const { icon, title, account, plate, driver, orders } = useLineWords()(line);
   const fuel = useFuelText({ volumeMl: null, odometerKm: null, fullTank: false, ...line });
@@ -95,6 +97,24 @@ export function TableRow({ id, position, line, viewpoint, columns, selected, onT
   };
 
   return (
+    <Cells columns={columns} role="cell">
+      {(column) => cells[column]}
+    </Cells>
+  );
+});
+
+type Props = CellsProps & {
+  id: string;
+  /** Its place in the whole table, of which only a part is ever on the page. */
+  position: number;
+};
+
+export function TableRow({ id, position, ...cells }: Props): ReactNode {
+  const { line, selected } = cells;
+  const styles = useStyles();
+  const open = useOpenLine();
+  const mayOpen = useMayOpen(line);
+  return (
     <Tap
       id={id}
       role="row"
@@ -103,9 +123,7 @@ export function TableRow({ id, position, line, viewpoint, columns, selected, onT
       onPress={() => open(line)}
       style={[styles.row, selected && styles.selected, !mayOpen && styles.still]}
     >
-      <Cells columns={columns} role="cell">
-        {(column) => cells[column]}
-      </Cells>
+      <LineCells {...cells} />
     </Tap>
   );
 }

@@ -1,5 +1,6 @@
 import { MAX_BULK_ENTRIES, monthOf, type Entry, type LedgerFilter } from "@waytally/shared";
 import { useCallback, useMemo, useState } from "react";
+import useLatestCallback from "use-latest-callback";
 import { toast } from "@/components/ui";
 import type { ShownLine } from "@/features/sync";
 import { useLookups } from "@/hooks/api";
@@ -48,6 +49,13 @@ export function useSelection({ lines, query }: Ledger, filter: LedgerFilter): Se
     if (ids.length > MAX_BULK_ENTRIES) toast.error(t("ledger.select.tooMany", { most: MAX_BULK_ENTRIES }));
     setKept({ filter, ids: new Set(ids.slice(0, MAX_BULK_ENTRIES)), anchorId, beforeRun });
   };
+  const toggle = useLatestCallback((line: ShownLine) => {
+    if (!mayHold(line)) return;
+    const others = idsOf(entries).filter((id) => id !== line.id);
+    if (!has(line)) select([...others, line.id], line.id);
+    else if (others.length > 0) select(others);
+    else setKept(null);
+  });
 
   return {
     allowed,
@@ -57,13 +65,7 @@ export function useSelection({ lines, query }: Ledger, filter: LedgerFilter): Se
     mayHold,
     start: () => select([]),
     clear: () => setKept(null),
-    toggle(line) {
-      if (!mayHold(line)) return;
-      const others = idsOf(entries).filter((id) => id !== line.id);
-      if (!has(line)) select([...others, line.id], line.id);
-      else if (others.length > 0) select(others);
-      else setKept(null);
-    },
+    toggle,
     extendTo(line, start = line) {
       const anchor = lines.find(({ id }) => id === state?.anchorId) ?? start;
       const ends = [lines.indexOf(anchor), lines.indexOf(line)];

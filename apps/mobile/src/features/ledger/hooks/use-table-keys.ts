@@ -1,5 +1,6 @@
 import { useRef, type KeyboardEvent } from "react";
 import { Platform, type PointerEvent, type ViewProps } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import type { ShownLine } from "@/features/sync";
 import { useOpenLine } from "./use-open-line";
 import type { Selection } from "./use-selection";
@@ -60,12 +61,13 @@ export function useTableKeys(tableId: string, lines: readonly ShownLine[], selec
     void action();
   };
   const onPointerDown = ({ nativeEvent }: PointerEvent) => void (shiftHeld.current = nativeEvent.shiftKey);
+  const tick = useLatestCallback((line: ShownLine) => {
+    if (shiftHeld.current) selection.extendTo(line);
+    else selection.toggle(line);
+  });
 
   return {
-    tick(line) {
-      if (shiftHeld.current) selection.extendTo(line);
-      else selection.toggle(line);
-    },
+    tick,
     tableProps: Platform.OS === "web" ? ({ onKeyDownCapture, onPointerDown } as ViewProps) : {},
   };
 }

@@ -2,7 +2,7 @@ import { routes, type Member } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { Card, confirm, ListRow, toast } from "@/components/ui";
 import { useDisclosure, useFormat } from "@/hooks";
-import { useApiList, useApiMutation, useLookups } from "@/hooks/api";
+import { useAccounts, useApiList, useApiMutation } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { pettyCashOf } from "../driver-accounts";
 import { InviteSheet } from "./invite-sheet";
@@ -14,7 +14,7 @@ export function AccessCard({ member }: { member: Member }): ReactNode {
   const format = useFormat();
   const { id, version, active, userId, role, displayName: name } = member;
   const invite = useApiList(routes.invites.list, {}).data?.find(({ memberId }) => memberId === id);
-  const cents = pettyCashOf(id, useLookups().accounts);
+  const cents = pettyCashOf(id, useAccounts());
   const inviting = useDisclosure();
   const recovery = useApiMutation(routes.members.recoveryCode);
   const update = useApiMutation(routes.members.update);

@@ -2,7 +2,7 @@ import type { Member } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { accountGlyphs, Amount, Badge, Banner, Button, Card, HeroCard, ListRow, Pair } from "@/components/ui";
 import { useOpenDriverCash } from "@/features/accounts";
-import { useLookups } from "@/hooks/api";
+import { useAccounts, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useNavigation, useOpenTab } from "@/navigation";
 import { hasAccount, pettyCashOf } from "../driver-accounts";
@@ -12,7 +12,8 @@ type Props = { member: Member };
 export function DriverMoney({ member: { id: driverMemberId, active } }: Props): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { accounts, ready } = useLookups();
+  const { ready } = useLookups();
+  const accounts = useAccounts();
   const own = accounts.filter(({ authorizedDriverId }) => authorizedDriverId === driverMemberId);
   const mayBook = hasAccount(driverMemberId, accounts);
   const openCash = useOpenDriverCash(driverMemberId);

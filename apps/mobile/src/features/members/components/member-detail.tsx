@@ -2,7 +2,7 @@ import { routes, type Member } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { Linking } from "react-native";
 import { Banner, Card, EmptyState, ListRow, PillButton, QueryScreen, Screen, Skeleton, toast } from "@/components/ui";
-import { useApiList, useLookups } from "@/hooks/api";
+import { useAccounts, useApiList, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
 import { useNavigation } from "@/navigation";
@@ -15,7 +15,8 @@ import { PersonCard } from "./person-card";
 function Profile({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { accounts, refetch } = useLookups();
+  const { refetch } = useLookups();
+  const accounts = useAccounts();
   const manages = useCan()("fleet.manage");
   const me = useMember();
   const { id, displayName, role, phone, userId, active } = member;

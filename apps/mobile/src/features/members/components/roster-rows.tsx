@@ -2,7 +2,7 @@ import type { Invite, Member } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { Amount, Avatar, Badge, ListRow, Stack, Text } from "@/components/ui";
 import { useFormat } from "@/hooks";
-import { useLookups } from "@/hooks/api";
+import { useAccounts, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
 import { useMember } from "@/store/session-store";
@@ -13,7 +13,8 @@ type Props = { member: Member; selected: boolean; onPress: () => void };
 export function MemberRow({ member, ...row }: Props): ReactNode {
   const { t } = useTranslation();
   const me = useMember();
-  const { accounts, ready } = useLookups();
+  const { ready } = useLookups();
+  const accounts = useAccounts();
   const cents = pettyCashOf(member.id, accounts);
   const usesApp = member.role === "driver" && member.active && member.userId !== null;
   const stuck = ready && usesApp && !hasAccount(member.id, accounts);

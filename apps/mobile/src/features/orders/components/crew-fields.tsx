@@ -6,7 +6,7 @@ import type { Option } from "@/components/ui";
 import { useMemberOptions, useVehicleOptions } from "@/components/ui";
 import { AddDriverDialog } from "@/features/members";
 import { AddVehicleDialog } from "@/features/vehicles";
-import { useApiPages, useApiQuery, useLookups } from "@/hooks/api";
+import { useApiPages, useApiQuery, useLookups, useRunningOrders } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
 import { useCan } from "@/store/session-store";
@@ -19,7 +19,7 @@ const byUser = { shouldDirty: true, shouldValidate: true };
 /** Tells a dispatcher which trucks and drivers are already on the road. */
 function useBusyNote(link: "vehicleId" | "driverMemberId"): (option: Option) => Option {
   const { t } = useTranslation();
-  const { runningOrders } = useLookups();
+  const runningOrders = useRunningOrders();
   return (option) => {
     const running = runningOrders.find((order) => order[link] === option.value);
     return { ...option, detail: dotted(option.detail, running && t("orders.form.busy", { orderNo: running.orderNo })) };

@@ -14,7 +14,7 @@ import {
   toast,
 } from "@/components/ui";
 import { useErrorText, useFormat } from "@/hooks";
-import { useApiMutation, useApiQuery, useLookups } from "@/hooks/api";
+import { useAccounts, useApiMutation, useApiQuery } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 
 type Props = { order: Order; onClose: () => void; onDeleted: () => void };
@@ -78,11 +78,11 @@ export function DeleteOrderSheet({ order: { id, orderNo }, onClose, onDeleted }:
 function BalanceChanges({ accounts }: Pick<OutputOf<typeof routes.orders.removalEffect>, "accounts">): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { accountById } = useLookups();
+  const held = useAccounts();
   return (
     <Card flush title={t("orders.delete.effect")}>
       {accounts.map(({ accountId, changeCents }) => {
-        const account = accountById.get(accountId);
+        const account = held.find(({ id }) => id === accountId);
         return (
           <ListRow
             key={accountId}

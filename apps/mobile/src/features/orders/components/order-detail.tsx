@@ -16,7 +16,7 @@ import { RecordHistory } from "@/features/history";
 import { OrderPhotos } from "@/features/photos";
 import { SyncBanner, useOrderStatus } from "@/features/sync";
 import { useDisclosure } from "@/hooks";
-import { useApiQuery, useLookups } from "@/hooks/api";
+import { useApiQuery, useRunningOrders } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { refreshTopics } from "@/services/cache";
 import { useOrderActions } from "../hooks/use-order-actions";
@@ -41,7 +41,7 @@ export function OrderDetail({ id, ...rest }: Props): ReactNode {
   const { t } = useTranslation();
   const query = useApiQuery(routes.orders.get, { id });
   // Running orders are always on the device, so a driver can open and advance one with no signal.
-  const running = useLookups().runningOrders.find((order) => order.id === id);
+  const running = useRunningOrders().find((order) => order.id === id);
   return (
     <QueryScreen<ShownOrder> query={{ ...query, data: query.data ?? running }} title={t("common.order")}>
       {(order) => <LoadedOrder order={order} {...rest} />}

@@ -2,7 +2,7 @@ import { monthOf, nextStatus, previousStatus, routes, type Order, type OrderStat
 import { useState } from "react";
 import { confirm, toast, type MenuItem } from "@/components/ui";
 import { changeOrderStatus, useOrderStatus } from "@/features/sync";
-import { useApiMutation, useLookups } from "@/hooks/api";
+import { useAccounts, useApiMutation, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useNavigation } from "@/navigation";
 import { useCan } from "@/store/session-store";
@@ -31,7 +31,8 @@ export function useOrderActions(order: Order, onCompleted?: () => void): OrderAc
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const can = useCan();
-  const { accounts, closedMonths } = useLookups();
+  const { closedMonths } = useLookups();
+  const accounts = useAccounts();
   const { status } = useOrderStatus(order);
   const update = useApiMutation(routes.orders.update);
   const [moving, setMoving] = useState(false);

@@ -4,7 +4,7 @@ import { Banner, Columns, HeroCard, LookupsScreen, Screen } from "@/components/u
 import { useOpenDriverCash } from "@/features/accounts";
 import { SyncBanner } from "@/features/sync";
 import { useToday } from "@/hooks";
-import { useApiQuery, useLookups } from "@/hooks/api";
+import { useAccounts, useApiQuery, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { rangePresets } from "@/lib/range-presets";
 import { useNavigation } from "@/navigation";
@@ -16,7 +16,8 @@ import { SpendingCard } from "./spending-card";
 export function DriverOverview(): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { accounts, refetch } = useLookups();
+  const { refetch } = useLookups();
+  const accounts = useAccounts();
   const me = useMember();
   const cash = cashAccountsOf(me.id, accounts);
   const cashCents = totalBalance(cash);

@@ -4,7 +4,7 @@ import { Button, Card, ListRow, Pair, toast } from "@/components/ui";
 import { currentOrder } from "@/features/entries";
 import { OrderCard, useOrderActions } from "@/features/orders";
 import { statusWithUnsent } from "@/features/sync";
-import { useLookups } from "@/hooks/api";
+import { useAccounts, useRunningOrders } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useNavigation } from "@/navigation";
 import { useOutbox } from "@/store/outbox-store";
@@ -26,7 +26,8 @@ function NextStatusButton({ order }: { order: Order }): ReactNode {
 export function RunningOrder(): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { runningOrders, accounts } = useLookups();
+  const runningOrders = useRunningOrders();
+  const accounts = useAccounts();
   const outbox = useOutbox((state) => state.items);
   const order = currentOrder(runningOrders.map((each) => ({ ...each, status: statusWithUnsent(each, outbox) })));
   const book = accounts.some(({ hidden }) => !hidden) && (

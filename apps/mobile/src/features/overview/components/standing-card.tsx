@@ -1,7 +1,7 @@
 import { routes, totalBalance } from "@waytally/shared";
 import type { ReactNode } from "react";
 import { Amount, Card, ListRow } from "@/components/ui";
-import { useApiQuery, useLookups } from "@/hooks/api";
+import { useAccounts, useApiQuery, useLookups } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useNavigation } from "@/navigation";
 
@@ -9,7 +9,8 @@ import { useNavigation } from "@/navigation";
 export function StandingCard(): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { accounts, ready } = useLookups();
+  const { ready } = useLookups();
+  const accounts = useAccounts();
   const owed = useApiQuery(routes.reports.receivables, {}).data?.totals;
   return (
     <Card flush>

@@ -5,7 +5,7 @@ import { Pair, useAccountOptions, useCategoryOption, useVehicleOptions } from "@
 import { bankAccount } from "@/features/accounts";
 import { categoriesToOffer } from "@/features/entries";
 import { useCategoryName, useToday } from "@/hooks";
-import { useApiMutation, useLookups, useSaveRecord } from "@/hooks/api";
+import { useAccounts, useApiMutation, useLookups, useSaveRecord } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useGoBack } from "@/navigation";
 
@@ -16,7 +16,8 @@ export function RecurringForm({ expense }: Props): ReactNode {
   const today = useToday();
   const categoryOption = useCategoryOption();
   const categoryName = useCategoryName();
-  const { categories, categoryById, accounts } = useLookups();
+  const { categories, categoryById } = useLookups();
+  const accounts = useAccounts();
   const accountOptions = useAccountOptions({ keep: expense?.accountId });
   const vehicleOptions = useVehicleOptions({ keep: expense?.vehicleId });
   const save = useSaveRecord(routes.recurring, expense);

@@ -12,7 +12,7 @@ import {
   useMemberOptions,
 } from "@/components/ui";
 import { useFormat } from "@/hooks";
-import { useApiList, useLookups } from "@/hooks/api";
+import { useAccounts, useApiList } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
 import { matchesTyped } from "@/lib/search";
@@ -24,7 +24,7 @@ const MOST_WITHOUT_SEARCH = 10;
 export function DriverStep({ onPick }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { accounts } = useLookups();
+  const accounts = useAccounts();
   const members = useApiList(routes.members.list, {}, { essential: true });
   const [q, setQ] = useState<string>();
   const everyone = useMemberOptions(everyRecord);

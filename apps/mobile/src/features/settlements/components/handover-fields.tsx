@@ -4,7 +4,7 @@ import { AmountField, ChipsField, type ApiForm } from "@/components/form";
 import { Amount, Banner, Card, Stack, Text } from "@/components/ui";
 import { AccountField } from "@/features/accounts";
 import { useFormat } from "@/hooks";
-import { useLookups } from "@/hooks/api";
+import { useAccounts } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { handovers, type Outcome, type SettlementValues, type Standing } from "../draft";
 
@@ -14,7 +14,7 @@ type Props = { form: ApiForm<SettlementValues>; values: SettlementValues; standi
 export function HandoverFields({ form, values, standing, outcome }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { accounts } = useLookups();
+  const accounts = useAccounts();
   const { accountIds, cash } = standing;
   const { dueCents, returnCents } = outcome;
   if (dueCents === 0) return null;

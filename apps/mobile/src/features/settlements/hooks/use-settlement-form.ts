@@ -2,7 +2,7 @@ import { field, routes, type DayRange, type PayTerms } from "@waytally/shared";
 import { useState } from "react";
 import { SaveDeclined, useApiForm, type ApiForm } from "@/components/form";
 import { driverAccount, payingAccount, tillAccount } from "@/features/accounts";
-import { useApiMutation, useLookups, useNewId } from "@/hooks/api";
+import { useAccounts, useApiMutation, useNewId } from "@/hooks/api";
 import { useLanguage } from "@/i18n";
 import { useNavigation } from "@/navigation";
 import { outcomeOf, type SettlementValues, type Standing } from "../draft";
@@ -17,7 +17,7 @@ export function useSettlementForm(
 ): ApiForm<SettlementValues> {
   const navigation = useNavigation();
   const language = useLanguage();
-  const { accounts } = useLookups();
+  const accounts = useAccounts();
   const id = useNewId();
   const create = useApiMutation(routes.settlements.create);
   const [defaultValues] = useState<SettlementValues>(() => ({

@@ -1,14 +1,21 @@
 import type { LedgerFilter, LedgerLine } from "@waytally/shared";
-import { useMemo } from "react";
+import { useMemo, useSyncExternalStore } from "react";
+import { useIsShown } from "@/hooks";
 import { useLookups } from "@/hooks/api";
 import { entryMatches } from "@/services/ledger-lines";
 import { useOutbox } from "@/store/outbox-store";
 import { useFleet, useMember } from "@/store/session-store";
 import { linesWithUnsent, type ShownLine } from "../lines-with-unsent";
 
+const unsubscribed = () => () => undefined;
+
 /** The server's lines with this device's unsent entries laid over them, newest first and each id once. */
 export function useLinesWithUnsent(lines: readonly LedgerLine[], filter: LedgerFilter): readonly ShownLine[] {
-  const items = useOutbox((state) => state.items);
+  // The list under Quick entry would otherwise be drawn again at each step of a save.
+  const items = useSyncExternalStore(
+    useIsShown() ? useOutbox.subscribe : unsubscribed,
+    () => useOutbox.getState().items,
+  );
   const { categoryById, vehicleById } = useLookups();
   const { timeZone } = useFleet();
   const memberId = useMember().id;

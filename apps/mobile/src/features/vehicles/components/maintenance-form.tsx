@@ -17,7 +17,7 @@ import {
 import { Banner, confirm, OverflowMenu, Pair, toast, useAccountOptions } from "@/components/ui";
 import { bankAccount } from "@/features/accounts";
 import { useToday } from "@/hooks";
-import { useApiMutation, useLookups, useSaveRecord } from "@/hooks/api";
+import { useAccounts, useApiMutation, useSaveRecord } from "@/hooks/api";
 import { useTranslation } from "@/i18n";
 import { useGoBack } from "@/navigation";
 
@@ -52,7 +52,7 @@ export function MaintenanceForm({ vehicle, record }: Props): ReactNode {
   const today = useToday();
   const goBack = useGoBack();
   const checkOdometer = useOdometerCheck();
-  const { accounts } = useLookups();
+  const accounts = useAccounts();
   const accountOptions = useAccountOptions({ keep: record?.expenseAccountId });
   const save = useSaveRecord(routes.maintenance, record);
   const blank = {
