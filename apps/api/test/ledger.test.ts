@@ -77,6 +77,18 @@ onBothStores("the ledger", (server) => {
     expect(await outcome(admin.ledger.list({ cursor: "nonsense" }))).toBe("400 invalid_cursor");
   });
 
+  it("finds every note with a text, however short it is and however many have it", async () => {
+    const { admin, spend } = await newFleet(server);
+    await spend(9_00, { note: "油漆" });
+    for (let count = 1; count <= 7; count += 1) {
+      await spend(1_00, { note: "高速加油 A5" });
+      for (const q of ["加", "加油", "高速加油", "a5"]) {
+        expect((await admin.ledger.list({ q })).items, q).toHaveLength(count);
+        expect((await admin.ledger.totals({ q })).expenseCents, q).toBe(count * 1_00);
+      }
+    }
+  });
+
   it("filters and searches", async () => {
     const { admin, spend, receive, order, account, category, cash, truck } = await newFleet(server);
     const bank = await account("Bank");

@@ -60,6 +60,23 @@ onBothStores("orders", (server) => {
     expect(await Promise.all(searches.map(found))).toEqual(["A1", "A1", "B7", "B7", "B7", "A1", "B7", "B7", ""]);
   });
 
+  it("totals a search over every match, and counts once an order that matches in several ways", async () => {
+    const { admin, order } = await newFleet(server);
+    const route = (...places) => places.map((place, at) => ({ place, kind: at === 0 ? "load" : "unload" }));
+    for (const day of ["1999-12-31", "2000-12-31", "2001-01-01", "2026-03-01", "2026-03-02"])
+      await order(1_00, { day, stops: route("Ashford", "Waco") });
+    await order(20_00, { stops: route("Ashford", "Redford") });
+    await order(300_00, { stops: route("Waco", "Redford", "Tulsa"), customer: "Ford" });
+    const moved = await order(4_000_00, { stops: route("Waco", "ASHFORD") });
+    const totalOf = async (filter) => (await admin.orders.list({ limit: 2, ...filter })).totals;
+
+    expect(await totalOf({ q: "ashford" })).toMatchObject({ count: 7, freightCents: 4_025_00 });
+    expect(await totalOf({ q: "ford" })).toMatchObject({ count: 8, freightCents: 4_325_00 });
+    expect(await totalOf({ q: "sh", to: "2026-03-01" })).toMatchObject({ count: 4, freightCents: 4_00 });
+    await admin.orders.update({ id: moved.id, stops: route("Waco", "Tulsa") });
+    expect(await totalOf({ q: "ashford" })).toMatchObject({ count: 6, freightCents: 25_00 });
+  });
+
   it("needs a load and an unload", async () => {
     const { order } = await newFleet(server);
     const loads = [

@@ -22,10 +22,11 @@ export function memoryTable<Row extends { id: string }, Read extends Row = Row>(
         .filter((row) => row.id === id && hit(row, {}))
         .map(read)[0],
     find: async (where, options = {}) => arranged(found(where), options),
-    ids: async (where, limit) =>
-      found(where)
-        .slice(0, limit)
-        .map((row) => row.id),
+    pick: async (fields, where, options = {}) =>
+      arranged(found(where), options).map(
+        (row) => Object.fromEntries(fields.map((field) => [field, row[field]])) as never,
+      ),
+    ids: async (where, options = {}) => arranged(found(where), options).map((row) => row.id),
     has: async (where) => found(where).length > 0,
     async insert(rows) {
       const all = stored().concat(rows);

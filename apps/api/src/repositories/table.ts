@@ -25,7 +25,13 @@ export type FindOptions<Row> = {
 export type Table<Row extends { id: string }, Read extends Row = Row> = {
   get(id: string): Promise<Read | undefined>;
   find(where: Where<Read>, options?: FindOptions<Read>): Promise<Read[]>;
-  ids(where: Where<Read>, limit?: number): Promise<string[]>;
+  /** Like `find`, for a reader of many rows that needs few of their fields. */
+  pick<Field extends keyof Read & string>(
+    fields: readonly Field[],
+    where: Where<Read>,
+    options?: FindOptions<Read>,
+  ): Promise<Pick<Read, Field>[]>;
+  ids(where: Where<Read>, options?: FindOptions<Read>): Promise<string[]>;
   has(where: Where<Read>): Promise<boolean>;
   insert(rows: Row | readonly Row[]): Promise<void>;
   update(where: Where<Row>, changes: Partial<Row>): Promise<void>;

@@ -38,5 +38,8 @@ test("the books of release 1.0 open with the figures, photos and logins that the
     unreceivedCents: 500_000 - 2_000 - 150_000,
     expenseCents: 18_000 + 4_200 + 100,
   });
+  const { orderNo, stops } = await admin.orders.get({ id: queued.orderId });
+  for (const q of [orderNo, stops[0].place, stops.at(-1).place.slice(0, 2)])
+    expect((await admin.orders.list({ q })).items, q).toContainEqual(expect.objectContaining({ orderNo }));
   expect(await discrepanciesIn(server.databaseUrl)).toEqual([]);
 });

@@ -38,8 +38,10 @@ async function change(
     admin.entries.update({ id: idOf(entries), occurredAt: occurredAt(), amountCents: rolls.pop() });
   const moveOrder = () =>
     admin.orders.update({ id: idOf(orders), day: oneOf(DAYS), vehicleId: oneOf(vehicleIds), moveEntries: true });
+  const stop = (kind) => ({ kind, place: oneOf(["Ashford", "ASHFORD", "Redford", "上海", "O'Hare"]) });
+  const reroute = () => admin.orders.update({ id: idOf(orders), stops: [stop("load"), stop("unload")] });
   await oneOf([
-    ...[moveEntry, moveEntry, moveEntry, moveOrder, moveOrder],
+    ...[moveEntry, moveEntry, moveEntry, moveOrder, moveOrder, reroute, reroute],
     () => admin.entries.remove({ id: idOf(entries.slice(0, 4)) }),
     () => admin.entries.restore({ id: idOf(entries.slice(0, 4)) }),
     () => admin.entries.updateMany({ ids: [idOf(entries), idOf(entries)], accountId: idOf(accounts) }),

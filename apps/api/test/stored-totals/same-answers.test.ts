@@ -36,6 +36,11 @@ beforeAll(async () => {
 const bound = fc.constantFrom(undefined, "0001-01-01", "9999-12-31", "2024-01-02", "2025-12-31", "2026-03-30", ...DAYS);
 const range = fc.record({ from: bound, to: bound });
 
+const sought = {
+  note: ["EPO", "DE", "T", "%", "_", "0% o", "% ", "\\", "\\'", ":*", ""],
+  routeKey: ["ford", "ashford", "rd", "e", "上海", "海", "o'", "'", "dr", "&"],
+};
+
 function conditionOn(field: string) {
   const held = Object.values(rows).flatMap((table) => table.map((row) => row[field]));
   const value = fc.constantFrom(...new Set(held.filter((each) => each !== undefined && each !== null)));
@@ -45,7 +50,7 @@ function conditionOn(field: string) {
     valueOrNone,
     fc.record({ not: valueOrNone }),
     fc.record({ in: fc.oneof(fc.array(value, { maxLength: 4 }), fc.array(value, { minLength: 40 })) }),
-    ...(field === "note" ? [fc.record({ contains: fc.constantFrom("EPO", "%", "_", "0% o", "\\") })] : []),
+    ...(sought[field] ? [{ weight: 4, arbitrary: fc.record({ contains: fc.constantFrom(...sought[field]) }) }] : []),
     ...(field === "day" || field.endsWith("Cents")
       ? [fc.record({ from: value, to: value }, { requiredKeys: [] })]
       : []),
@@ -77,7 +82,7 @@ const inAnyOrder = (sums) => sums.map((sum) => JSON.stringify(Object.entries(sum
 const fields = {
   entries: ["type", "categoryId", "accountId", "vehicleId", "orderId", "refund", "amountCents", "note"],
   transfers: ["fromAccountId", "toAccountId", "orderId", "amountCents"],
-  orders: ["status", "cancelled", "owedSign", "customerId", "vehicleId", "driverMemberId"],
+  orders: ["status", "cancelled", "owedSign", "customerId", "vehicleId", "driverMemberId", "routeKey"],
 };
 
 it.each([
@@ -114,6 +119,7 @@ it.each([
   ["entries", fields.entries, ["month"], ["cents", "creditCents"]],
   ["transfers", fields.transfers.slice(0, 3), [], ["amountCents"]],
   ["orders", fields.orders, [], orderMeasures],
+  ["orders", ["routeKey", "cancelled"], [], orderMeasures],
   ["moves", ["accountId"], [], ["cents"]],
   ["charges", ["customerId"], ["kind"], ["cents"]],
 ])("gives the same sums of %s by %j", async (fact, keys, moreGroups, measures) => {

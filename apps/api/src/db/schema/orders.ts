@@ -25,8 +25,8 @@ export const orders = pgTable(
     vehicleId: uuid().notNull(),
     driverMemberId: uuid().notNull(),
     stops: jsonb().$type<Stop[]>().notNull(),
-    /** The number and the places, as a search compares them. */
-    searchText: text().notNull(),
+    /** The places, one to a line, as a search compares them. */
+    routeKey: text().notNull(),
     freightCents: cents(),
     note: text(),
     status: text().$type<OrderStatus>().notNull(),
@@ -64,7 +64,8 @@ export const orders = pgTable(
     index("orders_cancelled")
       .on(t.fleetId, t.day, t.createdAt, t.id)
       .where(sql`cancelled`),
-    searchIndex("orders_search", t.searchText),
+    searchIndex("orders_search_number", t.orderNoKey),
+    searchIndex("orders_search_route", t.routeKey),
   ],
 );
 

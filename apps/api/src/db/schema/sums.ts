@@ -11,10 +11,10 @@ import {
   type AnyPgColumn,
   type PrimaryKeyBuilder,
 } from "drizzle-orm/pg-core";
-import { cents } from "../columns";
+import { cents, searchIndex } from "../columns";
 import { ofFleet } from "./fleets";
 
-export type Span = "year" | "month" | "day";
+export type Span = "century" | "year" | "month" | "day";
 
 const period = {
   ...ofFleet,
@@ -68,9 +68,10 @@ export const orderSums = pgTable(
   "order_sums",
   {
     ...period,
-    /** Whose orders these are. The whole fleet has the nil UUID as its `partyId`. */
-    party: text().$type<"fleet" | "customer" | "vehicle" | "driverMember">().notNull(),
+    /** Whose orders these are. As its `partyId`, the whole fleet has the nil UUID and a route the MD5 of its key. */
+    party: text().$type<"fleet" | "customer" | "vehicle" | "driverMember" | "route">().notNull(),
     partyId: uuid().notNull(),
+    routeKey: text(),
     status: text().notNull(),
     cancelled: boolean().notNull(),
     owedSign: integer().notNull(),
@@ -83,5 +84,8 @@ export const orderSums = pgTable(
     overpaidCents: cents().notNull(),
     expenseCents: cents().notNull(),
   },
-  (t) => keyedBy(t, t.party, t.partyId, t.span, t.day, t.status, t.cancelled, t.owedSign),
+  (t) => [
+    ...keyedBy(t, t.party, t.partyId, t.span, t.day, t.status, t.cancelled, t.owedSign),
+    searchIndex("order_sums_search", t.routeKey),
+  ],
 );

@@ -1,5 +1,6 @@
 // What the books remember about their own changes.
 import type { Allocation, HistoryAction, HistoryKind } from "@waytally/shared";
+import { sql } from "drizzle-orm";
 import { index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "../columns";
 import { fleetKey, ofFleet } from "./fleets";
@@ -46,7 +47,13 @@ export const deletedEntries = pgTable(
     customerId: uuid(),
     maintenanceRecordId: uuid(),
   },
-  (t) => [fleetKey(t), index("deleted_entries_by_time").on(t.fleetId, t.deletedAt, t.id)],
+  (t) => [
+    fleetKey(t),
+    index("deleted_entries_by_time").on(t.fleetId, t.deletedAt, t.id),
+    index("deleted_entries_by_customer")
+      .on(t.fleetId, t.customerId)
+      .where(sql`customer_id is not null`),
+  ],
 );
 
 export const closedMonths = pgTable(

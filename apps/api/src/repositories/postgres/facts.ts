@@ -50,6 +50,8 @@ const orderMeasures = {
   overpaidCents: "greatest(-owed_cents, 0)",
 };
 
+const orderStates = ["status", "cancelled", "owedSign"];
+
 function ordersOfEach(party: typeof orderSums.$inferSelect.party, spans: Span[]): Rollup {
   const { from, fields } = rowsOf(orderSums);
   const partyId = fieldNamed(fields, "partyId");
@@ -58,11 +60,19 @@ function ordersOfEach(party: typeof orderSums.$inferSelect.party, spans: Span[])
     fields: { [`${party}Id`]: partyId, ...fields },
     spans,
     leadingKey: `${party}Id`,
-    keys: ["status", "cancelled", "owedSign", ...(party === "fleet" ? [] : [`${party}Id`])],
+    keys: [...orderStates, ...(party === "fleet" ? [] : [`${party}Id`])],
     measures: [...Object.keys(orderMeasures), "receivedCents", "expenseCents"],
     only: { party, partyId: party === "fleet" ? NIL : undefined },
   };
 }
+
+const ordersOfEachRoute: Rollup = {
+  ...ordersOfEach("route", ["century"]),
+  // Hidden from the primary key, through which the planner would read every route in place of the search index.
+  ...rowsOf(orderSums, { party: "party || ''", span: "span || ''", day: "day + 0" }),
+  leadingKey: "routeKey",
+  keys: [...orderStates, "routeKey"],
+};
 
 const vehicleMeasures = {
   orderCount: "(kind = 'order')::int",
@@ -107,6 +117,7 @@ export const facts = {
       ordersOfEach("customer", ["month"]),
       ordersOfEach("vehicle", ["year"]),
       ordersOfEach("driverMember", ["year"]),
+      ordersOfEachRoute,
     ],
   },
 

@@ -12,6 +12,7 @@ import { reachOf, type Scope } from "../scope";
 import type { FleetRepos, FleetTables } from "../store";
 import type { Where } from "../table";
 import { derivedFields } from "./derived-fields";
+import { idLists, type IdLists } from "./id-lists";
 import { postgresImports } from "./imports.repository";
 import { postgresLogins } from "./logins.repository";
 import { postgresSums } from "./sums.repository";
@@ -45,7 +46,7 @@ const tables: Record<TableName, PgTable> = {
   receipts,
 };
 
-function repository(db: Connection, scope: Scope, name: keyof FleetRepos): unknown {
+function repository(db: Connection, lists: IdLists, scope: Scope, name: keyof FleetRepos): unknown {
   const { fleetId } = scope;
   if (name === "fleets") return postgresTable(db, fleets, { fixed: { id: fleetId } });
   if (name === "sums") return postgresSums(db, scope);
@@ -55,10 +56,17 @@ function repository(db: Connection, scope: Scope, name: keyof FleetRepos): unkno
   const reach: Partial<Record<TableName, Where<unknown>>> = reachOf(scope);
   const derived: Partial<Record<TableName, Record<string, string>>> = derivedFields;
   const kept = name === "orders" ? orderSumFields : [];
-  return postgresTable(db, tables[name], { fixed: { fleetId }, reach: reach[name], derived: derived[name], kept });
+  return postgresTable(db, tables[name], {
+    fixed: { fleetId },
+    reach: reach[name],
+    derived: derived[name],
+    kept,
+    lists,
+  });
 }
 
 /** The repositories of one scope. A request uses few of them, so each is made when it is asked for. */
 export function postgresFleet(db: Connection, scope: Scope): FleetRepos {
-  return new Proxy({} as FleetRepos, { get: (_, name: keyof FleetRepos) => repository(db, scope, name) });
+  const lists = idLists(db);
+  return new Proxy({} as FleetRepos, { get: (_, name: keyof FleetRepos) => repository(db, lists, scope, name) });
 }

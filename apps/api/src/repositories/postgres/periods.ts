@@ -6,9 +6,12 @@ export const ALL_TIME: DayRange = { from: "0001-01-01", to: "9999-12-31" };
 /** A run of whole periods or, with no span, of days that are left over. */
 export type Stretch = DayRange & { span?: Span };
 
-function periodAround(day: Day, span: "year" | "month"): DayRange {
-  const year = day.slice(0, 4);
-  return span === "year" ? { from: `${year}-01-01`, to: `${year}-12-31` } : monthRange(monthOf(day));
+function periodAround(day: Day, span: Exclude<Span, "day">): DayRange {
+  if (span === "month") return monthRange(monthOf(day));
+  const [year, length] = [Number(day.slice(0, 4)), span === "year" ? 1 : 100];
+  const first = year - ((year - 1) % length);
+  const written = (each: number): string => String(Math.min(each, 9999)).padStart(4, "0");
+  return { from: `${written(first)}-01-01`, to: `${written(first + length - 1)}-12-31` };
 }
 
 /** Cuts a range into as few periods as the spans, longest first, allow. */

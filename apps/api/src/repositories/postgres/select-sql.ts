@@ -1,8 +1,15 @@
 import type { FindOptions } from "../table";
 import { branchesOf, type Clause } from "./clauses";
 import { fieldNamed, type Source } from "./fields";
+import { searchesByIndex } from "./search-sql";
 import type { Parameters } from "./statement";
 import { whereSql } from "./where-sql";
+
+/**
+ * A search is planned as if for this many rows, and stops at those that are wanted. Asked for a few, the planner expects
+ * to meet even a rare word soon, and reads every row if it is nowhere.
+ */
+const LEAST_ROWS_SOUGHT = 500;
 
 export type Selection = FindOptions<Record<string, unknown>> & { list: string; clauses: Clause[] };
 
@@ -18,13 +25,19 @@ export function selectSql(
   // A comparison of rows is what lets an index start in the middle.
   const behind = start ? `and (${position}) ${sort?.descending ? "<" : ">"} (${start})` : "";
   const order = sort ? `order by ${keys.map((key) => key.sql + (sort.descending ? " desc" : "")).join(", ")}` : "";
-  const first = limit === undefined ? order : `${order} limit ${parameters.value(limit, "integer")}`;
   const scan = (branch: Clause[]): string =>
-    `from ${name} where ${whereSql(table, branch, parameters)} ${behind} ${first}`;
+    `from ${name} where ${whereSql(table, branch, parameters)} ${behind} ${order}`;
+  if (limit === undefined) return `select ${list} ${scan(clauses)}`;
 
   // No index holds "this or that" in order, so a page of it is merged from the first page of each alternative.
-  const branches = limit !== undefined && sort?.by.includes("id") ? branchesOf(clauses) : [];
-  if (branches.length < 2) return `select ${list} ${scan(clauses)}`;
-  const pages = branches.map((branch) => `(select * ${scan(branch)})`).join(" union all ");
-  return `select ${list} from (select distinct on (${position}) * from (${pages}) ${name} ${first}) ${name} ${order}`;
+  const most = parameters.value(limit, "integer");
+  const branches = sort?.by.includes("id") ? branchesOf(clauses) : [];
+  if (branches.length < 2 && !branches.some(searchesByIndex)) return `select ${list} ${scan(clauses)} limit ${most}`;
+  const pages = branches.map((branch) => {
+    const sought = searchesByIndex(branch) ? parameters.decisive(Math.max(limit, LEAST_ROWS_SOUGHT)) : most;
+    return `(select * ${scan(branch)} limit ${sought})`;
+  });
+  const once = pages.length > 1 ? `distinct on (${position})` : "";
+  const merged = `select ${once} * from (${pages.join(" union all ")}) ${name} ${order} limit ${most}`;
+  return `select ${list} from (${merged}) ${name} ${order}`;
 }

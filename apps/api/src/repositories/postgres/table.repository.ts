@@ -7,6 +7,8 @@ import { noteGrowth } from "../../db/planner";
 import type { FindOptions, Table, Where } from "../table";
 import { clausesOf, neverHolds, type Clause } from "./clauses";
 import { columnName, fieldsOf, selectList, type Source } from "./fields";
+import { idLists, type IdLists } from "./id-lists";
+import { searchesByIndex } from "./search-sql";
 import { selectSql } from "./select-sql";
 import { statement, type Parameters } from "./statement";
 import { whereSql } from "./where-sql";
@@ -24,6 +26,8 @@ export type TableOptions = {
   derived?: Record<string, string>;
   /** Columns that the database keeps itself. */
   kept?: readonly string[];
+  /** Tables that share this look their ids up together. */
+  lists?: IdLists;
 };
 
 type Layout = Source & { wholeRow: string; writable: [field: string, column: PgColumn][] };
@@ -68,27 +72,32 @@ export function postgresTable<Row extends { id: string }, Read extends Row>(
   table: PgTable,
   options: TableOptions = {},
 ): Table<Row, Read> {
-  const { fixed = {}, reach = {} } = options;
+  const { fixed = {}, reach = {}, lists } = options;
   const layout = layouts.get(table) ?? newLayout(table, options);
   const inReach = (where: Where<unknown>): Clause[] => [fixed, reach, where].flatMap(clausesOf);
   const matching = (where: Where<unknown>, parameters: Parameters): string =>
     whereSql(layout, inReach(where), parameters);
 
-  async function select(list: string, where: Where<unknown>, find: FindOptions<Read> = {}): Promise<Read[]> {
-    const clauses = inReach(where);
-    if (neverHolds(clauses)) return [];
-    return (await db.query<Read>(statement((parameters) => selectSql(layout, { ...find, list, clauses }, parameters))))
-      .rows;
+  async function select(list: string, where: Where<unknown>, page?: FindOptions<Read>): Promise<Read[]> {
+    const selection = { list, clauses: inReach(where), ...page };
+    if (neverHolds(selection.clauses)) return [];
+    return (await db.query<Read>(statement((parameters) => selectSql(layout, selection, parameters)))).rows;
   }
 
-  const ids = async (where: Where<unknown>, limit?: number): Promise<string[]> =>
-    (await select("id", where, { limit })).map((row) => row.id);
+  async function ids(where: Where<unknown>, page?: FindOptions<Read>): Promise<string[]> {
+    const selection = { list: "id", clauses: inReach(where), ...page };
+    if (neverHolds(selection.clauses)) return [];
+    // A statement with a search in it is planned whole, at every run.
+    const shared = searchesByIndex(selection.clauses) ? undefined : lists;
+    return (shared ?? idLists(db))((parameters) => selectSql(layout, selection, parameters));
+  }
 
   return {
     get: async (id) => (await select(layout.wholeRow, { id } as Where<unknown>))[0],
-    find: (where, find) => select(layout.wholeRow, where, find),
+    find: (where, page) => select(layout.wholeRow, where, page),
+    pick: (fields, where, page) => select(selectList(layout.fields, fields), where, page),
     ids,
-    has: async (where) => (await ids(where, 1)).length > 0,
+    has: async (where) => (await ids(where, { limit: 1 })).length > 0,
     async insert(rows) {
       const list: readonly Row[] = "id" in rows ? [rows] : rows;
       for (let start = 0; start < list.length; start += ROWS_IN_A_STATEMENT) {

@@ -1,26 +1,10 @@
 import type { Clause, Test } from "./clauses";
 import { fieldNamed, type Source } from "./fields";
+import { searchesByIndex, searchSql } from "./search-sql";
 import type { Parameters } from "./statement";
 
 /** A plan that cannot see a list takes it for about ten values. */
 const LONG_LIST = 30;
-const storedInLowerCase = ["nameKey", "plateKey", "searchText"];
-const withSearchIndex = ["note", "searchText"];
-
-const inOneDay = (clauses: Clause[]): boolean =>
-  clauses.some((clause) => "field" in clause && clause.field === "day" && clause.is === "=");
-
-const searchesByIndex = (clauses: Clause[]): boolean =>
-  clauses.some((clause) => "field" in clause && withSearchIndex.includes(clause.field)) && !inOneDay(clauses);
-
-function searchSql(sql: string, { field, value }: Test, beside: Clause[], parameters: Parameters): string {
-  const pattern = `%${String(value).replace(/[\\%_]/g, "\\$&")}%`;
-  const [like, sought] = storedInLowerCase.includes(field) ? ["like", pattern.toLowerCase()] : ["ilike", pattern];
-  // A rare word is best found by the index, and a common one by reading the newest rows.
-  if (withSearchIndex.includes(field) && !inOneDay(beside)) return `${sql} ${like} ${parameters.decisive(sought)}`;
-  // Adding '' hides the index, which would gather a common word's rows from all years to filter one day's.
-  return `${sql} || '' ${like} ${parameters.value(sought, "text")}`;
-}
 
 function testSql({ fields, decisive }: Source, test: Test, beside: Clause[], parameters: Parameters): string {
   const { field, is, value } = test;

@@ -5,14 +5,7 @@ import { asStored, pageOfTable } from "./paging";
 import { newId } from "./records";
 
 /** What is worked out from other fields, and so is nobody's change. */
-const workedOut = new Set<string>([
-  ...orderSumFields,
-  "balanceCents",
-  "nameKey",
-  "orderNoKey",
-  "searchText",
-  "version",
-]);
+const workedOut = new Set<string>([...orderSumFields, "balanceCents", "nameKey", "orderNoKey", "routeKey", "version"]);
 
 const snapshot = (record: object | null): Record<string, unknown> | null =>
   record && Object.fromEntries(Object.entries(record).filter(([name]) => !workedOut.has(name)));

@@ -10,29 +10,37 @@ import {
 import type { EntryRow, TransferRow } from "../../repositories/rows";
 import type { FleetRepos } from "../../repositories/store";
 import type { Where } from "../../repositories/table";
+import { idsIfFew } from "../core/searching";
 import { vehiclesMatching } from "../vehicles/plates";
+import { newestLinesFirst } from "./lines";
 
-/** The ways in which any line can match a search: by its note or by its exact amount. */
-function lineMatches(q: string): Where<Pick<EntryRow, "note" | "amountCents">>[] {
+function amountsIn(q: string): { amountCents: { in: number[] } } {
   const readings = [readTypedAmount(q, "."), readTypedAmount(q, ",")];
   const amounts = readings.flatMap((reading) => ("cents" in reading ? [Math.abs(reading.cents)] : []));
-  return [{ note: { contains: q } }, { amountCents: { in: [...new Set(amounts)] } }];
+  return { amountCents: { in: [...new Set(amounts)] } };
 }
 
 const ordersNumbered = (repos: FleetRepos, q: string): Promise<string[]> =>
   repos.orders.ids({ orderNoKey: nameKey(q) });
 
+async function categoriesMatching({ categories }: FleetRepos, q: string): Promise<string[]> {
+  const start = nameKey(q);
+  return (await categories.pick(["id", "name", "key"], {}))
+    .filter((category) => languages.some((language) => nameKey(categoryName(category, language)).startsWith(start)))
+    .map(({ id }) => id);
+}
+
 async function entrySearch(repos: FleetRepos, q: string): Promise<Where<EntryRow>> {
-  const [[orderId], vehicleIds, categories] = await Promise.all([
+  const [byNote, [orderId], vehicleIds, categoryIds] = await Promise.all([
+    idsIfFew(repos.entries, { note: { contains: q } }, newestLinesFirst),
     ordersNumbered(repos, q),
     vehiclesMatching(repos, q),
-    repos.categories.find({}),
+    categoriesMatching(repos, q),
   ]);
-  const common = [...lineMatches(q), ...(orderId ? [await entriesOfOrder(repos, orderId)] : [])];
-  const named = categories.filter((category) =>
-    languages.some((language) => nameKey(categoryName(category, language)).startsWith(nameKey(q))),
-  );
-  return { any: [...common, { vehicleId: { in: vehicleIds } }, { categoryId: { in: named.map(({ id }) => id) } }] };
+  const byOrder = orderId ? [await entriesOfOrder(repos, orderId)] : [];
+  return {
+    any: [byNote, amountsIn(q), ...byOrder, { vehicleId: { in: vehicleIds } }, { categoryId: { in: categoryIds } }],
+  };
 }
 
 /** An order's own entries, and the payments that cover it among others. */
@@ -62,7 +70,8 @@ export async function transfersWhere(repos: FleetRepos, filter: TransferFilter):
   const { from, to, accountId, orderId, q } = filter;
   const all: Where<TransferRow>[] = [];
   if (accountId) all.push({ any: [{ fromAccountId: accountId }, { toAccountId: accountId }] });
-  if (q) all.push({ any: [...lineMatches(q), { orderId: { in: await ordersNumbered(repos, q) } }] });
+  if (q)
+    all.push({ any: [{ note: { contains: q } }, amountsIn(q), { orderId: { in: await ordersNumbered(repos, q) } }] });
   return { day: { from, to }, orderId, all };
 }
 

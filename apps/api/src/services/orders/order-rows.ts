@@ -8,12 +8,12 @@ type TypedStops = ParsedOf<Routes["orders"]["create"]>["stops"];
 export function orderWording(
   orderNo: string,
   stops: TypedStops,
-): Pick<OrderRow, "orderNo" | "orderNoKey" | "stops" | "searchText"> {
+): Pick<OrderRow, "orderNo" | "orderNoKey" | "stops" | "routeKey"> {
   return {
     orderNo,
     orderNoKey: nameKey(orderNo),
     stops: stops.map(({ place, kind, time = null }, at) => ({ seq: at + 1, place, kind, time })),
-    searchText: [orderNo, ...stops.map((stop) => stop.place)].map(nameKey).join("\n"),
+    routeKey: stops.map((stop) => nameKey(stop.place)).join("\n"),
   };
 }
 

@@ -4,7 +4,7 @@ import { categoryParts } from "./flow-parts";
 
 export const vehicleCosts: Service<Routes["reports"]["vehicleCosts"]> = async ({ repos }, { from, to }) => {
   const [vehicles, sums, parts] = await Promise.all([
-    repos.vehicles.find({}, { sort: { by: ["plateKey", "id"] } }),
+    repos.vehicles.pick(["id", "plate", "archived"], {}, { sort: { by: ["plateKey", "id"] } }),
     repos.sums.vehicles({ from, to }),
     categoryParts(repos, { from, to }),
   ]);

@@ -47,11 +47,17 @@ export const customerStatement: Service<Routes["statements"]["customer"]> = asyn
     id: { in: charges.flatMap((charge) => (charge.kind === kind ? charge.id : [])) },
   });
   const [orders, payments, adjustments] = await Promise.all([
-    repos.orders.find(charged("order"), { sort: oldestOrdersFirst }),
-    repos.entries.find(charged("payment"), { sort: oldestLinesFirst }),
+    repos.orders.pick(["id", "day", "orderNo", "stops", "freightCents"], charged("order"), { sort: oldestOrdersFirst }),
+    repos.entries.pick(
+      ["id", "day", "amountCents", "refund", "orderId", "orderNo", "allocations"],
+      charged("payment"),
+      { sort: oldestLinesFirst },
+    ),
     repos.adjustments.find(charged("adjustment"), { sort: oldestFirst }),
   ]);
-  const adjusted = await repos.orders.find({ id: { in: adjustments.map(({ orderId }) => orderId) } });
+  const adjusted = await repos.orders.pick(["id", "orderNo"], {
+    id: { in: adjustments.map(({ orderId }) => orderId) },
+  });
   const numberOf = new Map(adjusted.map((order) => [order.id, order.orderNo]));
 
   const lines = [
@@ -74,6 +80,6 @@ export const customerStatement: Service<Routes["statements"]["customer"]> = asyn
 
   const openingCents = closingCents - sumOf(lines, (line) => line.amountCents);
   let balanceCents = openingCents;
-  const stated = lines.map((line) => ({ ...line, balanceCents: (balanceCents += line.amountCents) }));
+  const stated = lines.map((line) => ({ balanceCents: (balanceCents += line.amountCents), ...line }));
   return { customer: customer.name, openingCents, lines: stated, closingCents };
 };
