@@ -98,13 +98,13 @@ export const photoService: Services<Routes["photos"]> = {
   async addToOrder(ctx, { id }) {
     await existing(ctx.repos.orders, id);
     await addPhotos(ctx, { resource: "orders", id });
-    return orderDetail(ctx, id);
+    return orderDetail(ctx, await existing(ctx.repos.orders, id));
   },
 
   ofOrder: (ctx, { id, photoId, size }) => readPhoto(ctx, { resource: "orders", id }, photoId, size),
 
   async removeFromOrder(ctx, { id, photoId }) {
     await removePhoto(ctx, { resource: "orders", id }, photoId);
-    return orderDetail(ctx, id);
+    return orderDetail(ctx, await existing(ctx.repos.orders, id));
   },
 };

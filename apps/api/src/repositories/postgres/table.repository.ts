@@ -1,17 +1,18 @@
 // Drizzle declares the tables. Their statements are written as text, since its builder takes longer to assemble a short
 // query than PostgreSQL takes to run it.
-import { getTableColumns, getTableName } from "drizzle-orm";
-import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
+import { getTableName } from "drizzle-orm";
+import type { PgTable } from "drizzle-orm/pg-core";
 import type { Connection } from "../../db/connection";
 import { noteGrowth } from "../../db/planner";
 import type { FindOptions, Table, Where } from "../table";
 import { clausesOf, neverHolds, type Clause } from "./clauses";
-import { columnName, fieldsOf, selectList, type Source } from "./fields";
+import { fieldsOf, selectList, type Source } from "./fields";
 import { idLists, type IdLists } from "./id-lists";
 import { searchesByIndex } from "./search-sql";
 import { selectSql } from "./select-sql";
 import { statement, type Parameters } from "./statement";
 import { whereSql } from "./where-sql";
+import { assignmentsSql, newRowsSql, writableOf, type Writable } from "./write-sql";
 
 /** Keeps the time for which one statement's JSON holds up other requests to a few milliseconds. */
 const ROWS_IN_A_STATEMENT = 2000;
@@ -30,41 +31,17 @@ export type TableOptions = {
   lists?: IdLists;
 };
 
-type Layout = Source & { wholeRow: string; writable: [field: string, column: PgColumn][] };
-type Values = Record<string, unknown>;
+type Layout = Source & { wholeRow: string; writable: Writable };
 
 const layouts = new Map<PgTable, Layout>();
 
 function newLayout(table: PgTable, { derived, kept = [] }: TableOptions): Layout {
   const fields = fieldsOf(table, derived);
   const { fleetId, ...readable } = fields;
-  const writable = Object.entries(getTableColumns(table)).filter(([field]) => !kept.includes(field));
+  const writable = writableOf(table, kept);
   const layout = { from: getTableName(table), fields, wholeRow: selectList(fields, Object.keys(readable)), writable };
   layouts.set(table, layout);
   return layout;
-}
-
-/** The rows travel as one JSON value, so one statement serves any number of them. */
-function insertSql(
-  { from: name, writable }: Layout,
-  rows: readonly object[],
-  fixed: Values,
-  parameters: Parameters,
-): string {
-  const columns = writable.map(([, column]) => columnName(column.name));
-  const values = writable.map(([field]) => (field in fixed ? parameters.value(fixed[field]) : `"${field}"`));
-  const types = writable.map(([field, column]) => `"${field}" ${column.getSQLType()}`);
-  return `insert into ${name} (${columns.join()})
-    select ${values.join()} from json_to_recordset(${parameters.value(JSON.stringify(rows))}) as given (${types.join()})`;
-}
-
-function assignmentsSql({ writable }: Layout, changes: Values, parameters: Parameters): string {
-  const given = writable.filter(([field]) => changes[field] !== undefined);
-  const assignments = given.map(([field, column]) => {
-    const value = changes[field] === null ? null : column.mapToDriverValue(changes[field]);
-    return `${columnName(column.name)} = ${parameters.value(value)}`;
-  });
-  return assignments.join();
 }
 
 export function postgresTable<Row extends { id: string }, Read extends Row>(
@@ -102,7 +79,9 @@ export function postgresTable<Row extends { id: string }, Read extends Row>(
       const list: readonly Row[] = "id" in rows ? [rows] : rows;
       for (let start = 0; start < list.length; start += ROWS_IN_A_STATEMENT) {
         const batch = list.slice(start, start + ROWS_IN_A_STATEMENT);
-        const insert = statement((parameters) => insertSql(layout, batch, fixed, parameters));
+        const insert = statement(
+          (parameters) => `insert into ${layout.from} ${newRowsSql(layout.writable, batch, fixed, parameters)}`,
+        );
         // An import that did not wait would queue up its whole file in memory.
         await (batch.length > 1 ? db.query(insert) : db.send(insert));
         await noteGrowth(db, batch.length);
@@ -111,7 +90,7 @@ export function postgresTable<Row extends { id: string }, Read extends Row>(
     update: (where, changes) =>
       db.send(
         statement((parameters) => {
-          const assignments = assignmentsSql(layout, { ...changes, ...fixed }, parameters);
+          const assignments = assignmentsSql(layout.writable, { ...changes, ...fixed }, parameters);
           return `update ${layout.from} set ${assignments} where ${matching(where, parameters)}`;
         }),
       ),

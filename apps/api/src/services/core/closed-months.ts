@@ -4,10 +4,15 @@ import { Refusal } from "../../utils/refusal";
 import { todayOf, type FleetContext, type Services } from "./context";
 import { recordChange } from "./history";
 
+type Days = readonly (Day | undefined)[];
+
+export function anyClosed({ repos }: FleetContext, days: Days): Promise<boolean> {
+  return repos.closedMonths.has({ id: { in: [...new Set(days.flatMap((day) => (day ? [monthOf(day)] : [])))] } });
+}
+
 /** Refuses if any of the days is in a closed month. `about` is the input that holds the day. */
-export async function demandOpen(ctx: FleetContext, days: readonly (Day | undefined)[], about?: string): Promise<void> {
-  const months = [...new Set(days.flatMap((day) => (day ? [monthOf(day)] : [])))];
-  if (await ctx.repos.closedMonths.has({ id: { in: months } })) throw new Refusal("month_closed", about);
+export async function demandOpen(ctx: FleetContext, days: Days, about?: string): Promise<void> {
+  if (await anyClosed(ctx, days)) throw new Refusal("month_closed", about);
 }
 
 const present = (row: ClosedMonthRow): ClosedMonth => ({ ...row, month: row.id });

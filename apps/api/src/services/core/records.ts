@@ -18,15 +18,27 @@ export async function existing<Row>(source: Source<Row>, id: string, field?: str
   return row;
 }
 
+type Links<Field extends string> = Partial<Record<Field, string | null>>;
+
 /** The record that `field` newly names. A link that is empty, or the same as before, gives undefined. */
 export async function newlyLinked<Row, Field extends string>(
   source: Source<Row>,
   field: Field,
-  after: Partial<Record<Field, string | null>>,
-  before: Partial<Record<Field, string | null>> | null = null,
+  after: Links<Field>,
+  before: Links<Field> | null = null,
 ): Promise<Row | undefined> {
   const id = after[field];
   return id && id !== before?.[field] ? existing(source, id, field) : undefined;
+}
+
+/** The same check, for a caller that has no use for the record. */
+export async function demandLinked<Field extends string>(
+  table: { has(where: { id: string }): Promise<boolean> },
+  field: Field,
+  after: Links<Field>,
+  before?: Links<Field> | null,
+): Promise<void> {
+  await newlyLinked({ get: (id) => table.has({ id }) }, field, after, before);
 }
 
 /** The next version of a record. Changes made to an older version are refused. */

@@ -4,7 +4,7 @@ import { Refusal } from "../../utils/refusal";
 import type { Services, WriteContext } from "../core/context";
 import { recordChange } from "../core/history";
 import { asStored, oldestFirst, pageOfTable } from "../core/paging";
-import { anyOf, existing, newlyLinked, newRecord, revised, save } from "../core/records";
+import { anyOf, demandLinked, existing, newRecord, revised, save } from "../core/records";
 
 export function newAccount(ctx: { now: Instant }, input: ParsedOf<Routes["accounts"]["create"]>): AccountRow {
   const { id, name, kind, openingBalanceCents = 0, authorizedDriverId = null } = input;
@@ -12,7 +12,7 @@ export function newAccount(ctx: { now: Instant }, input: ParsedOf<Routes["accoun
 }
 
 async function saveAccount(ctx: WriteContext, before: AccountRow | null, after: AccountRow): Promise<StoredAccount> {
-  await newlyLinked(ctx.repos.members, "authorizedDriverId", after, before);
+  await demandLinked(ctx.repos.members, "authorizedDriverId", after, before);
   await save(ctx.repos.accounts, after);
   await recordChange(ctx, "account", { before, after });
   return existing(ctx.repos.accounts, after.id);

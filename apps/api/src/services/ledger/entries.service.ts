@@ -20,10 +20,7 @@ export const entryService: Services<Routes["entries"]> = {
 
   get: async ({ repos }, { id }) => presentEntry(await existing(repos.entries, id)),
 
-  async create(ctx, input) {
-    if (input.id && (await ctx.repos.deletedEntries.has({ id: input.id }))) throw new Refusal("id_reused", "id");
-    return presentEntry(await saveEntry(ctx, null, newEntryDraft(ctx, input)));
-  },
+  create: async (ctx, input) => presentEntry(await saveEntry(ctx, null, newEntryDraft(ctx, input))),
 
   update: async (ctx, input) =>
     presentEntry(await changeEntry(ctx, await existing(ctx.repos.entries, input.id), input)),

@@ -2,8 +2,7 @@ import { signedCents, sumOf, type Share } from "@waytally/shared";
 import type { EntryRow, StoredEntry } from "../../repositories/rows";
 import { Refusal } from "../../utils/refusal";
 import type { FleetContext } from "../core/context";
-import { existing, newlyLinked } from "../core/records";
-import { dayOfLine } from "./lines";
+import { demandLinked, existing, newlyLinked } from "../core/records";
 
 /** An entry as it was asked for, before the server has worked out the rest. */
 export type EntryDraft = Omit<EntryRow, "day" | "creditCents"> & { allocations: Share[] };
@@ -12,7 +11,7 @@ type Payment = Pick<StoredEntry, "customerId" | "allocations" | "creditCents">;
 
 async function paymentOf({ repos }: FleetContext, draft: EntryDraft, before: StoredEntry | null): Promise<Payment> {
   const { type, orderId, refund, allocations: shares } = draft;
-  await newlyLinked(repos.customers, "customerId", draft, before);
+  await demandLinked(repos.customers, "customerId", draft, before);
   if (shares.length === 0) {
     const customerId = type === "income" && !orderId ? draft.customerId : null;
     return { customerId, allocations: [], creditCents: customerId ? signedCents(draft) : 0 };
@@ -46,7 +45,7 @@ export function demandOwnEntry({ scope: { driver } }: FleetContext, entry: Entry
 /** Checks an entry against the caller's role and the records it names, and fills in what follows from them. */
 export async function checkedEntry(
   ctx: FleetContext,
-  asked: EntryDraft,
+  asked: EntryDraft & Pick<EntryRow, "day">,
   before: StoredEntry | null,
 ): Promise<StoredEntry> {
   const { repos } = ctx;
@@ -57,15 +56,14 @@ export async function checkedEntry(
   const [category, order] = await Promise.all([
     existing(repos.categories, draft.categoryId, "categoryId"),
     newlyLinked(repos.orders, "orderId", draft, needsOrdersLinks ? null : before),
-    newlyLinked(repos.accounts, "accountId", draft, before),
-    newlyLinked(repos.vehicles, "vehicleId", draft, before),
-    newlyLinked(repos.members, "driverMemberId", draft, before),
+    demandLinked(repos.accounts, "accountId", draft, before),
+    demandLinked(repos.vehicles, "vehicleId", draft, before),
+    demandLinked(repos.members, "driverMemberId", draft, before),
   ]);
   if (category.type !== draft.type) throw new Refusal("category_type_mismatch", "categoryId");
   return {
     ...draft,
     ...(await paymentOf(ctx, draft, before)),
-    day: dayOfLine(ctx, draft.occurredAt, before),
     orderNo: draft.orderId && ((order ?? before)?.orderNo ?? null),
     vehicleId: draft.vehicleId ?? order?.vehicleId ?? null,
     driverMemberId: draft.driverMemberId ?? order?.driverMemberId ?? null,

@@ -1,14 +1,15 @@
 // Every change to a single entry goes through this file, whichever route asks for it.
 import type { Entry, ParsedOf, Routes } from "@waytally/shared";
 import type { StoredEntry } from "../../repositories/rows";
-import { demandOpen } from "../core/closed-months";
+import { Refusal } from "../../utils/refusal";
+import { anyClosed, demandOpen } from "../core/closed-months";
 import type { FleetContext, WriteContext } from "../core/context";
 import { recordChange } from "../core/history";
 import { photoPaths } from "../core/photo-keys";
-import { changedIn, newId, newRecord, revised, save } from "../core/records";
+import { changedIn, existing, newId, newRecord, revised, save } from "../core/records";
 import { replaceReading } from "../vehicles/readings";
 import { checkedEntry, demandOwnEntry, type EntryDraft } from "./entry-checks";
-import { demandUnsettled } from "./lines";
+import { dayOfLine, demandUnsettled, isSettled } from "./lines";
 
 const moneyFields = ["type", "amountCents", "refund"] as const;
 const readingFields = ["vehicleId", "day", "odometerKm"] as const;
@@ -58,13 +59,21 @@ export async function saveEntry(
   /** The entry as it was when it was deleted, if this brings it back. */
   restored?: StoredEntry,
 ): Promise<StoredEntry> {
-  const { entries, allocations } = ctx.repos;
-  const after = await checkedEntry(ctx, draft, before);
-  if (restored) after.day = restored.day;
-  const { id, vehicleId, day, odometerKm } = after;
-  if (changedIn(closedFields, before, after)) await demandOpen(ctx, [before?.day, day], "occurredAt");
-  if (before && changedIn([...moneyFields, "accountId"], before, after)) await demandUnsettled(ctx, id);
-  if (before && changedIn(moneyFields, before, after)) await followInMaintenance(ctx, after);
+  const { entries, allocations, deletedEntries, maintenance } = ctx.repos;
+  const { id } = draft;
+  const day = restored?.day ?? dayOfLine(ctx, draft.occurredAt, before);
+  const [after, reusesId, closed, settled, paysMaintenance] = await Promise.all([
+    checkedEntry(ctx, { ...draft, day }, before),
+    !before && !restored && deletedEntries.has({ id }),
+    anyClosed(ctx, [before?.day, day]),
+    before && isSettled(ctx, id),
+    before && maintenance.has({ entryId: id }),
+  ]);
+  const { vehicleId, odometerKm } = after;
+  if (reusesId) throw new Refusal("id_reused", "id");
+  if (closed && changedIn(closedFields, before, after)) throw new Refusal("month_closed", "occurredAt");
+  if (settled && changedIn([...moneyFields, "accountId"], before, after)) throw new Refusal("settlement_owns_this");
+  if (paysMaintenance && changedIn(moneyFields, before, after)) await followInMaintenance(ctx, after);
   await Promise.all([
     before ? entries.update({ id }, after) : entries.insert(after),
     recordChange(ctx, "entry", { before, after }, restored && "restored"),
@@ -90,19 +99,22 @@ export async function deleteEntry(ctx: WriteContext, entry: StoredEntry): Promis
   const { repos } = ctx;
   const { id, categoryId, accountId, orderId } = entry;
   demandOwnEntry(ctx, entry);
-  const [[record], paidOrder] = await Promise.all([
-    repos.maintenance.find({ entryId: id }),
+  const [[maintenanceRecordId = null], paidOrder] = await Promise.all([
+    repos.maintenance.ids({ entryId: id }),
     entry.type === "income" && orderId ? repos.orders.get(orderId) : undefined,
     demandOpen(ctx, [entry.day]),
     demandUnsettled(ctx, id),
   ]);
-  if (record) await save(repos.maintenance, revised(record, { entryId: null }));
+  if (maintenanceRecordId)
+    await save(repos.maintenance, revised(await existing(repos.maintenance, maintenanceRecordId), { entryId: null }));
   if (entry.odometerKm !== null) await replaceReading(ctx, { id, source: "fuel" }, null);
   if (entry.allocations.length > 0) await repos.allocations.remove({ entryId: id });
-  await repos.entries.remove({ id });
   // A payment that is restored after its order has gone is still that customer's.
   const { customerId } = paidOrder ?? entry;
-  const deleted = { deletedAt: ctx.now, deletedBy: ctx.member.id, maintenanceRecordId: record?.id ?? null };
-  await repos.deletedEntries.insert({ id, entry, categoryId, accountId, customerId, ...deleted });
-  await recordChange(ctx, "entry", { before: entry, after: null });
+  const deleted = { deletedAt: ctx.now, deletedBy: ctx.member.id, maintenanceRecordId };
+  await Promise.all([
+    repos.entries.remove({ id }),
+    repos.deletedEntries.insert({ id, entry, categoryId, accountId, customerId, ...deleted }),
+    recordChange(ctx, "entry", { before: entry, after: null }),
+  ]);
 }

@@ -18,8 +18,10 @@ export function momentOn(ctx: FleetContext, day: Day): Instant {
   return day === todayOf(ctx) ? ctx.now : instantAt(day, "12:00", ctx.fleet.timeZone);
 }
 
+export const isSettled = ({ repos }: FleetContext, lineId: string): Promise<boolean> =>
+  repos.settlements.has({ any: [{ payEntryId: lineId }, { returnTransferId: lineId }] });
+
 /** A settlement states what was paid and returned, so its lines keep their amounts until it is undone. */
-export async function demandUnsettled({ repos }: FleetContext, lineId: string): Promise<void> {
-  const settled = await repos.settlements.has({ any: [{ payEntryId: lineId }, { returnTransferId: lineId }] });
-  if (settled) throw new Refusal("settlement_owns_this");
+export async function demandUnsettled(ctx: FleetContext, lineId: string): Promise<void> {
+  if (await isSettled(ctx, lineId)) throw new Refusal("settlement_owns_this");
 }

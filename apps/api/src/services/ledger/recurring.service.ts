@@ -3,7 +3,7 @@ import type { RecurringRow } from "../../repositories/rows";
 import { Refusal } from "../../utils/refusal";
 import type { Services, WriteContext } from "../core/context";
 import { pageOfTable } from "../core/paging";
-import { existing, newlyLinked, newRecord, revised, save } from "../core/records";
+import { demandLinked, existing, newRecord, revised, save } from "../core/records";
 import { newEntryDraft, saveEntry } from "./entry-writes";
 import { momentOn } from "./lines";
 
@@ -15,8 +15,8 @@ const present = (row: RecurringRow): RecurringExpense => ({
 async function saveRecurring({ repos }: WriteContext, row: RecurringRow): Promise<RecurringExpense> {
   const [category] = await Promise.all([
     existing(repos.categories, row.categoryId, "categoryId"),
-    newlyLinked(repos.accounts, "accountId", row),
-    newlyLinked(repos.vehicles, "vehicleId", row),
+    demandLinked(repos.accounts, "accountId", row),
+    demandLinked(repos.vehicles, "vehicleId", row),
   ]);
   if (category.type !== "expense") throw new Refusal("category_type_mismatch", "categoryId");
   return present(await save(repos.recurring, row));

@@ -5,7 +5,7 @@ import { demandOpen } from "../core/closed-months";
 import type { Services, WriteContext } from "../core/context";
 import { recordChange } from "../core/history";
 import { asStored, pageOfTable } from "../core/paging";
-import { changedIn, existing, newlyLinked, newRecord, revised, save } from "../core/records";
+import { changedIn, demandLinked, existing, newlyLinked, newRecord, revised, save } from "../core/records";
 import { transfersWhere } from "./line-filters";
 import { dayOfLine, demandUnsettled, newestLinesFirst } from "./lines";
 
@@ -18,8 +18,8 @@ async function saveTransfer(
   if (draft.fromAccountId === draft.toAccountId) throw new Refusal("same_account", "toAccountId");
   const [order] = await Promise.all([
     newlyLinked(repos.orders, "orderId", draft),
-    newlyLinked(repos.accounts, "fromAccountId", draft, before),
-    newlyLinked(repos.accounts, "toAccountId", draft, before),
+    demandLinked(repos.accounts, "fromAccountId", draft, before),
+    demandLinked(repos.accounts, "toAccountId", draft, before),
   ]);
   const after = { ...draft, day: dayOfLine(ctx, draft.occurredAt, before), orderNo: order?.orderNo ?? null };
   await demandOpen(ctx, [before?.day, after.day], "occurredAt");

@@ -37,9 +37,12 @@ export const orderRemovalService: Pick<Services<Routes["orders"]>, "removalEffec
 
   async remove(ctx, { id: orderId, entries: choice }) {
     const { repos } = ctx;
-    const order = await existing(repos.orders, orderId);
-    const entries = await linkedEntries(repos, orderId);
-    const adjustments = await repos.adjustments.find({ orderId });
+    const [order, entries, adjustments, advanceIds] = await Promise.all([
+      existing(repos.orders, orderId),
+      linkedEntries(repos, orderId),
+      repos.adjustments.find({ orderId }),
+      repos.transfers.ids({ orderId }),
+    ]);
     if (entries.length > 0 && !choice) throw new Refusal("order_has_entries");
     await demandOpen(
       ctx,
@@ -53,12 +56,12 @@ export const orderRemovalService: Pick<Services<Routes["orders"]>, "removalEffec
       else await changeEntry(ctx, entry, { orderId: null, customerId: order.customerId, allocations });
     }
     // An advance moved real cash to the driver, whatever becomes of the order.
-    for (const id of await repos.transfers.ids({ orderId })) await transferService.update(ctx, { id, orderId: null });
+    for (const id of advanceIds) await transferService.update(ctx, { id, orderId: null });
     for (const adjustment of adjustments) {
       const before = { ...adjustment, orderNo: order.orderNo };
       await recordChange(ctx, "adjustment", { before, after: null });
     }
-    await repos.adjustments.remove({ orderId });
+    if (adjustments.length > 0) await repos.adjustments.remove({ orderId });
     await repos.orders.remove({ id: orderId });
     await recordChange(ctx, "order", { before: order, after: null });
     await dropIfUnused(ctx, order.customerId);

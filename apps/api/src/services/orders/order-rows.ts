@@ -25,7 +25,9 @@ export async function nextOrderNos({ repos }: WriteContext, month: Month, count:
   let last = counter?.last ?? 0;
   while (numbers.length < count) {
     const tried = Array.from({ length: count - numbers.length }, () => `${id}-${String(++last).padStart(4, "0")}`);
-    const taken = (await repos.orders.find({ orderNoKey: { in: tried } })).map((order) => order.orderNoKey);
+    const taken = (await repos.orders.pick(["orderNoKey"], { orderNoKey: { in: tried } })).map(
+      (order) => order.orderNoKey,
+    );
     numbers.push(...tried.filter((orderNo) => !taken.includes(orderNo)));
   }
   await (counter ? repos.orderCounters.update({ id }, { last }) : repos.orderCounters.insert({ id, last }));

@@ -12,7 +12,6 @@ import type { StoredOrder, SummedOrder } from "../../repositories/rows";
 import type { Where } from "../../repositories/table";
 import type { FleetContext } from "../core/context";
 import { photoPaths } from "../core/photo-keys";
-import { existing } from "../core/records";
 
 /** An order's figures sum other people's entries, so a driver gets none. */
 const seesFigures = (ctx: FleetContext): boolean => can(ctx.member.role, "books.read");
@@ -40,9 +39,9 @@ export async function orderTotals(ctx: FleetContext, where: Where<SummedOrder>):
   return sums ? { ...figuresOf(sums), count: sums.orderCount, freightCents: sums.orderTotalCents } : null;
 }
 
-export async function orderDetail(ctx: FleetContext, id: string): Promise<OrderDetail> {
-  const { orders, accounts, sums } = ctx.repos;
-  const order = await existing(orders, id);
+export async function orderDetail(ctx: FleetContext, order: StoredOrder): Promise<OrderDetail> {
+  const { accounts, sums } = ctx.repos;
+  const { id } = order;
   const [pettyCents, authorized, ownSpending] = await Promise.all([
     sums.pettyCash(id),
     accounts.find({ authorizedDriverId: order.driverMemberId }),

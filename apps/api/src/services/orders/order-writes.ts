@@ -9,15 +9,14 @@ import { changedIn, existing, newlyLinked, save } from "../core/records";
 import { dropIfUnused } from "./customers.service";
 
 async function checkLinks({ repos }: WriteContext, before: OrderRow | null, after: OrderRow): Promise<void> {
-  const [vehicle, driver] = await Promise.all([
+  const [vehicle, driver, numberTaken] = await Promise.all([
     newlyLinked(repos.vehicles, "vehicleId", after, before),
     newlyLinked(repos.members, "driverMemberId", after, before),
+    changedIn(["orderNoKey"], before, after) && repos.orders.has({ orderNoKey: after.orderNoKey }),
   ]);
   if (vehicle?.archived) throw new Refusal("vehicle_archived", "vehicleId");
   if (driver && !driver.active) throw new Refusal("member_inactive", "driverMemberId");
-  if (changedIn(["orderNoKey"], before, after) && (await repos.orders.has({ orderNoKey: after.orderNoKey }))) {
-    throw new Refusal("order_no_taken", "orderNo");
-  }
+  if (numberTaken) throw new Refusal("order_no_taken", "orderNo");
   if (before && after.customerId !== before.customerId && (await repos.allocations.has({ orderId: after.id }))) {
     throw new Refusal("order_paid_jointly", "customer");
   }
@@ -34,10 +33,11 @@ async function checkFreight(ctx: WriteContext, before: OrderRow | null, after: O
   }
 }
 
-export async function saveOrder(ctx: WriteContext, before: StoredOrder | null, row: OrderRow): Promise<void> {
-  await checkLinks(ctx, before, row);
-  await checkFreight(ctx, before, row);
+export async function saveOrder(ctx: WriteContext, before: StoredOrder | null, row: OrderRow): Promise<StoredOrder> {
+  await Promise.all([checkLinks(ctx, before, row), checkFreight(ctx, before, row)]);
   await save(ctx.repos.orders, row);
-  await recordChange(ctx, "order", { before, after: await existing(ctx.repos.orders, row.id) });
+  const after = await existing(ctx.repos.orders, row.id);
+  await recordChange(ctx, "order", { before, after });
   if (before && before.customerId !== row.customerId) await dropIfUnused(ctx, before.customerId);
+  return after;
 }

@@ -25,24 +25,20 @@ export const orderService: Services<Routes["orders"]> = {
     return { ...page, totals };
   },
 
-  get: (ctx, { id }) => orderDetail(ctx, id),
+  get: async (ctx, { id }) => orderDetail(ctx, await existing(ctx.repos.orders, id)),
 
   async create(ctx, { vehicleId, driverMemberId, day = todayOf(ctx), freightCents = null, note = null, ...input }) {
-    const record = newRecord(ctx, input.id);
-    await saveOrder(ctx, null, {
-      ...record,
-      ...orderWording(input.orderNo || (await nextOrderNo(ctx, day)), input.stops),
-      ...{
-        customerId: (await customerNamed(ctx, input.customer)).id,
-        vehicleId,
-        driverMemberId,
-        day,
-        freightCents,
-        note,
-      },
+    const [orderNo, customer] = await Promise.all([
+      input.orderNo || nextOrderNo(ctx, day),
+      customerNamed(ctx, input.customer),
+    ]);
+    const order = await saveOrder(ctx, null, {
+      ...newRecord(ctx, input.id),
+      ...orderWording(orderNo, input.stops),
+      ...{ customerId: customer.id, vehicleId, driverMemberId, day, freightCents, note },
       ...{ status: "accepted", completedAt: null, cancelled: false, photoIds: [], settlementId: null },
     });
-    return orderDetail(ctx, record.id);
+    return orderDetail(ctx, order);
   },
 
   async update(ctx, { customer, orderNo, stops, moveEntries, ...input }) {
@@ -52,25 +48,23 @@ export const orderService: Services<Routes["orders"]> = {
       ...orderWording(orderNo || before.orderNo, stops ?? before.stops),
       customerId: customer && (await customerNamed(ctx, customer)).id,
     });
-    await saveOrder(ctx, before, after);
+    const saved = await saveOrder(ctx, before, after);
     if (moveEntries && after.vehicleId !== before.vehicleId) {
       for (const entry of await ctx.repos.entries.find({ orderId: before.id, vehicleId: before.vehicleId })) {
         await changeEntry(ctx, entry, { vehicleId: after.vehicleId });
       }
     }
-    return orderDetail(ctx, before.id);
+    return orderDetail(ctx, saved);
   },
 
   async setStatus(ctx, { id, from, to, at = ctx.now }) {
     const order = await existing(ctx.repos.orders, id);
-    if (order.status !== to) {
-      if (to === previousStatus(from)) demand(ctx, "orders.stepBack");
-      else if (to !== nextStatus(from)) throw new Refusal("status_skipped", "to");
-      if (order.cancelled) throw new Refusal("order_cancelled");
-      if (order.status !== from) throw new Refusal("status_moved", "from");
-      const completedAt = to === "completed" ? (at < ctx.now ? at : ctx.now) : null;
-      await saveOrder(ctx, order, revised(order, { status: to, completedAt }));
-    }
-    return orderDetail(ctx, id);
+    if (order.status === to) return orderDetail(ctx, order);
+    if (to === previousStatus(from)) demand(ctx, "orders.stepBack");
+    else if (to !== nextStatus(from)) throw new Refusal("status_skipped", "to");
+    if (order.cancelled) throw new Refusal("order_cancelled");
+    if (order.status !== from) throw new Refusal("status_moved", "from");
+    const completedAt = to === "completed" ? (at < ctx.now ? at : ctx.now) : null;
+    return orderDetail(ctx, await saveOrder(ctx, order, revised(order, { status: to, completedAt })));
   },
 };

@@ -14,7 +14,7 @@ import type { Where } from "../../repositories/table";
 import { Refusal } from "../../utils/refusal";
 import { demand, type Services, type WriteContext } from "../core/context";
 import { pageOfTable } from "../core/paging";
-import { existing, newlyLinked, newRecord, revised, save } from "../core/records";
+import { demandLinked, existing, newRecord, revised, save } from "../core/records";
 
 const present = (row: LeaveRow): Leave => ({ ...row, days: leaveDays(row) });
 
@@ -25,7 +25,7 @@ async function file(ctx: WriteContext, request: LeaveRow): Promise<Leave> {
   if (driverMemberId !== ctx.member.id) demand(ctx, "leave.oversee", "driverMemberId");
   if (end < start) throw new Refusal("end_before_start", "end");
   if (leaveDays(request) > MAX_LEAVE_DAYS) throw new Refusal("leave_too_long", "end");
-  await newlyLinked(ctx.repos.members, "driverMemberId", request);
+  await demandLinked(ctx.repos.members, "driverMemberId", request);
   const others = { driverMemberId, id: { not: id }, status: { not: "rejected" } } as const;
   if (await ctx.repos.leave.has({ ...others, ...leaveTouching({ from: start, to: end }) })) {
     throw new Refusal("leave_overlaps", "start");

@@ -20,7 +20,7 @@ import { Refusal } from "../../utils/refusal";
 import type { Services, WriteContext } from "../core/context";
 import { recordChange } from "../core/history";
 import { asStored, pageOfTable } from "../core/paging";
-import { existing, newlyLinked, newRecord, save } from "../core/records";
+import { demandLinked, existing, newRecord, save } from "../core/records";
 import { newCategory, saveCategory } from "../ledger/categories.service";
 import { entryService } from "../ledger/entries.service";
 import { transferService } from "../ledger/transfers.service";
@@ -119,7 +119,7 @@ export const settlementService: Services<Routes["settlements"]> = {
     const { driverMemberId, from, to, payBasis, payRate, returnCents } = asked;
     await existing(ctx.repos.members, driverMemberId, "driverMemberId");
     for (const account of ["payAccountId", "driverAccountId", "returnAccountId"] as const)
-      await newlyLinked(ctx.repos.accounts, account, asked);
+      await demandLinked(ctx.repos.accounts, account, asked);
     const trips = await unpaidTrips(ctx, asked);
     const payCents = driverPayCents(asked, trips);
     if (payCents > MAX_AMOUNT_CENTS || (payBasis === "percent" && payRate > WHOLE_FREIGHT_RATE)) {

@@ -2,7 +2,7 @@ import type { Routes } from "@waytally/shared";
 import type { StoredMaintenance } from "../../repositories/rows";
 import type { Services, WriteContext } from "../core/context";
 import { asStored, pageOfTable } from "../core/paging";
-import { changedIn, existing, newlyLinked, newRecord, revised, save } from "../core/records";
+import { changedIn, demandLinked, existing, newRecord, revised, save } from "../core/records";
 import { newBuiltInCategory, saveCategory } from "../ledger/categories.service";
 import { changeEntry, deleteEntry, newEntryDraft, saveEntry } from "../ledger/entry-writes";
 import { momentOn } from "../ledger/lines";
@@ -55,8 +55,8 @@ async function saveRecord(
   before: StoredMaintenance | null,
   after: StoredMaintenance,
 ): Promise<StoredMaintenance> {
-  await newlyLinked(ctx.repos.vehicles, "vehicleId", after, before);
-  await newlyLinked(ctx.repos.accounts, "expenseAccountId", after, before);
+  await demandLinked(ctx.repos.vehicles, "vehicleId", after, before);
+  await demandLinked(ctx.repos.accounts, "expenseAccountId", after, before);
   const entryId = await matchExpense(ctx, before, after);
   const record = await save(ctx.repos.maintenance, {
     ...after,

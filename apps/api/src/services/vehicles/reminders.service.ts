@@ -3,7 +3,7 @@ import type { ReminderRow } from "../../repositories/rows";
 import { Refusal } from "../../utils/refusal";
 import type { Services, WriteContext } from "../core/context";
 import { asStored, pageOfTable } from "../core/paging";
-import { existing, newlyLinked, newRecord, revised, save } from "../core/records";
+import { demandLinked, existing, newRecord, revised, save } from "../core/records";
 
 async function saveReminder({ repos }: WriteContext, reminder: ReminderRow): Promise<ReminderRow> {
   const { vehicleId, dueDate, dueOdometerKm, repeatDays, repeatMonths, repeatKm } = reminder;
@@ -12,7 +12,7 @@ async function saveReminder({ repos }: WriteContext, reminder: ReminderRow): Pro
   if (!byOdometer && repeatKm) throw new Refusal("due_missing", "dueOdometerKm");
   if (byOdometer && !vehicleId) throw new Refusal("vehicle_missing", "vehicleId");
   if (repeatDays && repeatMonths) throw new Refusal("repeat_twice", "repeatMonths");
-  await newlyLinked(repos.vehicles, "vehicleId", reminder);
+  await demandLinked(repos.vehicles, "vehicleId", reminder);
   return save(repos.reminders, reminder);
 }
 
