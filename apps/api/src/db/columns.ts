@@ -24,10 +24,8 @@ export const cents = (): PgBigInt53BuilderInitial<""> => bigint({ mode: "number"
 
 /**
  * Finds text inside a column. One or two characters, which make a whole word in Chinese, have no trigram, so it holds
- * the text's `pairs` too. Every search reads the list of unmerged rows, so that is kept to 64 kB.
+ * the text's `pairs` too.
  */
 export function searchIndex(name: string, column: ExtraConfigColumn): IndexBuilder {
-  return index(name)
-    .using("gin", column.op("gin_trgm_ops"), sql`pairs(lower(${column}))`)
-    .with({ gin_pending_list_limit: 64 });
+  return index(name).using("gin", column.op("gin_trgm_ops"), sql`pairs(lower(${column}))`);
 }

@@ -11,5 +11,5 @@ export async function noteGrowth(db: Connection, rows: number): Promise<void> {
   rowsSinceCheck += rows;
   if (rowsSinceCheck < ROWS_BETWEEN_CHECKS) return;
   rowsSinceCheck = 0;
-  await db.query({ text: "select analyse_outgrown_tables()" });
+  await db.send({ text: "select analyse_outgrown_tables()" });
 }

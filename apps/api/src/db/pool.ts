@@ -20,6 +20,8 @@ const sessionSettings = [
   // The queries are short and read from indexes.
   "random_page_cost=1.1",
   "jit=off",
+  // Every search reads its index's list of unmerged rows, so that is kept to 64 kB.
+  "gin_pending_list_limit=64",
 ];
 
 export const connectionTo = (databaseUrl: string): pg.ClientConfig => ({

@@ -17,9 +17,10 @@ export function searchSql(sql: string, test: Test, beside: Clause[], parameters:
   const typed = String(test.value);
   const [like, text] = storedInLowerCase.includes(test.field) ? ["like", typed.toLowerCase()] : ["ilike", typed];
   const pattern = `%${text.replace(/[\\%_]/g, "\\$&")}%`;
+  if (!isIndexedSearch(test)) return `${sql} ${like} ${parameters.value(pattern, "text")}`;
   // Adding '' hides the trigrams.
   const rowByRow = `${sql} || '' ${like}`;
-  if (!isIndexedSearch(test) || inOneDay(beside)) return `${rowByRow} ${parameters.value(pattern, "text")}`;
+  if (inOneDay(beside)) return `${rowByRow} ${parameters.value(pattern, "text")}`;
   // A rare word is best found by the index, and a common one by reading the newest rows.
   const { length } = [...text];
   if (length === 0 || length > 2) return `${sql} ${like} ${parameters.decisive(pattern)}`;

@@ -2,13 +2,13 @@
 // query than PostgreSQL takes to run it.
 import { getTableName } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
+import { insertInBulk } from "../../db/bulk-insert";
 import type { Connection } from "../../db/connection";
 import { noteGrowth } from "../../db/planner";
 import type { FindOptions, Table, Where } from "../table";
 import { clausesOf, neverHolds, type Clause } from "./clauses";
 import { fieldsOf, selectList, type Source } from "./fields";
 import { idLists, type IdLists } from "./id-lists";
-import { searchesByIndex } from "./search-sql";
 import { selectSql } from "./select-sql";
 import { statement, type Parameters } from "./statement";
 import { whereSql } from "./where-sql";
@@ -16,6 +16,7 @@ import { assignmentsSql, newRowsSql, writableOf, type Writable } from "./write-s
 
 /** Keeps the time for which one statement's JSON holds up other requests to a few milliseconds. */
 const ROWS_IN_A_STATEMENT = 2000;
+const ROWS_IN_BULK = 100;
 
 /** `derived` and `kept` are the same at every use of a table. */
 export type TableOptions = {
@@ -62,11 +63,8 @@ export function postgresTable<Row extends { id: string }, Read extends Row>(
   }
 
   async function ids(where: Where<unknown>, page?: FindOptions<Read>): Promise<string[]> {
-    const selection = { list: "id", clauses: inReach(where), ...page };
-    if (neverHolds(selection.clauses)) return [];
-    // A statement with a search in it is planned whole, at every run.
-    const shared = searchesByIndex(selection.clauses) ? undefined : lists;
-    return (shared ?? idLists(db))((parameters) => selectSql(layout, selection, parameters));
+    const clauses = inReach(where);
+    return neverHolds(clauses) ? [] : (lists ?? idLists(db))(layout, { clauses, ...page });
   }
 
   return {
@@ -83,7 +81,7 @@ export function postgresTable<Row extends { id: string }, Read extends Row>(
           (parameters) => `insert into ${layout.from} ${newRowsSql(layout.writable, batch, fixed, parameters)}`,
         );
         // An import that did not wait would queue up its whole file in memory.
-        await (batch.length > 1 ? db.query(insert) : db.send(insert));
+        await (batch.length >= ROWS_IN_BULK ? insertInBulk(db, layout.from, insert) : db.send(insert));
         await noteGrowth(db, batch.length);
       }
     },

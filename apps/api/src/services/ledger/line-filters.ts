@@ -43,6 +43,14 @@ async function entrySearch(repos: FleetRepos, q: string): Promise<Where<EntryRow
   };
 }
 
+async function transferSearch(repos: FleetRepos, q: string): Promise<Where<TransferRow>> {
+  const [byNote, orderIds] = await Promise.all([
+    idsIfFew(repos.transfers, { note: { contains: q } }, newestLinesFirst),
+    ordersNumbered(repos, q),
+  ]);
+  return { any: [byNote, amountsIn(q), { orderId: { in: orderIds } }] };
+}
+
 /** An order's own entries, and the payments that cover it among others. */
 export async function entriesOfOrder(repos: FleetRepos, orderId: string): Promise<Where<EntryRow>> {
   const shares = await repos.allocations.find({ orderId });
@@ -70,8 +78,7 @@ export async function transfersWhere(repos: FleetRepos, filter: TransferFilter):
   const { from, to, accountId, orderId, q } = filter;
   const all: Where<TransferRow>[] = [];
   if (accountId) all.push({ any: [{ fromAccountId: accountId }, { toAccountId: accountId }] });
-  if (q)
-    all.push({ any: [{ note: { contains: q } }, amountsIn(q), { orderId: { in: await ordersNumbered(repos, q) } }] });
+  if (q) all.push(await transferSearch(repos, q));
   return { day: { from, to }, orderId, all };
 }
 
