@@ -13,6 +13,25 @@ onBothStores("importing orders and vehicles", (server) => {
     "2403-0001,2024-03-01,ACME ,TX482201,Driver A,上海-合肥,",
   ];
 
+  test.each(languages)("the export of orders comes back with each stop's kind, in %s", async (language) => {
+    const [source, target] = [await newFleet(server), await newFleet(server)];
+    const stops = [
+      { place: "Yard", kind: "unload" },
+      { place: "Tulsa (OK)", kind: "load" },
+      { place: "Dock (load)", kind: "unload" },
+      { place: "Reno", kind: "unload" },
+    ];
+    await source.order(100_00, { stops });
+    const file = await source.admin.exports.orders({ format: "csv", language });
+    await importer(target, "orders").book(file, { otherNames });
+    expect((await target.admin.orders.list()).items).toMatchObject([{ stops }]);
+  });
+
+  test("a route that unloads nowhere is refused", async () => {
+    const lines = [orders[0], "W1,2024-03-02,Acme,TX482201,Driver A,Waco → Reno (Load),100"];
+    expect(faultsOf(await importer(await newFleet(server), "orders").preview(lines))).toEqual(["2 missing"]);
+  });
+
   test("orders are numbered around the file's own numbers, and booked once", async () => {
     const fleet = await newFleet(server);
     const { book } = importer(fleet, "orders");

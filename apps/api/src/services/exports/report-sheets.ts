@@ -12,6 +12,7 @@ import type { FleetContext } from "../core/context";
 import { oldestOrdersFirst, ordersWhere } from "../orders/order-filters";
 import { inBatches } from "./batches";
 import { sheetOf, type Column } from "./columns";
+import { routeText } from "./route-text";
 import { wordIn } from "./words";
 import type { OutgoingSheet } from "./writing/sheet";
 
@@ -34,7 +35,7 @@ export async function ordersSheet(ctx: FleetContext, filter: OrderFilter, langua
     ["expenses", "money", (order) => order.expenseCents],
     ["receivableBalance", "money", (order) => orderFigures(order).receivableBalanceCents],
     ["receivedBalance", "money", (order) => orderFigures(order).receivedBalanceCents],
-    ["route", "text", (order) => order.stops.map(({ place }) => place).join(" → ")],
+    ["route", "text", (order) => routeText(order.stops, language)],
     ["note", "text", (order) => order.note],
   ];
   return sheetOf(

@@ -69,6 +69,8 @@ const words = {
   in_transit: ["In transit", "运输中", "En ruta"],
   completed: ["Completed", "已完成", "Completado"],
   cancelled: ["Cancelled", "已取消", "Cancelado"],
+  load: ["load", "装货", "carga"],
+  unload: ["unload", "卸货", "descarga"],
 } satisfies Record<string, [en: string, zh: string, es: string]>;
 
 export type Word = keyof typeof words;

@@ -35,9 +35,8 @@ function orderRow(
   { id, order, customer, vehicle, driver }: OrderDraft,
   orderNo: string,
 ): OrderRow {
-  const { day, places, freightCents, stage, note } = order;
+  const { day, stops, freightCents, stage, note } = order;
   const instant = job.instantOf(order);
-  const stops = places.map((place, at) => ({ place, kind: at === 0 ? "load" : "unload" }) as const);
   return {
     ...newRecord(ctx, id),
     ...orderWording(orderNo, stops),
@@ -65,7 +64,7 @@ export const orderImporter: Importer<OrderCells, OrderDraft> = {
     const used = await numbersInUse(ctx, orders);
     const seen = new Set<string>();
     const drafts = await job.each(orders, (order): OrderDraft => {
-      const { row, day, freightCents, places } = order;
+      const { row, day, freightCents, stops } = order;
       const key = nameKey(order.orderNo ?? "");
       if (seen.has(key)) throw new RowFault("repeated", "orderNo");
       if (key) seen.add(key);
@@ -85,7 +84,7 @@ export const orderImporter: Importer<OrderCells, OrderDraft> = {
           amountCents: freightCents ?? 0,
           incoming: true,
           ownerId: customer.id,
-          reference: textKey(places.join()),
+          reference: textKey(stops.map(({ place }) => place).join()),
           plateKey: plateKey(vehicle.label ?? ""),
           time: null,
           noteKey: null,
@@ -98,7 +97,7 @@ export const orderImporter: Importer<OrderCells, OrderDraft> = {
     return drafts;
   },
 
-  show: ({ row, status, order: { day, orderNo, places, freightCents, note }, customer, vehicle }) => ({
+  show: ({ row, status, order: { day, orderNo, stops, freightCents, note }, customer, vehicle }) => ({
     type: "order",
     line: row.line,
     status,
@@ -107,7 +106,7 @@ export const orderImporter: Importer<OrderCells, OrderDraft> = {
     note,
     customer: customer.label,
     plate: vehicle.label,
-    route: places.join(" → "),
+    route: stops.map(({ place }) => place).join(" → "),
     amountCents: freightCents,
   }),
 

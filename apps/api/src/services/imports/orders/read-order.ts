@@ -1,4 +1,5 @@
-import { MAX_STOPS, type OrderStatus } from "@waytally/shared";
+import { MAX_STOPS, stopKinds, type OrderStatus } from "@waytally/shared";
+import { readStop, type PlainStop } from "../../exports/route-text";
 import { RowFault } from "../findings";
 import { MAX_NOTE, type Job, type Moment } from "../job";
 import { valueOf } from "../reading/cells";
@@ -11,8 +12,7 @@ const MAX_PLACE = 200;
 export type OrderCells = Moment & {
   row: TableRow;
   orderNo: string | null;
-  /** The first is where it loads, and the others where it unloads. */
-  places: string[];
+  stops: PlainStop[];
   freightCents: number | null;
   /** Null until the user has chosen one for the rows that have none. */
   stage: OrderStatus | "cancelled" | null;
@@ -22,7 +22,7 @@ export type OrderCells = Moment & {
 /** The first of these that a route holds is what parts its stops, so "Winston-Salem → Reno" has two. */
 const BETWEEN_STOPS = [/→|[-=]*>/, /\s[-–—/]\s|\sto\s|—+/, /(?<=\p{sc=Han})[-–至到](?=\p{sc=Han})/u, /-/];
 
-function placesOf(row: TableRow, { cells }: Job): string[] {
+function stopsOf(row: TableRow, { cells }: Job): PlainStop[] {
   const route = valueOf(row.cells.route);
   const between = BETWEEN_STOPS.find((pattern) => pattern.test(route));
   const listed = between
@@ -30,13 +30,22 @@ function placesOf(row: TableRow, { cells }: Job): string[] {
         .split(between)
         .map((place) => place.trim())
         .filter(Boolean)
+        .map(readStop)
     : [];
-  if (listed.length > MAX_STOPS || listed.some((place) => place.length > MAX_PLACE))
+  if (listed.length > MAX_STOPS || listed.some(({ place }) => place.length > MAX_PLACE))
     throw new RowFault("too_long", "route");
-  const from = cells.text(row, "from", MAX_PLACE) || listed[0];
-  const to = cells.text(row, "to", MAX_PLACE) || listed.slice(1).at(-1);
+  const [first, last] = [listed[0], listed.slice(1).at(-1)];
+  const from = cells.text(row, "from", MAX_PLACE) || first?.place;
+  const to = cells.text(row, "to", MAX_PLACE) || last?.place;
   if (!from || !to) throw new RowFault("missing", from ? "to" : "from");
-  return [from, ...listed.slice(1, -1), to];
+  const stops: PlainStop[] = [
+    { place: from, kind: first?.kind ?? "load" },
+    ...listed.slice(1, -1),
+    { place: to, kind: last?.kind ?? "unload" },
+  ];
+  const lacking = stopKinds.find((kind) => !stops.some((stop) => stop.kind === kind));
+  if (lacking) throw new RowFault("missing", lacking === "load" ? "from" : "to");
+  return stops;
 }
 
 export function readOrder(row: TableRow, job: Job): OrderCells {
@@ -50,7 +59,7 @@ export function readOrder(row: TableRow, job: Job): OrderCells {
     time,
     instant,
     orderNo: cells.text(row, "orderNo", MAX_ORDER_NO) || null,
-    places: placesOf(row, job),
+    stops: stopsOf(row, job),
     freightCents: freight?.cents || null,
     note: cells.text(row, "note", MAX_NOTE) || null,
     stage: statusOfWord(valueOf(row.cells.status)) ?? (job.meaningOf(row, "status") as OrderCells["stage"]),
