@@ -34,6 +34,9 @@
       #root {
         display: flex;
       }
+      :has(> [data-row]) {
+        reading-flow: source-order;
+      }
 
       #splash {
         position: fixed;

@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { use, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
 import { useErrorText } from "@/hooks";
 import { useTranslation } from "@/i18n";
 import { space } from "@/theme";
@@ -33,6 +33,13 @@ type Props<Item> = {
   tableBody?: boolean;
 };
 
+/** Recycled rows stand in the page in any order. With its rule in `index.html`, this has Tab follow the order on screen. */
+function OrderedCell({ index, style, ...cell }: ViewProps & { index: number }): ReactNode {
+  return (
+    <View {...cell} {...{ dataSet: { row: index } }} style={[style, { readingOrder: String(index) } as ViewStyle]} />
+  );
+}
+
 /** The body of a `<Screen scroll={false}>`: a list of any length that fetches its next page as the end comes near. */
 export function PagedList<Item>({
   query,
@@ -64,6 +71,7 @@ export function PagedList<Item>({
       data={items}
       keyExtractor={keyOf}
       getItemType={kindOf}
+      CellRendererComponent={Platform.OS === "web" ? OrderedCell : undefined}
       renderItem={({ item, index }) => <View style={!joined && styles.spaced}>{renderItem(item, index)}</View>}
       ListHeaderComponent={header ? <Stack style={styles.spaced}>{header}</Stack> : null}
       ListEmptyComponent={<QueryState query={query}>{() => empty}</QueryState>}
