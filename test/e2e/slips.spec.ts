@@ -55,6 +55,41 @@ test("a form that meets someone else's edit shows it, keeps what was typed, and 
   await expect.poll(() => fleet.admin.accounts.get(cash)).toMatchObject({ name: "Till", openingBalanceCents: 500_00 });
 });
 
+test("a form keeps what was typed when someone closes its month or deletes its record", async ({ page, fleet }) => {
+  const refetched = (path: string) => page.waitForResponse((response) => response.url().includes(`/api/v1${path}`));
+  const { id } = await fleet.spend(80_00, { occurredAt: "2026-03-10T12:00:00Z" });
+  await openAs(page, fleet.admin, `/entry?id=${id}`);
+  await fillIn(page, { Note: "Pump 4" });
+
+  await Promise.all([refetched("/closed-months"), fleet.admin.closedMonths.close({ month: "2026-03" })]);
+  await button(page, "Save expense").click();
+  await expect(page.getByText(/month is closed/).first()).toBeVisible();
+  await expect(box(page, "Note")).toHaveValue("Pump 4");
+
+  await Promise.all([refetched("/closed-months"), fleet.admin.closedMonths.reopen({ month: "2026-03" })]);
+  await Promise.all([refetched(`/entries/${id}`), fleet.admin.entries.remove({ id })]);
+  await button(page, "Save expense").click();
+  await expect(page.getByText("Someone may have deleted it")).toBeVisible();
+  await expect(box(page, "Note")).toHaveValue("Pump 4");
+});
+
+test("Tab goes through a list in the order on screen, after a new row has come in at its top", async ({
+  page,
+  fleet,
+}) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  const row = (amount: string) => page.getByRole("button", { name: new RegExp(`^Fuel.*${amount}`) });
+  for (const cents of [11_00, 22_00]) await fleet.spend(cents, { occurredAt: new Date().toISOString() });
+  await openAs(page, fleet.admin, "/ledger");
+  await expect(row("22.00")).toBeVisible();
+  await fleet.spend(33_00, { occurredAt: new Date().toISOString() });
+  await row("33.00").focus();
+  for (const amount of ["22.00", "11.00"]) {
+    await page.keyboard.press("Tab");
+    await expect(row(amount)).toBeFocused();
+  }
+});
+
 test("a truck brings its driver, and the driver's cash has a line for every change", async ({ page, fleet }) => {
   const float = await fleet.float(1_000_00);
   const back = { fromAccountId: float.id, toAccountId: fleet.cash.id, occurredAt: new Date().toISOString() };

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useEffect } from "react";
+import { use, useEffect } from "react";
 import { Platform } from "react-native";
-import { confirm } from "@/components/ui";
+import { confirm, TypedInContext } from "@/components/ui";
 import { i18n } from "@/i18n";
 import type { FormControls } from "./use-api-form";
 
@@ -25,6 +25,12 @@ export function useLeaveGuard(form: Guarded): void {
   usePreventRemove(form.dirty, async ({ data }) => {
     if (await mayLeave(form)) navigation.dispatch(data.action);
   });
+
+  const setTypedIn = use(TypedInContext);
+  useEffect(() => {
+    setTypedIn(form.dirty);
+    return () => setTypedIn(false);
+  }, [form.dirty, setTypedIn]);
 
   useEffect(() => {
     if (Platform.OS !== "web" || !form.dirty) return;

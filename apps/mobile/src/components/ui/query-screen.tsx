@@ -1,17 +1,21 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { errorCode } from "@/hooks";
 import { useLookupsQuery } from "@/hooks/api";
 import { QueryState, type QueryLike } from "./query-state";
 import { Screen, type ScreenProps } from "./screen";
+import { TypedInContext } from "./screen-context";
 
 type Props<Data> = Pick<ScreenProps, "title" | "leading" | "width"> & {
   query: QueryLike<Data>;
-  children: (data: Data) => ReactNode;
+  children: (data: Data, typedIn?: boolean) => ReactNode;
 };
 
 /** For a screen that needs its record even for its header. Until then, it shows the query's state under `title`. */
 export function QueryScreen<Data>({ query, children, ...screen }: Props<Data>): ReactNode {
-  if (query.data !== undefined && errorCode(query.error) !== "not_found") return children(query.data);
+  const [typedIn, setTypedIn] = useState(false);
+  // A form keeps what was typed when someone else deletes its record. Saving then says that it has gone.
+  if (query.data !== undefined && (typedIn || errorCode(query.error) !== "not_found"))
+    return <TypedInContext value={setTypedIn}>{children(query.data, typedIn)}</TypedInContext>;
   return (
     <Screen {...screen}>
       <QueryState query={query}>{children}</QueryState>

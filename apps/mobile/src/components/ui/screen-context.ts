@@ -7,6 +7,9 @@ export const DetailPaneContext = createContext(false);
 /** The room that a screen's scrolling content leaves at its end, for the "+" or the home bar. */
 export const EndRoomContext = createContext<number>(space.xl);
 
+/** Through this, a form tells the screen around it whether it holds anything unsaved. */
+export const TypedInContext = createContext<(typedIn: boolean) => void>(() => undefined);
+
 export const useScreenEdge = (): number => (useWide() ? space.edge + space.sm : space.edge);
 
 /** Spins only for a pull, and not whenever a query refetches by itself. */

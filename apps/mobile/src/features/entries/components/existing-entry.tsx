@@ -78,13 +78,14 @@ export function ExistingEntry({ id }: Props): ReactNode {
 
   return (
     <QueryScreen leading="close" title={t("entries.viewTitle")} query={{ ...query, data: source }}>
-      {(found) => {
+      {(found, typedIn) => {
         const { entry } = found;
         const own =
           !entry ||
           office ||
           (entry.createdBy === memberId && entry.type === "expense" && accountById.has(entry.accountId));
-        if (entry && (!own || closedMonths.has(monthOf(entry.day)))) return <EntryView entry={entry} own={own} />;
+        if (entry && !typedIn && (!own || closedMonths.has(monthOf(entry.day))))
+          return <EntryView entry={entry} own={own} />;
         return <EntryEditor id={id} source={found} />;
       }}
     </QueryScreen>
