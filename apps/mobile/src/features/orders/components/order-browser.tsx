@@ -1,5 +1,6 @@
 import { routes } from "@waytally/shared";
 import { useState, type ReactNode } from "react";
+import useLatestCallback from "use-latest-callback";
 import { EmptyState, PagedList, SplitView } from "@/components/ui";
 import { SyncBanner } from "@/features/sync";
 import { useApiPages } from "@/hooks/api";
@@ -37,7 +38,9 @@ export function OrderBrowser({ params: { selected, ...filter }, setParams, behin
   if (first.filterKey !== filterKey && settled) setFirst({ filterKey, id: top?.id });
   const shown = split ? (selected ?? first.id) : undefined;
 
-  const open = (id: string) => (split ? setParams({ selected: id }) : navigation.navigate("OrderDetail", { id }));
+  const open = useLatestCallback((id: string) =>
+    split ? setParams({ selected: id }) : navigation.navigate("OrderDetail", { id }),
+  );
   const closePane = () => {
     setFirst({ filterKey });
     setParams({ selected: undefined });
@@ -64,7 +67,7 @@ export function OrderBrowser({ params: { selected, ...filter }, setParams, behin
             )}
           </>
         }
-        renderItem={(order) => <OrderCard order={order} selected={order.id === shown} onPress={() => open(order.id)} />}
+        renderItem={(order) => <OrderCard order={order} selected={order.id === shown} onOpen={open} />}
         empty={
           filtered.length > 0 ? (
             <EmptyState icon="search-outline" title={t("orders.empty.noMatch")} action={clear} />

@@ -6,12 +6,13 @@ import { UnsentBadge, useOrderStatus } from "@/features/sync";
 import { useFormat } from "@/hooks";
 import { useTranslation } from "@/i18n";
 import { dotted } from "@/lib/dotted";
+import { memoByValue } from "@/lib/memo-by-value";
 import { useFleet } from "@/store/session-store";
 import { balancesOf } from "../balances";
 
-type Props = { order: Order; selected?: boolean; onPress: () => void };
+type Props = { order: Order; selected?: boolean; onOpen: (id: string) => void };
 
-export function OrderCard({ order, selected, onPress }: Props): ReactNode {
+export const OrderCard = memoByValue(function OrderCard({ order, selected, onOpen }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { balanceBasis } = useFleet();
@@ -30,7 +31,7 @@ export function OrderCard({ order, selected, onPress }: Props): ReactNode {
     </>
   );
   return (
-    <Card title={order.orderNo} aside={aside} selected={selected} onPress={onPress}>
+    <Card title={order.orderNo} aside={aside} selected={selected} onPress={() => onOpen(order.id)}>
       <Row wrap align="baseline" style={styles.tight}>
         <Text variant="subheading">{routeLabel(stops)}</Text>
         {stops.length > 2 && (
@@ -61,7 +62,7 @@ export function OrderCard({ order, selected, onPress }: Props): ReactNode {
       </Row>
     </Card>
   );
-}
+});
 
 function Figure({ label, children }: { label: string; children: ReactNode }): ReactNode {
   return (

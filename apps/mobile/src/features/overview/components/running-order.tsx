@@ -46,7 +46,7 @@ export function RunningOrder(): ReactNode {
   }
   return (
     <>
-      <OrderCard order={order} selected={false} onPress={() => navigate("OrderDetail", { id: order.id })} />
+      <OrderCard order={order} selected={false} onOpen={(id) => navigate("OrderDetail", { id })} />
       <Pair min={150}>
         <NextStatusButton order={order} />
         {book}
