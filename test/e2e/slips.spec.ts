@@ -90,6 +90,31 @@ test("Tab goes through a list in the order on screen, after a new row has come i
   }
 });
 
+test("after one of its rows has been opened, a list is where it was left and fits the window", async ({
+  page,
+  fleet,
+}) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  const row = (amount: string) => page.getByRole("button", { name: new RegExp(`^Fuel.*−${amount}`) });
+  for (let units = 1; units <= 40; units += 1) await fleet.spend(units * 100, { occurredAt: new Date().toISOString() });
+  await openAs(page, fleet.admin, "/ledger");
+  await row("40.00").hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(row("1.00")).toBeInViewport({ timeout: 500 });
+  }).toPass();
+
+  await row("5.00").click();
+  await expect(box(page, "Amount")).toHaveValue("5.00");
+  await button(page, "Close").click();
+  await expect(row("5.00")).toBeInViewport();
+
+  await row("5.00").click();
+  await page.setViewportSize({ width: 320, height: 844 });
+  await button(page, "Close").click();
+  await expect(row("5.00")).toBeInViewport({ ratio: 1 });
+});
+
 test("a truck brings its driver, and the driver's cash has a line for every change", async ({ page, fleet }) => {
   const float = await fleet.float(1_000_00);
   const back = { fromAccountId: float.id, toAccountId: fleet.cash.id, occurredAt: new Date().toISOString() };

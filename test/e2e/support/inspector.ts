@@ -21,6 +21,7 @@ function beyondTheEdge() {
   const scrollsSideways = (element: Element | null): boolean =>
     element !== null && (getComputedStyle(element).overflowX === "auto" || scrollsSideways(element.parentElement));
   const lost = [...document.querySelectorAll<HTMLElement>("#root :is([dir], input, button)")].filter((element) => {
+    if (!element.checkVisibility()) return false;
     const { left, right } = element.getBoundingClientRect();
     return (left < -1 || right > innerWidth + 1) && !scrollsSideways(element.parentElement);
   });

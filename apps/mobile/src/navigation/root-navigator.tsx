@@ -8,6 +8,7 @@ import { onDemand } from "@/lib/on-demand";
 import { useSession } from "@/store/session-store";
 import { useTheme, useWide } from "@/theme";
 import { navigationTheme } from "@/theme/library-themes";
+import { coverable, coveringOptions } from "./covering";
 import { linking } from "./linking";
 import { NotFoundScreen } from "./not-found-screen";
 import { screenComponent } from "./screen-component";
@@ -61,7 +62,8 @@ export function RootNavigator(): ReactNode {
       <Stack.Navigator
         // A link that was opened while signed out is followed after sign-in.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, ...coveringOptions }}
+        screenLayout={coverable}
         layout={({ state, children }) => (
           <Frame visitor={visitor} state={state}>
             {children}

@@ -1,11 +1,11 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { Platform, View, type ViewStyle } from "react-native";
+import { View } from "react-native";
 import { Icon, Tap, Text } from "@/components/ui";
 import { useTranslation } from "@/i18n";
 import { useCan } from "@/store/session-store";
 import { makeStyles, radius, space, useWide } from "@/theme";
+import { coverable } from "./covering";
 import { tabNames, type TabName } from "./define-screen";
 import { screenComponent } from "./screen-component";
 import { screens } from "./screens";
@@ -52,12 +52,6 @@ function BottomBar({ state, navigation, insets }: BottomTabBarProps): ReactNode 
   );
 }
 
-/** A browser would otherwise lay out and paint every visited tab under the one that is shown. */
-function TabScene({ children }: { children: ReactNode }): ReactNode {
-  const styles = useStyles();
-  return <View style={[styles.scene, !useIsFocused() && styles.unseen]}>{children}</View>;
-}
-
 export function Tabs(): ReactNode {
   // A driver's overview has their running order, with its next status and its expenses one tap away.
   const home: TabName = useCan()("orders.write") ? "Orders" : "Overview";
@@ -66,7 +60,7 @@ export function Tabs(): ReactNode {
       initialRouteName={home}
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={coverable}
       tabBar={(props) => <BottomBar {...props} />}
     >
       {tabScreens}
@@ -75,8 +69,6 @@ export function Tabs(): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  scene: { flex: 1 },
-  unseen: Platform.OS === "web" ? ({ contentVisibility: "hidden" } as ViewStyle) : {},
   bar: {
     flexDirection: "row",
     paddingTop: space.xs,
