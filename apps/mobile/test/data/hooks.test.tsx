@@ -68,6 +68,18 @@ test("an announcement is fetched once, and not at all if this device has refresh
   expect(requests.map(({ line }) => line).sort()).toEqual(["GET /accounts", "GET /categories", "GET /orders"]);
 });
 
+test("a vehicle that its deletion only archives is fetched again on the server's word", async () => {
+  const truck = { id: newId(), archived: false };
+  const { platform } = testPlatform(meAs("admin"), { [`GET /vehicles/${truck.id}`]: () => ({ ...truck }) });
+  const { result } = await renderWithData(platform, () => useApiQuery(routes.vehicles.get, { id: truck.id }).data);
+  await waitFor(() => expect(result.current?.archived).toBe(false));
+
+  truck.archived = true;
+  refreshSoon(routes.vehicles.remove.topics);
+  await act(() => refreshTopics(routes.vehicles.remove.topics, truck.id));
+  await waitFor(() => expect(result.current.archived).toBe(true));
+});
+
 test("a new balance leaves the lookups, which every row reads, as they were", async () => {
   const cash = { id: newId(), name: "Cash", balanceCents: 100_00 };
   const { platform } = testPlatform(meAs("admin"), {

@@ -13,7 +13,7 @@ type Props<Data> = Pick<ScreenProps, "title" | "leading" | "width"> & {
 /** For a screen that needs its record even for its header. Until then, it shows the query's state under `title`. */
 export function QueryScreen<Data>({ query, children, ...screen }: Props<Data>): ReactNode {
   const [typedIn, setTypedIn] = useState(false);
-  // A form keeps what was typed when someone else deletes its record. Saving then says that it has gone.
+  // A form keeps what was typed when someone else deletes its record.
   if (query.data !== undefined && (typedIn || errorCode(query.error) !== "not_found"))
     return <TypedInContext value={setTypedIn}>{children(query.data, typedIn)}</TypedInContext>;
   return (

@@ -12,7 +12,7 @@ import {
 import { entryMatches, newestFirst } from "../ledger-lines";
 import type { Delivery } from "../outbox";
 import { inputOf, isPaged, keyOf, queryClient } from "./query-client";
-import { refreshTopics } from "./refresh";
+import { refreshSoon, refreshTopics } from "./refresh";
 
 type Edit<Item> = (pages: Page<Item>[], input: object) => Page<Item>[];
 
@@ -74,11 +74,11 @@ export async function showDelivery(delivery: Delivery): Promise<void> {
     await editLists<Order>(routes.orders.list, (pages) =>
       pages.map((page) => ({ ...page, items: page.items.map((item) => (item.id === order.id ? order : item)) })),
     );
-    void refreshTopics(["books"]);
+    refreshSoon(["books"]);
   } else if ("entry" in delivery) {
     await setRecord(routes.entries.get, delivery.entry);
     await editLists(routes.ledger.list, withEntry(delivery.entry));
-    void refreshTopics(delivery.entry.odometerKm === null ? ["books"] : ["books", "vehicles"]);
+    refreshSoon(delivery.entry.odometerKm === null ? ["books"] : ["books", "vehicles"]);
   } else {
     await editLists<LedgerLine>(routes.ledger.list, (pages) => withoutLine(pages, delivery.deletedEntryId));
     void refreshTopics(["books", "vehicles"], delivery.deletedEntryId);

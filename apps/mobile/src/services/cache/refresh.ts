@@ -12,7 +12,7 @@ export function firstPages<Page>({ pages, pageParams }: InfiniteData<Page>, coun
 }
 
 const awaitingTurn = new WeakSet<Query>();
-/** The topics that the server has announced since they were last refreshed. */
+/** The topics that have been announced since they were last refreshed. */
 const announced = new Set<Topic>();
 
 async function refresh(query: Query): Promise<void> {
@@ -38,7 +38,8 @@ async function refresh(query: Query): Promise<void> {
  * Reads of a record that was just deleted are only marked, as its screen is about to close.
  */
 export async function refreshTopics(topics: readonly Topic[], deletedId?: unknown): Promise<void> {
-  for (const topic of topics) announced.delete(topic);
+  // A vehicle with history is archived and stays on screen, so a deletion leaves its echo to fetch the record.
+  if (!deletedId) for (const topic of topics) announced.delete(topic);
   const queries = queryClient
     .getQueryCache()
     .findAll({ predicate: (query) => routeOf(query)?.topics.some((topic) => topics.includes(topic)) ?? false });
@@ -47,7 +48,7 @@ export async function refreshTopics(topics: readonly Topic[], deletedId?: unknow
   );
 }
 
-/** For the server's announcements. A burst of them costs one refetch, and the echo of this device's own write none. */
+/** A burst of changes costs one refetch, and the server's echo of a write that this device has refreshed for costs none. */
 export function refreshSoon(topics: readonly Topic[]): void {
   if (announced.size === 0) setTimeout(() => void refreshTopics([...announced]), GATHER_MS);
   for (const topic of topics) announced.add(topic);
