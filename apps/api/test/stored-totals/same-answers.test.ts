@@ -131,6 +131,13 @@ it.each([
   await expectAgreement(sum, async (repos, query) => inAnyOrder(await repos.sums[fact](query)));
 });
 
+it("gives the same sums for each day of a route", async () => {
+  const question = fc.constantFrom(...sought.routeKey).map((contains) => ({ routeKey: { contains } }));
+  await expectAgreement(question, async (repos, where) =>
+    inAnyOrder(await repos.sums.orders({ where, by: ["day"], of: orderMeasures })),
+  );
+});
+
 it("gives the same sums for each vehicle", async () => {
   const bounded = range.filter(({ from, to }) => from && to);
   await expectAgreement(bounded, async (repos, days) =>

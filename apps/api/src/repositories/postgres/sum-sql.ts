@@ -56,8 +56,8 @@ function partsOf(fact: Fact, sum: Sum): Part[] {
   const { clauses, by } = sum;
   const rollup = rollupFor(fact, sum);
   if (!rollup) return splitAlternatives(fact, sum) ?? [{ source: fact, clauses }];
-  const tooLong = by.includes("day") ? ["year", "month"] : by.includes("month") ? ["year"] : [];
-  const spans = rollup.spans.filter((span) => !tooLong.includes(span));
+  const shortEnough = by.includes("day") ? ["day"] : by.includes("month") ? ["month", "day"] : rollup.spans;
+  const spans = rollup.spans.filter((span) => shortEnough.includes(span));
   if (spans.length === 0) return [{ source: fact, clauses }];
   return stretchesOf(rangeOf(clauses), spans).map(({ span, ...day }) => {
     const own = span ? { ...rollup.only, span, day, lines: { not: 0 } } : { day };

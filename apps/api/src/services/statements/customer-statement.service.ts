@@ -37,17 +37,22 @@ export const customerStatement: Service<Routes["statements"]["customer"]> = asyn
   { repos },
   { id: customerId, from, to },
 ) => {
-  const [customer, charges, closingCents] = await Promise.all([
+  const period = { customerId, day: { from, to } };
+  const [customer, orders, charges, closingCents] = await Promise.all([
     existing(repos.customers, customerId),
-    repos.sums.charges({ where: { customerId, day: { from, to } }, by: ["kind", "id"], of: [] }),
+    repos.orders.pick(
+      ["id", "day", "orderNo", "stops", "freightCents"],
+      { ...period, cancelled: false },
+      { sort: oldestOrdersFirst, limit: MAX_STATEMENT_LINES + 1 },
+    ),
+    repos.sums.charges({ where: { ...period, kind: { not: "order" } }, by: ["kind", "id"], of: [] }),
     debtAfter(repos, customerId, to),
   ]);
-  if (charges.length > MAX_STATEMENT_LINES) throw new Refusal("statement_too_long", "from");
+  if (orders.length + charges.length > MAX_STATEMENT_LINES) throw new Refusal("statement_too_long", "from");
   const charged = (kind: Charge["kind"]): { id: { in: string[] } } => ({
     id: { in: charges.flatMap((charge) => (charge.kind === kind ? charge.id : [])) },
   });
-  const [orders, payments, adjustments] = await Promise.all([
-    repos.orders.pick(["id", "day", "orderNo", "stops", "freightCents"], charged("order"), { sort: oldestOrdersFirst }),
+  const [payments, adjustments] = await Promise.all([
     repos.entries.pick(
       ["id", "day", "amountCents", "refund", "orderId", "orderNo", "allocations"],
       charged("payment"),
