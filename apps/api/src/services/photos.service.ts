@@ -11,7 +11,7 @@ import { photoKey, type PhotoOwner } from "./core/photo-keys";
 import { existing } from "./core/records";
 import { entryService } from "./ledger/entries.service";
 import { demandOwnEntry } from "./ledger/entry-checks";
-import { orderDetail } from "./orders/order-views";
+import { orderService } from "./orders/orders.service";
 
 const sizes = ["full", "thumb"] as const;
 
@@ -98,13 +98,13 @@ export const photoService: Services<Routes["photos"]> = {
   async addToOrder(ctx, { id }) {
     await existing(ctx.repos.orders, id);
     await addPhotos(ctx, { resource: "orders", id });
-    return orderDetail(ctx, await existing(ctx.repos.orders, id));
+    return orderService.get(ctx, { id });
   },
 
   ofOrder: (ctx, { id, photoId, size }) => readPhoto(ctx, { resource: "orders", id }, photoId, size),
 
   async removeFromOrder(ctx, { id, photoId }) {
     await removePhoto(ctx, { resource: "orders", id }, photoId);
-    return orderDetail(ctx, await existing(ctx.repos.orders, id));
+    return orderService.get(ctx, { id });
   },
 };

@@ -80,7 +80,6 @@ export function postgresTable<Row extends { id: string }, Read extends Row>(
         const insert = statement(
           (parameters) => `insert into ${layout.from} ${newRowsSql(layout.writable, batch, fixed, parameters)}`,
         );
-        // An import that did not wait would queue up its whole file in memory.
         await (batch.length >= ROWS_IN_BULK ? insertInBulk(db, layout.from, insert) : db.send(insert));
         await noteGrowth(db, batch.length);
       }

@@ -45,10 +45,14 @@ export function newEntryDraft(ctx: FleetContext, input: ParsedOf<Routes["entries
   };
 }
 
-async function followInMaintenance({ repos }: WriteContext, entry: StoredEntry): Promise<void> {
-  const [record] = await repos.maintenance.find({ entryId: entry.id });
-  if (!record) return;
-  const stillItsCost = entry.type === "expense" && !entry.refund;
+/** A maintenance record's cost follows its entry, until that is deleted (null) or is no longer an expense. */
+async function followInMaintenance(
+  { repos }: WriteContext,
+  recordId: string,
+  entry: StoredEntry | null,
+): Promise<void> {
+  const record = await existing(repos.maintenance, recordId);
+  const stillItsCost = entry?.type === "expense" && !entry.refund;
   await save(repos.maintenance, revised(record, stillItsCost ? { costCents: entry.amountCents } : { entryId: null }));
 }
 
@@ -62,18 +66,19 @@ export async function saveEntry(
   const { entries, allocations, deletedEntries, maintenance } = ctx.repos;
   const { id } = draft;
   const day = restored?.day ?? dayOfLine(ctx, draft.occurredAt, before);
-  const [after, reusesId, closed, settled, paysMaintenance] = await Promise.all([
+  const [after, reusesId, closed, settled, [maintenanceRecordId]] = await Promise.all([
     checkedEntry(ctx, { ...draft, day }, before),
     !before && !restored && deletedEntries.has({ id }),
     anyClosed(ctx, [before?.day, day]),
     before && isSettled(ctx, id),
-    before && maintenance.has({ entryId: id }),
+    before ? maintenance.ids({ entryId: id }) : [],
   ]);
   const { vehicleId, odometerKm } = after;
   if (reusesId) throw new Refusal("id_reused", "id");
   if (closed && changedIn(closedFields, before, after)) throw new Refusal("month_closed", "occurredAt");
   if (settled && changedIn([...moneyFields, "accountId"], before, after)) throw new Refusal("settlement_owns_this");
-  if (paysMaintenance && changedIn(moneyFields, before, after)) await followInMaintenance(ctx, after);
+  if (maintenanceRecordId && changedIn(moneyFields, before, after))
+    await followInMaintenance(ctx, maintenanceRecordId, after);
   await Promise.all([
     before ? entries.update({ id }, after) : entries.insert(after),
     recordChange(ctx, "entry", { before, after }, restored && "restored"),
@@ -105,8 +110,7 @@ export async function deleteEntry(ctx: WriteContext, entry: StoredEntry): Promis
     demandOpen(ctx, [entry.day]),
     demandUnsettled(ctx, id),
   ]);
-  if (maintenanceRecordId)
-    await save(repos.maintenance, revised(await existing(repos.maintenance, maintenanceRecordId), { entryId: null }));
+  if (maintenanceRecordId) await followInMaintenance(ctx, maintenanceRecordId, null);
   if (entry.odometerKm !== null) await replaceReading(ctx, { id, source: "fuel" }, null);
   if (entry.allocations.length > 0) await repos.allocations.remove({ entryId: id });
   // A payment that is restored after its order has gone is still that customer's.
