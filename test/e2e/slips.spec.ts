@@ -73,6 +73,20 @@ test("a form keeps what was typed when someone closes its month or deletes its r
   await expect(box(page, "Note")).toHaveValue("Pump 4");
 });
 
+test("an adjustment's form keeps what was typed when someone deletes its order", async ({ page, fleet }) => {
+  const { id } = await fleet.order(5_000_00);
+  await openAs(page, fleet.admin, `/adjustment-form?orderId=${id}`);
+  await fillIn(page, { Amount: "12.50" });
+
+  const gone = page.waitForResponse(
+    (response) => response.url().endsWith(`/orders/${id}`) && response.status() === 404,
+  );
+  await Promise.all([gone, fleet.admin.orders.remove({ id })]);
+  await button(page, "Save adjustment").click();
+  await expect(page.getByText("Someone may have deleted it")).toBeVisible();
+  await expect(box(page, "Amount")).toHaveValue("12.50");
+});
+
 test("Tab goes through a list in the order on screen, after a new row has come in at its top", async ({
   page,
   fleet,

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { use, useEffect } from "react";
+import { useEffect } from "react";
 import { Platform } from "react-native";
-import { confirm, TypedInContext } from "@/components/ui";
+import { confirm, useReportTypedIn } from "@/components/ui";
 import { i18n } from "@/i18n";
 import type { FormControls } from "./use-api-form";
 
@@ -26,11 +26,7 @@ export function useLeaveGuard(form: Guarded): void {
     if (await mayLeave(form)) navigation.dispatch(data.action);
   });
 
-  const setTypedIn = use(TypedInContext);
-  useEffect(() => {
-    setTypedIn(form.dirty);
-    return () => setTypedIn(false);
-  }, [form.dirty, setTypedIn]);
+  useReportTypedIn(form.dirty);
 
   useEffect(() => {
     if (Platform.OS !== "web" || !form.dirty) return;

@@ -34,7 +34,7 @@ export {
   useVehicleOptions,
 } from "./record-options";
 export { Screen, type ScreenProps } from "./screen";
-export { TypedInContext, useScreenEdge } from "./screen-context";
+export { useReportTypedIn, useScreenEdge } from "./screen-context";
 export { SearchField } from "./search-field";
 export { Segmented } from "./segmented";
 export { Sheet } from "./sheet";

@@ -1,4 +1,4 @@
-import { createContext, useState } from "react";
+import { createContext, use, useEffect, useState } from "react";
 import { space, useWide } from "@/theme";
 
 /** True inside the detail pane of a split view. */
@@ -7,8 +7,16 @@ export const DetailPaneContext = createContext(false);
 /** The room that a screen's scrolling content leaves at its end, for the "+" or the home bar. */
 export const EndRoomContext = createContext<number>(space.xl);
 
-/** Through this, a form tells the screen around it whether it holds anything unsaved. */
 export const TypedInContext = createContext<(typedIn: boolean) => void>(() => undefined);
+
+/** Tells the screen around a form whether the form holds anything unsaved. */
+export function useReportTypedIn(typedIn: boolean): void {
+  const report = use(TypedInContext);
+  useEffect(() => {
+    report(typedIn);
+    return () => report(false);
+  }, [typedIn, report]);
+}
 
 export const useScreenEdge = (): number => (useWide() ? space.edge + space.sm : space.edge);
 
